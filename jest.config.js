@@ -1,0 +1,48 @@
+const TRANSFORMED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  'expo[^/]*',
+  'lucide-react-native',
+  'clipper2-ts',
+  'three',
+];
+const transformOptions = {
+  transform: { '\\.(js|mjs|jsx|ts|tsx)$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+};
+const matchTests = directories =>
+  directories.map(directory => `<rootDir>/${directory}/**/*.test.js`);
+
+module.exports = {
+  projects: [
+    {
+      ...transformOptions,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: matchTests([
+        'src/domain',
+        'src/storage',
+        'src/stores',
+        'src/utils',
+      ]),
+    },
+    {
+      ...transformOptions,
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setUpNativeTests.js'],
+      testMatch: matchTests([
+        'src/components',
+        'src/hooks',
+        'src/navigation',
+        'src/screens',
+        'src/services',
+        'test/app',
+      ]),
+    },
+  ],
+};

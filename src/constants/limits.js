@@ -1,0 +1,13 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_TAG_LABEL_LENGTH = 30;
+export const MAX_TOOLBAR_TOOL_COUNT = 8;
+export const MAX_ROOM_COUNT = 200;
+export const MAX_WALL_COUNT = 5000;
+export const MAX_CORNER_COUNT = 200;
+export const MAX_WALL_LENGTH_MM = 100000;
+export const MAX_STEP_COUNT = 100;
+export const MAX_PHOTO_COUNT = 500;
+export const MAX_WASTE_PCT = 100;
+export const MAX_UNDO_STEP_COUNT = 100;
+export const MAX_FREE_PROJECT_COUNT = 2;
