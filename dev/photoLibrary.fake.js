@@ -1,0 +1,19 @@
+export function createFakePhotoLibrary({ files }) {
+  const photos = [];
+  let isFailing = false;
+
+  return {
+    async savePhoto(uri) {
+      if (isFailing) {
+        throw new Error('saveAsset failed with E_UNABLE_TO_SAVE');
+      }
+      photos.push(await files.readBytes(uri));
+    },
+    controls: {
+      listPhotos: () => photos,
+      setFailing(value) {
+        isFailing = value;
+      },
+    },
+  };
+}
