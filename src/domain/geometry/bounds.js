@@ -1,0 +1,28 @@
+/** Returns `{ minX, minY, maxX, maxY }` of a non-empty list of points. */
+export function computeBounds(points) {
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (const { x, y } of points) {
+    minX = Math.min(minX, x);
+    minY = Math.min(minY, y);
+    maxX = Math.max(maxX, x);
+    maxY = Math.max(maxY, y);
+  }
+  return { minX, minY, maxX, maxY };
+}
+
+export function getBoundsCenter({ minX, minY, maxX, maxY }) {
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}
+
+/** Returns whether two bounds come closer than `marginMm` on both axes. */
+export function doBoundsOverlap(a, b, marginMm = 0) {
+  return (
+    a.minX < b.maxX + marginMm &&
+    b.minX < a.maxX + marginMm &&
+    a.minY < b.maxY + marginMm &&
+    b.minY < a.maxY + marginMm
+  );
+}
