@@ -66,6 +66,22 @@ export const floorColors = {
   laminate: { fill: '#FFE4D1', line: '#F5C6A5' },
 };
 
+/** The swatches that the product form offers, by name. */
+export const productColors = {
+  ivory: '#EFEAE0',
+  sand: '#D9C8AC',
+  honey: '#DDB57A',
+  oak: '#C49A62',
+  walnut: '#7A5337',
+  terracotta: '#BC6A4B',
+  taupe: '#A39484',
+  ash: '#C5C7C9',
+  charcoal: '#565B63',
+  sage: '#9DB8A4',
+  teal: '#4F8F96',
+  denim: '#7891B5',
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = {

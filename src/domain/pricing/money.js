@@ -1,0 +1,75 @@
+import { parseNumber } from '../units/parseNumber';
+
+const MAX_AMOUNT_MINOR = 1e11;
+const COMMA_THOUSANDS = /^[1-9]\d{0,2},\d{3}$/;
+const formattersByCurrency = new Map();
+
+function getFormatter(currency) {
+  if (!formattersByCurrency.has(currency)) {
+    formattersByCurrency.set(
+      currency,
+      new Intl.NumberFormat(undefined, { style: 'currency', currency }),
+    );
+  }
+  return formattersByCurrency.get(currency);
+}
+
+/** Returns the digits of the currency's minor unit: 0 (JPY), 2 or 3 (KWD). */
+export function getCurrencyDecimalCount(currency) {
+  return getFormatter(currency).resolvedOptions().maximumFractionDigits ?? 2;
+}
+
+function toMajorUnits(amountMinor, currency) {
+  return amountMinor / 10 ** getCurrencyDecimalCount(currency);
+}
+
+/** Formats integer minor units in the device's locale: `$1,234.50`. */
+export function formatMoney(amountMinor, currency) {
+  return getFormatter(currency).format(toMajorUnits(amountMinor, currency));
+}
+
+export function getCurrencySymbol(currency) {
+  return formatMoney(0, currency).replace(/[\d\s.,]/g, '') || currency;
+}
+
+/** Returns the initial text of a price field; empty for a null amount. */
+export function toMoneyText(amountMinor, currency) {
+  if (amountMinor === null) {
+    return '';
+  }
+  const decimalCount = getCurrencyDecimalCount(currency);
+  return toMajorUnits(amountMinor, currency).toFixed(decimalCount);
+}
+
+/**
+ * Parses a typed price, with or without the currency's symbol or code.
+ *
+ * @returns {{amountMinor: number} | {errorCode: string}}
+ */
+export function parseMoney(text, currency) {
+  const decimalCount = getCurrencyDecimalCount(currency);
+  const numberText = (text ?? '')
+    .replace(getCurrencySymbol(currency), '')
+    .replace(currency, '')
+    .trim();
+  const isGrouped = decimalCount < 3 && COMMA_THOUSANDS.test(numberText);
+  const { value, errorCode } = parseNumber(
+    isGrouped ? numberText.replace(',', '') : numberText,
+  );
+  if (errorCode) {
+    return { errorCode };
+  }
+  const exactMinor = value * 10 ** decimalCount;
+  const amountMinor = Math.round(exactMinor);
+  if (amountMinor >= MAX_AMOUNT_MINOR) {
+    return { errorCode: 'tooLarge' };
+  }
+  return Math.abs(exactMinor - amountMinor) < 1e-4
+    ? { amountMinor }
+    : { errorCode: 'tooManyDecimals' };
+}
+
+/** Multiplies minor units and rounds half up, ignoring floating-point error. */
+export function multiplyMoney(amountMinor, factor) {
+  return Math.round(amountMinor * factor + 1e-6);
+}
