@@ -29,7 +29,7 @@ export const images = {
    * pixels are copied, so the copy has no location or other metadata.
    */
   async resizeImage(uri, { maxSidePx, format = 'jpg' }) {
-    const source = await Images.loadFromFileAsync(decodeURI(uri));
+    const source = await Images.loadFromFileAsync(uri);
     const { widthPx, heightPx } = fitImageSize(
       { widthPx: source.width, heightPx: source.height },
       maxSidePx,
