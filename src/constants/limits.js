@@ -7,6 +7,7 @@ export const MAX_WALL_COUNT = 5000;
 export const MAX_CORNER_COUNT = 200;
 export const MAX_WALL_LENGTH_MM = 100000;
 export const MAX_STEP_COUNT = 100;
+export const MAX_STAIRS_COUNT = 50;
 export const MAX_PHOTO_COUNT = 500;
 export const MAX_WASTE_PCT = 100;
 export const MAX_UNDO_STEP_COUNT = 100;
