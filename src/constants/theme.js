@@ -101,6 +101,7 @@ export const sizes = {
   iconSmall: 16,
   iconTile: 38,
   maxContentWidth: 720,
+  maxSheetWidth: 560,
 };
 
 const tabularFigures = { fontVariant: ['tabular-nums'] };
@@ -108,6 +109,7 @@ const tabularFigures = { fontVariant: ['tabular-nums'] };
 export const typography = {
   title: { fontSize: 26, fontWeight: '800', letterSpacing: -0.5 },
   figure: { fontSize: 26, fontWeight: '800', ...tabularFigures },
+  key: { fontSize: 22, fontWeight: '500' },
   heading: { fontSize: 18, fontWeight: '700' },
   measurement: { fontSize: 18, fontWeight: '700', ...tabularFigures },
   strong: { fontSize: 16, fontWeight: '700', ...tabularFigures },

@@ -1,0 +1,19 @@
+import { createFakeAccountServices } from './createFakeAccountServices';
+import { createFakeMediaServices } from './createFakeMediaServices';
+import { createFakeHaptics } from './haptics.fake';
+import { createFakeKeyValueStore } from './keyValueStore.fake';
+import { createFakeNetwork } from './network.fake';
+import { createFakePermissions } from './permissions.fake';
+
+/** Every service, in memory. `account: null` starts signed out. */
+export function createFakeServices({ account, locale = 'en-GB' } = {}) {
+  return {
+    ...createFakeAccountServices({ account }),
+    ...createFakeMediaServices(),
+    haptics: createFakeHaptics(),
+    keyValueStore: createFakeKeyValueStore(),
+    locale,
+    network: createFakeNetwork(),
+    permissions: createFakePermissions(),
+  };
+}

@@ -1,0 +1,19 @@
+import { Text } from 'react-native';
+import { colors, typography } from '../constants/theme';
+
+const MAX_FONT_SCALE = 1.5;
+
+export default function AppText({
+  variant = 'body',
+  color = colors.text,
+  style,
+  ...textProps
+}) {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[typography[variant], { color }, style]}
+    />
+  );
+}

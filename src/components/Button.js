@@ -1,0 +1,69 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing, tones } from '../constants/theme';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+const VARIANTS = {
+  primary: { background: colors.action, foreground: colors.onAction },
+  secondary: tones.blue,
+  neutral: tones.grey,
+  danger: { background: colors.danger, foreground: colors.onAction },
+  plain: { background: colors.transparent, foreground: colors.actionText },
+};
+
+export default function Button({
+  label,
+  icon: Icon,
+  variant = 'primary',
+  isCompact = false,
+  isBusy = false,
+  onPress,
+  style,
+  ...touchableProps
+}) {
+  const { background, foreground } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      {...touchableProps}
+      onPress={() => !isBusy && onPress()}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        { backgroundColor: background },
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator color={foreground} />}
+      {!isBusy && Icon && (
+        <Icon size={isCompact ? 18 : 20} color={foreground} />
+      )}
+      <AppText
+        variant={isCompact ? 'control' : 'strong'}
+        color={foreground}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  compact: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { sizes, tones } from '../constants/theme';
+
+export default function IconTile({
+  icon: Icon,
+  tone = 'blue',
+  size = sizes.iconTile,
+}) {
+  const { background, foreground } = tones[tone];
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: size * 0.28,
+          backgroundColor: background,
+        },
+      ]}
+    >
+      <Icon size={Math.round(size * 0.52)} color={foreground} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

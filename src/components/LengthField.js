@@ -1,0 +1,108 @@
+import { useContext, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { typography } from '../constants/theme';
+import { formatLength } from '../domain/units/formatLength';
+import { parseLength } from '../domain/units/parseLength';
+import { useUnits } from '../hooks/useUnits';
+import FieldFrame from './form/FieldFrame';
+import FieldInput from './form/FieldInput';
+import { FormContext } from './form/formContext';
+
+/** Returns how `text` will be read, when that differs from how it is written. */
+function describeInterpretation(text, units, lengthKind) {
+  const { lengthMm } = parseLength(text, { units, lengthKind });
+  const formatted =
+    lengthMm === undefined ? text : formatLength(lengthMm, units);
+  return formatted === text ? undefined : `= ${formatted}`;
+}
+
+/**
+ * A length as text, typed on the keypad that the enclosing Screen or Sheet docks.
+ * The first key replaces the text. `onBlur` is called when the keypad leaves.
+ */
+export default function LengthField({
+  label,
+  value,
+  onChangeText,
+  onBlur,
+  lengthKind = 'room',
+  hint,
+  error,
+  style,
+  ...inputProps
+}) {
+  const units = useUnits();
+  const form = useContext(FormContext);
+  const frameRef = useRef(null);
+  const inputRef = useRef(null);
+  const callbacks = useRef(null);
+  callbacks.current = { onChangeText, onBlur };
+  const [hasTyped, setHasTyped] = useState(false);
+  const isActive = useStore(form, state => state.activeFrameRef === frameRef);
+  const nextInputRef = useStore(
+    form,
+    ({ lengthInputRefs }) =>
+      lengthInputRefs[lengthInputRefs.indexOf(inputRef) + 1],
+  );
+
+  useEffect(() => form.getState().addLengthInput(inputRef), [form]);
+
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    return () => {
+      setHasTyped(false);
+      form.setState({ keypadField: null });
+      callbacks.current.onBlur?.();
+    };
+  }, [form, isActive]);
+
+  useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+    function close() {
+      Keyboard.dismiss();
+      form.setState({ activeFrameRef: null });
+    }
+    form.setState({
+      keypadField: {
+        value: hasTyped ? value : '',
+        onChangeText(text) {
+          setHasTyped(true);
+          callbacks.current.onChangeText(text);
+        },
+        submitLabel: nextInputRef ? 'Next' : 'Done',
+        onSubmit: nextInputRef ? () => nextInputRef.current.focus() : close,
+        close,
+      },
+    });
+  }, [form, isActive, hasTyped, value, nextInputRef]);
+
+  return (
+    <FieldFrame
+      ref={frameRef}
+      label={label}
+      hint={describeInterpretation(value, units, lengthKind) ?? hint}
+      error={error}
+      isActive={isActive}
+      onPress={() => inputRef.current.focus()}
+      style={style}
+    >
+      <FieldInput
+        ref={inputRef}
+        aria-label={label}
+        showSoftInputOnFocus={false}
+        selectTextOnFocus
+        autoCorrect={false}
+        {...inputProps}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => form.setState({ activeFrameRef: frameRef })}
+        style={typography.measurement}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,82 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+function Message({ message: { message, type, action } }) {
+  const isError = type === 'danger';
+  const Icon = isError ? CircleAlert : Info;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  function runAction() {
+    hideMessage();
+    action.onPress();
+  }
+
+  return (
+    <View role="alert" style={[styles.message, isError && styles.error]}>
+      <Icon size={20} color={colors.onAction} />
+      <AppText variant="control" color={colors.onAction} style={styles.text}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <AppText variant="strong" color={colors.onAction}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/** Shows the messages of `messages.js` just below the header, above any sheet. */
+export default function MessageHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.host,
+        { top: insets.top + sizes.touchTarget + spacing.xl + spacing.xs },
+      ]}
+    >
+      <FlashMessage position="top" MessageComponent={Message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    bottom: 0,
+    width: '92%',
+    maxWidth: 520,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  message: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.text,
+    ...shadows.floating,
+  },
+  error: { backgroundColor: colors.danger },
+  text: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+});

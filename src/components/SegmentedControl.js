@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+/** `options` is a list of `{ value, label }`; `label` names the whole group. */
+export default function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}) {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="control"
+                color={isSelected ? colors.actionText : colors.textSecondary}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radii.field,
+    backgroundColor: colors.border,
+  },
+  target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.field - 2,
+  },
+  selected: { backgroundColor: colors.card, ...shadows.card },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,35 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useStores } from '../hooks/useStores';
+import Banner from './Banner';
+
+function StorageBanner({ storage }) {
+  const hasUnsavedChanges = useStore(
+    storage.status,
+    status => status.hasUnsavedChanges,
+  );
+  return (
+    hasUnsavedChanges && (
+      <Banner
+        tone="red"
+        icon={TriangleAlert}
+        title="Changes not saved yet"
+        message="Free up storage on this phone and keep Seamline open."
+        actionLabel="Retry"
+        onAction={storage.flush}
+        style={styles.banner}
+      />
+    )
+  );
+}
+
+/** Shows that a write failed. It renders nothing while no account is signed in. */
+export default function UnsavedBanner() {
+  const stores = useStores();
+  return stores && <StorageBanner storage={stores.storage} />;
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: 0 },
+});

@@ -1,0 +1,8 @@
+export const DEFAULT_TOOLBAR = [
+  'draw',
+  'rectangle',
+  'lShape',
+  'product',
+  'cutSheet',
+  'view3d',
+];

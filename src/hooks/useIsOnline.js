@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+import { useServices } from './useServices';
+
+export function useIsOnline() {
+  const { network } = useServices();
+  return useSyncExternalStore(network.subscribe, network.isOnline);
+}

@@ -1,0 +1,22 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+
+export const StoresContext = createContext(null);
+
+export function useStores() {
+  return useContext(StoresContext);
+}
+
+const createStoreHook = storeName =>
+  function useNamedStore(selector) {
+    return useStore(useStores()[storeName], selector);
+  };
+
+export const useCatalogStore = createStoreHook('catalog');
+export const useEditorStore = createStoreHook('editor');
+export const useEntitlementStore = createStoreHook('entitlement');
+export const useMeterStore = createStoreHook('meter');
+export const useProjectsStore = createStoreHook('projects');
+export const useRollPlansStore = createStoreHook('rollPlans');
+export const useSettingsStore = createStoreHook('settings');
+export const useTagsStore = createStoreHook('tags');

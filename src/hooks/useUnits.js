@@ -1,0 +1,5 @@
+import { useSettingsStore } from './useStores';
+
+export function useUnits() {
+  return useSettingsStore(settings => settings.units);
+}

@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import ProjectLoader from './ProjectLoader';
+import { SCREENS } from './screens';
+
+const Stack = createNativeStackNavigator();
+const SCREEN_OPTIONS = { headerShown: false };
+
+function renderScreenLayout({ route, children }) {
+  const projectId = route.params?.projectId;
+  return projectId ? (
+    <ProjectLoader key={projectId} projectId={projectId}>
+      {children}
+    </ProjectLoader>
+  ) : (
+    children
+  );
+}
+
+export default function AppNavigator() {
+  return (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
+    >
+      {SCREENS.map(screen => (
+        <Stack.Screen key={screen.name} {...screen} />
+      ))}
+    </Stack.Navigator>
+  );
+}

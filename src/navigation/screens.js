@@ -1,0 +1,10 @@
+// The first screen is the initial route. Each module is evaluated on first use.
+// No screen uses a native modal presentation, which would cover the SheetHost.
+import { ROUTES } from './routes';
+
+export const SCREENS = [
+  {
+    name: ROUTES.settings,
+    getComponent: () => require('../screens/Settings/SettingsScreen').default,
+  },
+];

@@ -1,0 +1,29 @@
+import { camera } from './camera';
+import { documentPicker } from './documentPicker';
+import { files } from './files';
+import { createHaptics } from './haptics';
+import { imagePicker } from './imagePicker';
+import { images } from './images';
+import { createKeyValueStore } from './keyValueStore';
+import { createNetwork } from './network';
+import { permissions } from './permissions';
+import { photoLibrary } from './photoLibrary';
+import { share } from './share';
+
+/** The phone's capabilities. An entry point adds the account services. */
+export function createDeviceServices() {
+  return {
+    camera,
+    documentPicker,
+    files,
+    haptics: createHaptics(),
+    imagePicker,
+    images,
+    keyValueStore: createKeyValueStore(),
+    locale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    network: createNetwork(),
+    permissions,
+    photoLibrary,
+    share,
+  };
+}

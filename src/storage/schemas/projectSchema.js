@@ -1,0 +1,62 @@
+import * as v from 'valibot';
+import {
+  MAX_NAME_LENGTH,
+  MAX_PHOTO_COUNT,
+  MAX_ROOM_COUNT,
+} from '../../constants/limits';
+import {
+  allowNull,
+  dateField,
+  idField,
+  schemaVersionField,
+  sizeField,
+} from './fields';
+import { productSchema } from './productSchema';
+import { doorSchema, roomSchema } from './roomSchema';
+import { stairsSchema } from './stairsSchema';
+
+const planSchema = v.looseObject({
+  levels: v.pipe(
+    v.array(v.looseObject({ id: idField, name: v.string() })),
+    v.minLength(1),
+  ),
+  rooms: v.pipe(v.array(roomSchema), v.maxLength(MAX_ROOM_COUNT)),
+  doors: v.array(doorSchema),
+  stairs: v.array(stairsSchema),
+  products: v.array(productSchema),
+  firstCutKey: allowNull(v.string()),
+});
+
+const photoSchema = v.looseObject({
+  id: idField,
+  path: v.string(),
+  takenAt: dateField,
+  savedToLibrary: v.boolean(),
+  caption: allowNull(v.string()),
+  roomId: allowNull(idField),
+  isInReport: v.boolean(),
+});
+
+const snapshotSchema = v.looseObject({
+  id: idField,
+  path: v.string(),
+  createdAt: dateField,
+});
+
+export const projectSchema = v.looseObject({
+  schemaVersion: schemaVersionField,
+  id: idField,
+  name: v.pipe(v.string(), v.minLength(1), v.maxLength(MAX_NAME_LENGTH)),
+  customerName: allowNull(v.string()),
+  siteAddress: allowNull(v.string()),
+  phone: allowNull(v.string()),
+  notes: allowNull(v.string()),
+  tagIds: v.array(idField),
+  createdAt: dateField,
+  updatedAt: dateField,
+  plan: planSchema,
+  outlineDraft: allowNull(v.looseObject({})),
+  photos: v.pipe(v.array(photoSchema), v.maxLength(MAX_PHOTO_COUNT)),
+  snapshots: v.array(snapshotSchema),
+  pricing: v.looseObject({ currency: v.string(), taxPct: sizeField }),
+});

@@ -1,0 +1,68 @@
+import { createStore } from 'zustand/vanilla';
+import { MAX_UNDO_STEP_COUNT } from '../constants/limits';
+
+const EMPTY_HISTORY = { projectId: null, pastPlans: [], futurePlans: [] };
+
+/** Applies plan edits and keeps the undo history of the last edited project. */
+export function createEditorStore({ projects }) {
+  return createStore((set, get) => {
+    const getPlan = projectId =>
+      projects.getState().projectsById[projectId].plan;
+    const getHistory = projectId =>
+      get().projectId === projectId ? get() : EMPTY_HISTORY;
+
+    function savePlan(projectId, plan, history) {
+      projects
+        .getState()
+        .updateProject(projectId, project => ({ ...project, plan }));
+      set({ projectId, ...history });
+    }
+
+    return {
+      ...EMPTY_HISTORY,
+
+      /**
+       * Runs `edit(plan)` and returns its result. A result with a changed `plan`
+       * is saved as one undo step; a refusal changes nothing.
+       */
+      applyEdit(projectId, edit) {
+        const plan = getPlan(projectId);
+        const result = edit(plan);
+        if (!result.errorCode && result.plan !== plan) {
+          savePlan(projectId, result.plan, {
+            pastPlans: [...getHistory(projectId).pastPlans, plan].slice(
+              -MAX_UNDO_STEP_COUNT,
+            ),
+            futurePlans: [],
+          });
+        }
+        return result;
+      },
+
+      undo(projectId) {
+        const { pastPlans, futurePlans } = getHistory(projectId);
+        if (pastPlans.length > 0) {
+          savePlan(projectId, pastPlans.at(-1), {
+            pastPlans: pastPlans.slice(0, -1),
+            futurePlans: [...futurePlans, getPlan(projectId)],
+          });
+        }
+      },
+
+      redo(projectId) {
+        const { pastPlans, futurePlans } = getHistory(projectId);
+        if (futurePlans.length > 0) {
+          savePlan(projectId, futurePlans.at(-1), {
+            pastPlans: [...pastPlans, getPlan(projectId)],
+            futurePlans: futurePlans.slice(0, -1),
+          });
+        }
+      },
+
+      /** Call after a plan is replaced from outside the editor, as by an import. */
+      clearHistory() {
+        set(EMPTY_HISTORY);
+      },
+    };
+  });
+}

@@ -1,0 +1,47 @@
+import { createAccountStorage } from '../storage/createAccountStorage';
+import { createEditorStore } from './createEditorStore';
+import { createProjectsStore } from './createProjectsStore';
+import { createSettingsStore } from './createSettingsStore';
+
+// In dependency order: each factory receives the stores that are listed before it.
+const STORE_FACTORIES = {
+  settings: createSettingsStore,
+  projects: createProjectsStore,
+  editor: createEditorStore,
+};
+
+/** Builds the stores of one account. Await `load()` before showing its data. */
+export function createStores({ services, accountId }) {
+  const storage = createAccountStorage({
+    keyValueStore: services.keyValueStore,
+    accountId,
+  });
+  const stores = {};
+  for (const [name, createNamedStore] of Object.entries(STORE_FACTORIES)) {
+    stores[name] = createNamedStore({
+      services,
+      accountId,
+      storage,
+      ...stores,
+    });
+  }
+
+  return {
+    ...stores,
+    accountId,
+    storage,
+
+    async load() {
+      for (const store of Object.values(stores)) {
+        await store.getState().load?.();
+      }
+    },
+
+    dispose() {
+      for (const store of Object.values(stores)) {
+        store.getState().dispose?.();
+      }
+      return storage.dispose();
+    },
+  };
+}
