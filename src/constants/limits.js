@@ -9,6 +9,7 @@ export const MAX_WALL_LENGTH_MM = 100000;
 export const MAX_STEP_COUNT = 100;
 export const MAX_STAIRS_COUNT = 50;
 export const MAX_PHOTO_COUNT = 500;
+export const MAX_CATALOG_PRODUCT_COUNT = 1000;
 export const MAX_WASTE_PCT = 100;
 export const MAX_UNDO_STEP_COUNT = 100;
 export const MAX_FREE_PROJECT_COUNT = 2;

@@ -1,4 +1,5 @@
 import { createAccountStorage } from '../storage/createAccountStorage';
+import { createCatalogStore } from './createCatalogStore';
 import { createEditorStore } from './createEditorStore';
 import { createProjectsStore } from './createProjectsStore';
 import { createSettingsStore } from './createSettingsStore';
@@ -6,6 +7,7 @@ import { createSettingsStore } from './createSettingsStore';
 // In dependency order: each factory receives the stores that are listed before it.
 const STORE_FACTORIES = {
   settings: createSettingsStore,
+  catalog: createCatalogStore,
   projects: createProjectsStore,
   editor: createEditorStore,
 };

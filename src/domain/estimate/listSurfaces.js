@@ -1,5 +1,6 @@
 import { computeRoomArea } from '../plan/roomGeometry';
 import { computeStairsArea } from '../stairs/computeStairsArea';
+import { listWallTileAreas } from '../wallStack/listWallTileAreas';
 
 /**
  * Lists everything that can be covered: each room's floor, its walls once for
@@ -13,6 +14,12 @@ export function listSurfaces(plan) {
       productId: room.productId,
       areaMm2: computeRoomArea(plan, room),
     },
+    ...listWallTileAreas(plan, room).map(({ productId, areaMm2 }) => ({
+      kind: 'walls',
+      source: room,
+      productId,
+      areaMm2,
+    })),
   ]);
   const stairsSurfaces = plan.stairs.map(stairs => ({
     kind: 'stairs',

@@ -1,10 +1,14 @@
 import * as v from 'valibot';
+import { getBoxCoverageMm2 } from '../../domain/products/computeBoxCount';
+import { isRollProduct } from '../../domain/products/isRollProduct';
+import { PRODUCT_TYPES } from '../../domain/products/productTypes';
 import { allowNull, idField, positiveField, sizeField } from './fields';
+import { productPricingSchema } from './pricingSchema';
 
-export const productSchema = v.looseObject({
+const productFieldsSchema = v.looseObject({
   id: idField,
   name: v.string(),
-  type: v.picklist(['carpet', 'vinyl', 'tile', 'wood', 'laminate']),
+  type: v.picklist(PRODUCT_TYPES),
   color: v.pipe(v.string(), v.hexColor()),
   rollWidthMm: allowNull(positiveField),
   unitLenMm: allowNull(positiveField),
@@ -18,6 +22,11 @@ export const productSchema = v.looseObject({
   underlayer: allowNull(
     v.looseObject({ name: v.string(), coverageMm2: positiveField }),
   ),
-  pricing: allowNull(v.looseObject({})),
+  pricing: allowNull(productPricingSchema),
   rollOptions: allowNull(v.looseObject({})),
 });
+
+export const productSchema = v.pipe(
+  productFieldsSchema,
+  v.check(product => isRollProduct(product) || getBoxCoverageMm2(product) > 0),
+);

@@ -4,13 +4,8 @@ import {
   MAX_PHOTO_COUNT,
   MAX_ROOM_COUNT,
 } from '../../constants/limits';
-import {
-  allowNull,
-  dateField,
-  idField,
-  schemaVersionField,
-  sizeField,
-} from './fields';
+import { allowNull, dateField, idField, schemaVersionField } from './fields';
+import { estimatePricingFields } from './pricingSchema';
 import { productSchema } from './productSchema';
 import { doorSchema, roomSchema } from './roomSchema';
 import { stairsSchema } from './stairsSchema';
@@ -58,5 +53,5 @@ export const projectSchema = v.looseObject({
   outlineDraft: allowNull(v.looseObject({})),
   photos: v.pipe(v.array(photoSchema), v.maxLength(MAX_PHOTO_COUNT)),
   snapshots: v.array(snapshotSchema),
-  pricing: v.looseObject({ currency: v.string(), taxPct: sizeField }),
+  pricing: v.looseObject(estimatePricingFields),
 });
