@@ -21,6 +21,8 @@ module.exports = {
       ...transformOptions,
       displayName: 'logic',
       testEnvironment: 'node',
+      // The view fakes import react-native, whose entry point reads __DEV__.
+      globals: { __DEV__: true },
       testMatch: matchTests([
         'src/domain',
         'src/storage',
