@@ -1,3 +1,4 @@
+import { createFakeBluetooth } from './bluetooth.fake';
 import { createFakeAccountServices } from './createFakeAccountServices';
 import { createFakeMediaServices } from './createFakeMediaServices';
 import { createFakeHaptics } from './haptics.fake';
@@ -10,6 +11,7 @@ export function createFakeServices({ account, locale = 'en-GB' } = {}) {
   return {
     ...createFakeAccountServices({ account }),
     ...createFakeMediaServices(),
+    bluetooth: createFakeBluetooth(),
     haptics: createFakeHaptics(),
     keyValueStore: createFakeKeyValueStore(),
     locale,

@@ -15,6 +15,7 @@ const createStoreHook = storeName =>
 export const useCatalogStore = createStoreHook('catalog');
 export const useEditorStore = createStoreHook('editor');
 export const useEntitlementStore = createStoreHook('entitlement');
+export const useMeasuringStore = createStoreHook('measuring');
 export const useMeterStore = createStoreHook('meter');
 export const useProjectsStore = createStoreHook('projects');
 export const useRollPlansStore = createStoreHook('rollPlans');

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMeterLifecycle } from '../hooks/useMeterLifecycle';
 import ProjectLoader from './ProjectLoader';
 import { SCREENS } from './screens';
 
@@ -17,6 +18,7 @@ function renderScreenLayout({ route, children }) {
 }
 
 export default function AppNavigator() {
+  useMeterLifecycle();
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}

@@ -7,4 +7,9 @@ export const SCREENS = [
     name: ROUTES.settings,
     getComponent: () => require('../screens/Settings/SettingsScreen').default,
   },
+  {
+    name: ROUTES.meterPairing,
+    getComponent: () =>
+      require('../screens/MeterPairing/MeterPairingScreen').default,
+  },
 ];

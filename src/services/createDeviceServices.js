@@ -1,3 +1,4 @@
+import { createBluetooth } from './bluetooth';
 import { camera } from './camera';
 import { documentPicker } from './documentPicker';
 import { files } from './files';
@@ -13,6 +14,7 @@ import { share } from './share';
 /** The phone's capabilities. An entry point adds the account services. */
 export function createDeviceServices() {
   return {
+    bluetooth: createBluetooth(),
     camera,
     documentPicker,
     files,

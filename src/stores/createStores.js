@@ -3,6 +3,8 @@ import { createCatalogStore } from './createCatalogStore';
 import { createEditorStore } from './createEditorStore';
 import { createProjectsStore } from './createProjectsStore';
 import { createSettingsStore } from './createSettingsStore';
+import { createMeasuringStore } from './meter/createMeasuringStore';
+import { createMeterStore } from './meter/createMeterStore';
 
 // In dependency order: each factory receives the stores that are listed before it.
 const STORE_FACTORIES = {
@@ -10,6 +12,8 @@ const STORE_FACTORIES = {
   catalog: createCatalogStore,
   projects: createProjectsStore,
   editor: createEditorStore,
+  meter: createMeterStore,
+  measuring: createMeasuringStore,
 };
 
 /** Builds the stores of one account. Await `load()` before showing its data. */

@@ -32,6 +32,7 @@ export function createDefaultSettings(locale) {
     },
     lastBackupAt: null,
     meter: null,
+    isContinuousMeasuring: false,
     pendingSyncFields: [],
   };
 }

@@ -25,5 +25,6 @@ export const settingsSchema = v.object({
   }),
   lastBackupAt: allowNull(dateField),
   meter: allowNull(v.looseObject({ deviceId: v.string(), name: v.string() })),
+  isContinuousMeasuring: v.optional(v.boolean(), false),
   pendingSyncFields: v.array(v.string()),
 });

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../constants/theme';
+import { useMeterStore } from '../hooks/useStores';
+import { ROUTES } from '../navigation/routes';
+import IconButton from './IconButton';
+import { METER_STATUSES } from './meter/meterStatuses';
+
+/** The header's status dot, which opens pairing. */
+export default function MeterStatusButton() {
+  const navigation = useNavigation();
+  const status = useMeterStore(state => state.status);
+  const { label, icon, dotColor } = METER_STATUSES[status];
+  return (
+    <IconButton
+      icon={icon}
+      label={`Laser meter: ${label}`}
+      variant="header"
+      onPress={() => navigation.navigate(ROUTES.meterPairing)}
+    >
+      <View style={[styles.dot, { backgroundColor: dotColor }]} />
+    </IconButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: {
+    position: 'absolute',
+    top: 1,
+    right: 1,
+    width: 13,
+    height: 13,
+    borderWidth: 2,
+    borderRadius: radii.round,
+    borderColor: colors.onHeader,
+  },
+});

@@ -1,0 +1,76 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import {
+  useMeasuringStore,
+  useMeterStore,
+  useStores,
+} from '../../hooks/useStores';
+import { useUnits } from '../../hooks/useUnits';
+import ContinuousSwitch from './ContinuousSwitch';
+import { describeFeedback } from './describeFeedback';
+import FeedbackCard from './FeedbackCard';
+
+const VALUE_DURATION_MS = 1800;
+const REFUSAL_DURATION_MS = 5000;
+const PENDING_FEEDBACK = { kind: 'pending' };
+
+/**
+ * The editor's one listener for shots, and their feedback over the canvas.
+ * `bottomInset` is the height of the canvas that a panel covers.
+ */
+export default function MeterOverlay({ bottomInset = 0 }) {
+  const units = useUnits();
+  const { startListening, stopListening, confirmReading, dismissFeedback } =
+    useStores().measuring.getState();
+  const isConnected = useMeterStore(state => state.status === 'connected');
+  const hasTarget = useMeasuringStore(state => state.target !== null);
+  const feedback = useMeasuringStore(
+    state => state.feedback ?? (state.isPending ? PENDING_FEEDBACK : null),
+  );
+  const content = feedback && describeFeedback(feedback, units);
+  const isTransient =
+    feedback && feedback !== PENDING_FEEDBACK && !content.isConfirmation;
+
+  useFocusEffect(
+    useCallback(() => {
+      startListening();
+      return stopListening;
+    }, [startListening, stopListening]),
+  );
+
+  useEffect(() => {
+    if (!isTransient) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      dismissFeedback,
+      feedback.kind === 'applied' ? VALUE_DURATION_MS : REFUSAL_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [feedback, isTransient, dismissFeedback]);
+
+  return (
+    <View style={[styles.overlay, { bottom: bottomInset + spacing.sm }]}>
+      {content ? (
+        <FeedbackCard
+          content={content}
+          onConfirm={confirmReading}
+          onDismiss={dismissFeedback}
+        />
+      ) : (
+        isConnected && hasTarget && <ContinuousSwitch />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+});
