@@ -1,0 +1,59 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { createRoot } from 'react-dom/client';
+import { emulators } from '../firebase.dev.json';
+import App from '../src/App';
+import { createKeyValueStore } from '../src/services/keyValueStore';
+import { createBrowserMediaServices } from './browser/createBrowserMediaServices';
+import { createPreview } from './browser/createPreview';
+import { installBackButton } from './browser/installBackButton';
+import { installOfflineSwitch } from './browser/installOfflineSwitch';
+import ControlPanel from './controlPanel/ControlPanel';
+import { createEmulatorServices } from './createEmulatorServices';
+import { createFakeServices } from './createFakeServices';
+import { createFakeKeyValueStore } from './keyValueStore.fake';
+
+async function createBrowserServices() {
+  const fakeServices = createFakeServices({ locale: navigator.language });
+  installOfflineSwitch(fakeServices.network);
+  const mediaServices = await createBrowserMediaServices();
+  return {
+    ...fakeServices,
+    ...mediaServices,
+    ...createEmulatorServices({
+      host: emulators.auth.host,
+      ports: {
+        auth: emulators.auth.port,
+        firestore: emulators.firestore.port,
+        functions: emulators.functions.port,
+      },
+      persistence: browserLocalPersistence,
+    }),
+    keyValueStore: createFakeKeyValueStore(createKeyValueStore()),
+  };
+}
+
+async function startPreview() {
+  const services = await createBrowserServices();
+  let appRoot = null;
+  function mountApp() {
+    appRoot = createRoot(document.getElementById('root'));
+    appRoot.render(<App services={services} />);
+  }
+  const preview = createPreview({
+    services,
+    mountApp,
+    unmountApp: () => appRoot.unmount(),
+    pressBack: installBackButton(),
+  });
+  mountApp();
+
+  const panelElement = window.parent.document.getElementById('control-panel');
+  if (panelElement) {
+    createRoot(panelElement).render(
+      <ControlPanel services={services} preview={preview} />,
+    );
+  }
+  return preview;
+}
+
+window.previewReady = startPreview();

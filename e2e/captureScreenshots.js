@@ -1,0 +1,69 @@
+// Usage: npm run screenshots [-- feature...] [small | phone | tablet]
+import fs from 'node:fs';
+import path from 'node:path';
+import { runScript } from '../scripts/runScript';
+import { VIEWPORTS, closeApps, closeBrowser, openApp } from './support/openApp';
+
+const SCENARIO_DIRECTORY = path.join(__dirname, 'screenshots');
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../screenshots');
+// Longer than the sheet and list transitions.
+const TRANSITION_TIMEOUT_MS = 500;
+
+async function runScenario(feature, viewport) {
+  let latestApp;
+  async function capture(app, name) {
+    const outputPath = path.join(
+      OUTPUT_DIRECTORY,
+      viewport,
+      `${feature}-${name}.png`,
+    );
+    await app.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+    await app.page.screenshot({ path: outputPath });
+    console.log(path.relative(process.cwd(), outputPath));
+  }
+  try {
+    await require(path.join(SCENARIO_DIRECTORY, feature)).default({
+      viewport,
+      capture,
+      async openApp(options) {
+        latestApp = await openApp({ ...options, viewport, pixelRatio: 2 });
+        return latestApp;
+      },
+    });
+  } catch (error) {
+    if (latestApp && !latestApp.page.isClosed()) {
+      await capture(latestApp, 'FAILED');
+    }
+    throw error;
+  } finally {
+    await closeApps();
+  }
+}
+
+runScript(async () => {
+  const filters = process.argv.slice(2);
+  const viewports = Object.keys(VIEWPORTS);
+  const features = fs
+    .readdirSync(SCENARIO_DIRECTORY)
+    .map(name => path.parse(name).name);
+  const knownFilters = [...features, ...viewports];
+  const unknownFilter = filters.find(filter => !knownFilters.includes(filter));
+  if (unknownFilter) {
+    throw new Error(
+      `Unknown argument "${unknownFilter}"; expected one of: ${knownFilters.join(', ')}.`,
+    );
+  }
+  const applyFilters = names => {
+    const matches = names.filter(name => filters.includes(name));
+    return matches.length > 0 ? matches : names;
+  };
+  for (const feature of applyFilters(features)) {
+    for (const viewport of applyFilters(viewports)) {
+      await runScenario(feature, viewport).catch(error => {
+        console.error(`Scenario ${feature} failed at ${viewport}:`, error);
+        process.exitCode = 1;
+      });
+    }
+  }
+  await closeBrowser();
+});

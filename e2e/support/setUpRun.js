@@ -1,0 +1,5 @@
+import { buildPreviewOnce } from './buildPreviewOnce';
+
+export default async function setUpRun() {
+  await buildPreviewOnce();
+}
