@@ -1,6 +1,5 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
-import { emulators } from '../firebase.dev.json';
 import App from '../src/App';
 import { createKeyValueStore } from '../src/services/keyValueStore';
 import { createBrowserMediaServices } from './browser/createBrowserMediaServices';
@@ -10,6 +9,7 @@ import { installOfflineSwitch } from './browser/installOfflineSwitch';
 import ControlPanel from './controlPanel/ControlPanel';
 import { createEmulatorServices } from './createEmulatorServices';
 import { createFakeServices } from './createFakeServices';
+import { EMULATOR_PORTS } from './emulatorPorts';
 import { createFakeKeyValueStore } from './keyValueStore.fake';
 
 async function createBrowserServices() {
@@ -20,12 +20,8 @@ async function createBrowserServices() {
     ...fakeServices,
     ...mediaServices,
     ...createEmulatorServices({
-      host: emulators.auth.host,
-      ports: {
-        auth: emulators.auth.port,
-        firestore: emulators.firestore.port,
-        functions: emulators.functions.port,
-      },
+      host: '127.0.0.1',
+      ports: EMULATOR_PORTS,
       persistence: browserLocalPersistence,
     }),
     keyValueStore: createFakeKeyValueStore(createKeyValueStore()),

@@ -12,13 +12,18 @@ import { createStores } from '../../src/stores/createStores';
 async function writeAccountData(
   services,
   accountId,
-  { projects = [], settings },
+  { projects = [], tags = [], settings },
 ) {
   const stores = createStores({ services, accountId });
   await stores.load();
   try {
     if (settings) {
       stores.settings.getState().updateSettings(settings);
+    }
+    if (tags.length > 0) {
+      const { tags: storedTags, saveTags } = stores.tags.getState();
+      const isNew = ({ id }) => storedTags.every(tag => tag.id !== id);
+      saveTags([...storedTags, ...tags.filter(isNew)]);
     }
     await stores.projects.getState().addProjects(projects);
   } finally {
