@@ -1,0 +1,135 @@
+import { computeBounds, doBoundsOverlap } from '../geometry/bounds';
+import {
+  areNearlyParallel,
+  computeDotProduct,
+  subtractVectors,
+} from '../geometry/vector';
+import { getDoorGeometry, projectOntoWall } from './doorGeometry';
+import { getRoomBounds } from './roomGeometry';
+import { FIT_TOLERANCE_MM } from './validateRoom';
+import { findWall, listWallSegments } from './walls';
+
+const MAX_WALL_THICKNESS_MM = 600;
+
+/** Returns the length that two `{ offsetMm, widthMm }` spans share. */
+export function computeSpanOverlap(a, b) {
+  return (
+    Math.min(a.offsetMm + a.widthMm, b.offsetMm + b.widthMm) -
+    Math.max(a.offsetMm, b.offsetMm)
+  );
+}
+
+export function doesSpanFitWall({ offsetMm, widthMm }, { chordMm }) {
+  return (
+    offsetMm >= -FIT_TOLERANCE_MM &&
+    offsetMm + widthMm <= chordMm + FIT_TOLERANCE_MM
+  );
+}
+
+/**
+ * Returns `{ segment, offsetMm, widthMm, thicknessMm }` for the nearest wall of
+ * another room that backs onto the whole of the door, or null.
+ */
+export function findFacingWall(plan, door) {
+  const { room, start, end, direction, outwardNormal } = getDoorGeometry(
+    plan,
+    door,
+  );
+  const doorBounds = computeBounds([start, end]);
+  const candidates = plan.rooms
+    .filter(
+      other =>
+        other !== room &&
+        other.levelId === room.levelId &&
+        doBoundsOverlap(
+          getRoomBounds(other),
+          doorBounds,
+          MAX_WALL_THICKNESS_MM,
+        ),
+    )
+    .flatMap(listWallSegments)
+    .filter(
+      segment =>
+        segment.wall.arcRiseMm === 0 &&
+        areNearlyParallel(segment.direction, direction) &&
+        computeDotProduct(segment.outwardNormal, outwardNormal) < 0,
+    )
+    .map(segment => ({
+      segment,
+      offsetMm: projectOntoWall(end, segment),
+      widthMm: door.widthMm,
+      thicknessMm: computeDotProduct(
+        subtractVectors(end, segment.start),
+        segment.outwardNormal,
+      ),
+    }))
+    .filter(
+      facing =>
+        facing.thicknessMm > -FIT_TOLERANCE_MM &&
+        facing.thicknessMm < MAX_WALL_THICKNESS_MM &&
+        doesSpanFitWall(facing, facing.segment),
+    );
+  return candidates.sort((a, b) => a.thicknessMm - b.thicknessMm)[0] ?? null;
+}
+
+function isDoorNear(plan, door, rooms) {
+  const { room } = findWall(plan, door.wallId);
+  return rooms.some(
+    other =>
+      other.levelId === room.levelId &&
+      doBoundsOverlap(
+        getRoomBounds(other),
+        getRoomBounds(room),
+        MAX_WALL_THICKNESS_MM,
+      ),
+  );
+}
+
+/** Returns whether the facing wall has its own, no narrower, door there. */
+function isDuplicateDoor(doors, facing) {
+  return doors.some(
+    other =>
+      other.wallId === facing.segment.wall.id &&
+      other.widthMm >= facing.widthMm &&
+      computeSpanOverlap(other, facing) > facing.widthMm / 2,
+  );
+}
+
+function isFacingWallFree(doors, facing) {
+  return !doors.some(
+    other =>
+      other.wallId === facing.segment.wall.id &&
+      computeSpanOverlap(other, facing) > FIT_TOLERANCE_MM,
+  );
+}
+
+/**
+ * Returns the plan's doors with `adjoiningWallId` updated around
+ * `affectedRooms`. A door that was drawn in both of its rooms becomes one.
+ */
+export function linkDoors(plan, affectedRooms) {
+  const facingByDoor = new Map(
+    plan.doors
+      .filter(door => isDoorNear(plan, door, affectedRooms))
+      .map(door => [door, findFacingWall(plan, door)]),
+  );
+  let doors = plan.doors;
+  for (const [door, facing] of facingByDoor) {
+    if (facing && isDuplicateDoor(doors, facing)) {
+      doors = doors.filter(other => other !== door);
+    }
+  }
+  const linked = doors.map(door => {
+    if (!facingByDoor.has(door)) {
+      return door;
+    }
+    const facing = facingByDoor.get(door);
+    const adjoiningWallId =
+      facing && isFacingWallFree(doors, facing) ? facing.segment.wall.id : null;
+    return adjoiningWallId === door.adjoiningWallId
+      ? door
+      : { ...door, adjoiningWallId };
+  });
+  const isUnchanged = plan.doors.every((door, index) => door === linked[index]);
+  return isUnchanged ? plan.doors : linked;
+}
