@@ -2,6 +2,7 @@ import { createAccountStorage } from '../storage/createAccountStorage';
 import { createCatalogStore } from './createCatalogStore';
 import { createEditorStore } from './createEditorStore';
 import { createProjectsStore } from './createProjectsStore';
+import { createRollPlansStore } from './createRollPlansStore';
 import { createSettingsStore } from './createSettingsStore';
 import { createMeasuringStore } from './meter/createMeasuringStore';
 import { createMeterStore } from './meter/createMeterStore';
@@ -12,6 +13,7 @@ const STORE_FACTORIES = {
   catalog: createCatalogStore,
   projects: createProjectsStore,
   editor: createEditorStore,
+  rollPlans: createRollPlansStore,
   meter: createMeterStore,
   measuring: createMeasuringStore,
 };

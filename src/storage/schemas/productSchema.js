@@ -4,6 +4,7 @@ import { isRollProduct } from '../../domain/products/isRollProduct';
 import { PRODUCT_TYPES } from '../../domain/products/productTypes';
 import { allowNull, idField, positiveField, sizeField } from './fields';
 import { productPricingSchema } from './pricingSchema';
+import { productRollOptionsSchema } from './rollPlanSchema';
 
 const productFieldsSchema = v.looseObject({
   id: idField,
@@ -23,7 +24,7 @@ const productFieldsSchema = v.looseObject({
     v.looseObject({ name: v.string(), coverageMm2: positiveField }),
   ),
   pricing: allowNull(productPricingSchema),
-  rollOptions: allowNull(v.looseObject({})),
+  rollOptions: allowNull(productRollOptionsSchema),
 });
 
 export const productSchema = v.pipe(

@@ -8,6 +8,7 @@ import {
   positiveField,
   sizeField,
 } from './fields';
+import { roomRollOptionsSchema } from './rollPlanSchema';
 
 const wallSchema = v.looseObject({
   id: idField,
@@ -52,7 +53,7 @@ export const roomSchema = v.pipe(
     isGapAccepted: v.boolean(),
     cutouts: v.array(cutoutSchema),
     layout: allowNull(layoutSchema),
-    rollOptions: allowNull(v.looseObject({})),
+    rollOptions: allowNull(roomRollOptionsSchema),
   }),
   v.check(room => room.walls.length === room.vertices.length),
 );

@@ -1,0 +1,63 @@
+import { EPSILON_MM, roundUpToRepeat } from './rollRules';
+
+/** Returns `owner/strip`, or `owner/strip/part` for a strip's smaller parts. */
+export function getPieceKey({ roomId, stairsId, stripIndex, partIndex }) {
+  const stripKey = `${roomId ?? stairsId}/${stripIndex}`;
+  return partIndex > 0 ? `${stripKey}/${partIndex}` : stripKey;
+}
+
+export function comparePiecesBySize(a, b) {
+  return (
+    Math.round(b.lengthMm * b.widthMm - a.lengthMm * a.widthMm) ||
+    a.stripIndex - b.stripIndex ||
+    a.partIndex - b.partIndex
+  );
+}
+
+/** Returns the cut that holds `pieces`. Its id is its largest piece's key. */
+export function createCut(pieces, rules) {
+  let largest = pieces[0];
+  let endMm = 0;
+  let minAcrossMm = Infinity;
+  let maxAcrossMm = 0;
+  for (const piece of pieces) {
+    largest = comparePiecesBySize(piece, largest) < 0 ? piece : largest;
+    endMm = Math.max(endMm, piece.rollAlongMm + piece.lengthMm);
+    minAcrossMm = Math.min(minAcrossMm, piece.rollAcrossMm);
+    maxAcrossMm = Math.max(maxAcrossMm, piece.rollAcrossMm + piece.widthMm);
+  }
+  return {
+    id: getPieceKey(largest),
+    lengthMm: roundUpToRepeat(endMm, rules),
+    widthMm: Math.min(rules.rollWidthMm, maxAcrossMm - minAcrossMm),
+    pieces,
+  };
+}
+
+/** Splits pieces laid on one roll at every line that no piece crosses. */
+export function splitIntoCuts(pieces, rules) {
+  const sortedPieces = [...pieces].sort(
+    (a, b) => a.rollAlongMm - b.rollAlongMm || a.rollAcrossMm - b.rollAcrossMm,
+  );
+  const piecesByCut = [];
+  let startMm = 0;
+  let endMm = 0;
+  for (const piece of sortedPieces) {
+    if (piece.rollAlongMm >= endMm - EPSILON_MM) {
+      startMm = piece.rollAlongMm;
+      piecesByCut.push([]);
+    }
+    piecesByCut[piecesByCut.length - 1].push({
+      ...piece,
+      rollAlongMm: piece.rollAlongMm - startMm,
+    });
+    const pieceEndMm =
+      piece.rollAlongMm + roundUpToRepeat(piece.lengthMm, rules);
+    endMm = Math.max(endMm, pieceEndMm);
+  }
+  return piecesByCut.map(cutPieces => createCut(cutPieces, rules));
+}
+
+export function sumLengths(items) {
+  return items.reduce((totalMm, item) => totalMm + item.lengthMm, 0);
+}

@@ -1,0 +1,36 @@
+import { useEffect, useMemo } from 'react';
+import { showNotice } from '../components/messages';
+import { getRollPlans } from '../domain/rollPlan/getRollPlans';
+import { useProject } from './useProject';
+import { useRollPlansStore, useStores } from './useStores';
+
+/**
+ * Returns `{ rollPlan, isOptimizing, savingMm }` by product id for the current
+ * plan. `shouldCompareMethods` also finds `savingMm` for Standard products.
+ */
+export default function useRollPlans(
+  projectId,
+  { shouldCompareMethods = false } = {},
+) {
+  const store = useStores().rollPlans;
+  const { plan } = useProject(projectId);
+  const searchResults = useRollPlansStore(
+    state => state.resultsByProjectId[projectId],
+  );
+  const rollPlans = useMemo(
+    () => getRollPlans(plan, searchResults),
+    [plan, searchResults],
+  );
+
+  useEffect(() => {
+    const { requestSearches, clearMissingFirstCut } = store.getState();
+    requestSearches(projectId, { shouldCompareMethods });
+    if (clearMissingFirstCut(projectId)) {
+      showNotice(
+        'The first cut is no longer in the plan, so its star was cleared.',
+      );
+    }
+  }, [store, projectId, shouldCompareMethods, rollPlans]);
+
+  return rollPlans;
+}

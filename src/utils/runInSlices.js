@@ -1,0 +1,22 @@
+const SLICE_BUDGET_MS = 8;
+
+const waitForNextTask = () => new Promise(resolve => setTimeout(resolve, 0));
+
+/**
+ * Steps through `iterator` in short slices, returning to the event loop before
+ * each. Resolves to its return value, or to null once `isCancelled()` is true.
+ */
+export async function runInSlices(iterator, isCancelled) {
+  let step = { done: false };
+  while (!step.done) {
+    await waitForNextTask();
+    if (isCancelled()) {
+      return null;
+    }
+    const deadlineMs = Date.now() + SLICE_BUDGET_MS;
+    do {
+      step = iterator.next();
+    } while (!step.done && Date.now() < deadlineMs);
+  }
+  return step.value;
+}
