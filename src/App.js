@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from './components/ErrorBoundary';
 import MessageHost from './components/MessageHost';
 import { colors } from './constants/theme';
 import { ServicesContext } from './hooks/useServices';
@@ -24,7 +25,9 @@ export default function App({ services }) {
         <ServicesContext value={services}>
           <SessionContext value={session}>
             <StatusBar barStyle="light-content" />
-            <SessionSwitch />
+            <ErrorBoundary onError={services.crashReporter.reportError}>
+              <SessionSwitch />
+            </ErrorBoundary>
             <MessageHost />
           </SessionContext>
         </ServicesContext>

@@ -12,4 +12,13 @@ export const SCREENS = [
     getComponent: () =>
       require('../screens/MeterPairing/MeterPairingScreen').default,
   },
+  {
+    name: ROUTES.account,
+    getComponent: () => require('../screens/Account/AccountScreen').default,
+  },
+  {
+    name: ROUTES.paywall,
+    getComponent: () => require('../screens/Paywall/PaywallScreen').default,
+    options: { animation: 'slide_from_bottom' },
+  },
 ];

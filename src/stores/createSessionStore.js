@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { describeAuthError } from '../domain/account/authErrors';
 import {
+  finishAccountPurges,
+  purgeAccount,
   readLastAccount,
   writeLastAccount,
 } from '../storage/sessionRepository';
@@ -13,7 +15,7 @@ function toResult(request) {
 
 /** Who is signed in. It outlives the per-account stores. */
 export function createSessionStore({ services }) {
-  const { auth, keyValueStore } = services;
+  const { auth, backend, crashReporter, keyValueStore } = services;
   let unsubscribe = null;
 
   return createStore((set, get) => {
@@ -32,6 +34,14 @@ export function createSessionStore({ services }) {
       await writeLastAccount(keyValueStore, account).catch(() => {});
     }
 
+    async function deleteAccount(accountId, password) {
+      await auth.reauthenticate(password);
+      // The rules need the signed-in owner, so the settings are deleted first.
+      await backend.deleteSettings(accountId);
+      await auth.deleteAccount();
+      await purgeAccount(services, accountId).catch(crashReporter.reportError);
+    }
+
     return {
       status: 'loading',
       account: null,
@@ -41,6 +51,7 @@ export function createSessionStore({ services }) {
         setAccount(await readLastAccount(keyValueStore).catch(() => null));
         unsubscribe?.();
         unsubscribe = auth.subscribe(handleAuthChange);
+        finishAccountPurges(services).catch(crashReporter.reportError);
       },
 
       dispose() {
@@ -57,6 +68,9 @@ export function createSessionStore({ services }) {
         toResult(auth.sendPasswordReset(email.trim())),
 
       signOut: () => toResult(auth.signOut()),
+
+      deleteAccount: ({ password }) =>
+        toResult(deleteAccount(get().account.id, password)),
     };
   });
 }

@@ -1,17 +1,21 @@
 import { createAccountStorage } from '../storage/createAccountStorage';
 import { createCatalogStore } from './createCatalogStore';
 import { createEditorStore } from './createEditorStore';
+import { createEntitlementStore } from './createEntitlementStore';
 import { createProjectsStore } from './createProjectsStore';
 import { createRollPlansStore } from './createRollPlansStore';
 import { createSettingsStore } from './createSettingsStore';
+import { createSettingsSyncStore } from './createSettingsSyncStore';
 import { createMeasuringStore } from './meter/createMeasuringStore';
 import { createMeterStore } from './meter/createMeterStore';
 
 // In dependency order: each factory receives the stores that are listed before it.
 const STORE_FACTORIES = {
   settings: createSettingsStore,
+  settingsSync: createSettingsSyncStore,
   catalog: createCatalogStore,
   projects: createProjectsStore,
+  entitlement: createEntitlementStore,
   editor: createEditorStore,
   rollPlans: createRollPlansStore,
   meter: createMeterStore,

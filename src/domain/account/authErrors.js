@@ -1,4 +1,4 @@
-export const MIN_PASSWORD_LENGTH = 8;
+import { INVALID_EMAIL_MESSAGE } from './credentialSchemas';
 
 const UNREACHABLE = {
   field: null,
@@ -20,6 +20,7 @@ const UNKNOWN = {
 
 const REFUSALS_BY_CODE = {
   timeout: UNREACHABLE,
+  unavailable: UNREACHABLE,
   'auth/timeout': UNREACHABLE,
   'auth/network-request-failed': UNREACHABLE,
   'auth/invalid-credential': WRONG_CREDENTIAL,
@@ -29,7 +30,7 @@ const REFUSALS_BY_CODE = {
   'auth/password-does-not-meet-requirements': WEAK_PASSWORD,
   'auth/invalid-email': {
     field: 'email',
-    message: "That doesn't look like an e-mail address.",
+    message: INVALID_EMAIL_MESSAGE,
   },
   'auth/email-already-in-use': {
     field: 'email',

@@ -1,0 +1,20 @@
+const MAX_LISTED_NAME_COUNT = 3;
+
+function listNames(names) {
+  const items = names.slice(0, MAX_LISTED_NAME_COUNT).map(name => `“${name}”`);
+  if (names.length > items.length) {
+    items.push(`${names.length - items.length} more`);
+  }
+  const lastItem = items.pop();
+  return items.length > 0 ? `${items.join(', ')} and ${lastItem}` : lastItem;
+}
+
+/** Returns the confirmation text, which names the local projects that are lost. */
+export function describeAccountDeletion(projectNames) {
+  if (projectNames.length === 0) {
+    return "This deletes your account, products and settings. It can't be undone.";
+  }
+  const projectCountText =
+    projectNames.length === 1 ? '1 project' : `${projectNames.length} projects`;
+  return `This deletes your account, products and settings, and ${projectCountText} on this phone, photos included: ${listNames(projectNames)}. It can't be undone.`;
+}

@@ -1,0 +1,104 @@
+import X from 'lucide-react-native/icons/x';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import AppText from '../../components/AppText';
+import HeaderGradient from '../../components/HeaderGradient';
+import IconButton from '../../components/IconButton';
+import Logo from '../../components/Logo';
+import Touchable from '../../components/Touchable';
+import { MAX_FREE_PROJECT_COUNT } from '../../constants/limits';
+import { colors, sizes, spacing } from '../../constants/theme';
+
+const MIN_TALL_WINDOW_HEIGHT = 800;
+const DEFAULT_TAGLINE = 'Hand over the quote before you leave the house.';
+const TAGLINES_BY_FEATURE = {
+  newProject: `The free plan keeps ${MAX_FREE_PROJECT_COUNT} projects. Pro keeps every job.`,
+  snapshot: 'Show customers their new floor in 3D.',
+};
+
+/** `feature` is the locked feature that led here, if any. */
+export default function PaywallHeader({
+  feature,
+  isRestoring,
+  onRestore,
+  onClose,
+}) {
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const title = (
+    <AppText
+      role="heading"
+      variant={isTall ? 'title' : 'heading'}
+      color={colors.onHeader}
+      style={!isTall && styles.inlineTitle}
+    >
+      Seamline Pro
+    </AppText>
+  );
+
+  return (
+    <HeaderGradient style={styles.header}>
+      <View style={styles.controls}>
+        <IconButton icon={X} label="Close" variant="header" onPress={onClose} />
+        {!isTall && title}
+        <Touchable
+          aria-label="Restore"
+          aria-busy={isRestoring}
+          onPress={onRestore}
+          style={styles.restore}
+        >
+          {isRestoring ? (
+            <ActivityIndicator color={colors.onHeader} />
+          ) : (
+            <AppText variant="strong" color={colors.onHeader}>
+              Restore
+            </AppText>
+          )}
+        </Touchable>
+      </View>
+      {isTall && (
+        <View style={styles.hero}>
+          <Logo size={60} />
+          <View style={styles.texts}>
+            {title}
+            <AppText color={colors.onHeaderMuted}>
+              {TAGLINES_BY_FEATURE[feature] ?? DEFAULT_TAGLINE}
+            </AppText>
+          </View>
+        </View>
+      )}
+      {!isTall && (
+        <AppText variant="caption" color={colors.onHeaderMuted}>
+          {TAGLINES_BY_FEATURE[feature] ?? DEFAULT_TAGLINE}
+        </AppText>
+      )}
+    </HeaderGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  inlineTitle: { flex: 1 },
+  restore: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  hero: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth - 2 * spacing.lg,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  texts: { gap: spacing.xs },
+});

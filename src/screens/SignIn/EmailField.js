@@ -1,0 +1,14 @@
+import TextField from '../../components/TextField';
+
+export default function EmailField(fieldProps) {
+  return (
+    <TextField
+      label="E-mail"
+      inputMode="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="email"
+      {...fieldProps}
+    />
+  );
+}
