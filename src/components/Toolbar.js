@@ -1,0 +1,107 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../constants/theme';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+const MIN_TOOL_WIDTH = 53;
+const MAX_TOOL_WIDTH = 88;
+const MORE_WIDTH = 48;
+
+/**
+ * Returns the width of each tool. When the tools cannot all fit, the row ends in
+ * the middle of one, which shows that it scrolls.
+ */
+export function computeToolWidth(rowWidth, toolCount) {
+  const fittingCount = rowWidth / MIN_TOOL_WIDTH;
+  return toolCount <= fittingCount
+    ? Math.min(MAX_TOOL_WIDTH, rowWidth / toolCount)
+    : rowWidth / (Math.round(fittingCount) - 0.5);
+}
+
+function ToolButton({ tool, width, onPress }) {
+  const { label, icon: Icon, isActive = false, isAvailable = true } = tool;
+  const restingColor = isAvailable ? colors.text : colors.textOnCard;
+  const color = isActive ? colors.actionText : restingColor;
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[styles.tool, { width }]}
+    >
+      <View style={[styles.icon, isActive && styles.activeIcon]}>
+        <Icon
+          size={sizes.icon}
+          color={isAvailable ? color : colors.borderStrong}
+        />
+      </View>
+      <AppText
+        variant="tool"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
+        {tool.shortLabel ?? label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/**
+ * The row of favorite tools, then More. Each of `tools` is a registry entry, with
+ * `isActive` and `isAvailable` where they apply.
+ */
+export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
+  const [width, setWidth] = useState(0);
+  const rowWidth = Math.max(MIN_TOOL_WIDTH, width - MORE_WIDTH);
+  const toolWidth = computeToolWidth(rowWidth, tools.length);
+  const doesScroll = width > 0 && toolWidth * tools.length > rowWidth + 1;
+  const spareWidth = width - toolWidth * tools.length;
+  return (
+    <View
+      role="toolbar"
+      aria-label="Tools"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.toolbar, style]}
+    >
+      <ScrollView
+        horizontal
+        scrollEnabled={doesScroll}
+        persistentScrollbar
+        style={[styles.row, doesScroll && styles.scrollingRow]}
+      >
+        {tools.map(tool => (
+          <ToolButton
+            key={tool.id}
+            tool={tool}
+            width={toolWidth}
+            onPress={() => onPressTool?.(tool)}
+          />
+        ))}
+      </ScrollView>
+      <ToolButton
+        tool={{ label: 'More', icon: Ellipsis }}
+        width={Math.max(MORE_WIDTH, Math.min(MAX_TOOL_WIDTH, spareWidth))}
+        onPress={() => onPressMore?.()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', justifyContent: 'center' },
+  row: { flexGrow: 0, flexShrink: 1 },
+  scrollingRow: { borderRightWidth: 1, borderRightColor: colors.border },
+  tool: { alignItems: 'center', gap: 2, paddingVertical: spacing.sm - 2 },
+  icon: {
+    width: sizes.touchTarget,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  activeIcon: { backgroundColor: colors.tint },
+});

@@ -1,0 +1,172 @@
+import { computeBounds, doBoundsOverlap } from '../geometry/bounds';
+import { isPointInPolygon } from '../geometry/polygon';
+import { listRoomDoors } from '../plan/doorGeometry';
+import { getRoomBounds } from '../plan/roomGeometry';
+import { findWall } from '../plan/walls';
+import { getStairsFootprint } from '../stairs/getStairsFootprint';
+import { buildDimensions, createWallBadge } from './dimensionLabels';
+import {
+  buildDoorShapes,
+  buildFloorShapes,
+  buildWallShapes,
+} from './floorShapes';
+import {
+  createLabelSpace,
+  getLabelBounds,
+  listBoundsCorners,
+} from './labelLayout';
+import {
+  buildCutNumbers,
+  buildSeamShapes,
+  indexRollLayouts,
+} from './rollMarks';
+import { buildRoomLabels } from './roomLabels';
+import { mergeDrawings } from './shapes';
+import { buildStairsLabels, buildStairsShapes } from './stairsShapes';
+import { CENTERLINE_OFFSET_MM, getRoomCenterline } from './wallCenterline';
+
+const DIMMED_OPACITY = 0.35;
+const DIMMED_LABEL_OPACITY = 0.55;
+// Door swings and dimension lines extend this far beyond a room's bounds.
+const CULLING_MARGIN_MM = 1500;
+
+/** Returns predicates that tell whether a point or a label lies on a floor. */
+function createFloorPredicates(rooms, flights, scale) {
+  const floors = [
+    ...rooms.map(room => ({
+      outline: getRoomCenterline(room),
+      bounds: getRoomBounds(room),
+    })),
+    ...flights
+      .map(stairs => getStairsFootprint(stairs))
+      .map(outline => ({ outline, bounds: computeBounds(outline) })),
+  ];
+  const isAnyOnFloor = points => {
+    const bounds = computeBounds(points);
+    return floors.some(
+      floor =>
+        doBoundsOverlap(bounds, floor.bounds, CENTERLINE_OFFSET_MM) &&
+        points.some(point => isPointInPolygon(point, floor.outline)),
+    );
+  };
+  return {
+    isOnFloor: point => isAnyOnFloor([point]),
+    isClearOfFloors: label =>
+      !isAnyOnFloor([
+        label.point,
+        ...listBoundsCorners(getLabelBounds(label, scale)),
+      ]),
+  };
+}
+
+function buildStructure(rooms, flights, context) {
+  const { plan, scale, areSeamsVisible } = context;
+  const doors = new Set(rooms.flatMap(room => listRoomDoors(plan, room)));
+  return {
+    shapes: [
+      ...buildFloorShapes(plan, rooms, scale),
+      ...(areSeamsVisible ? buildSeamShapes(rooms, context) : []),
+      ...buildStairsShapes(plan, flights, scale),
+      ...buildWallShapes(rooms, scale),
+      ...buildDoorShapes(plan, [...doors], scale),
+    ],
+  };
+}
+
+/** Labels claim their space in this order, so the most important always show. */
+function buildAnnotations(rooms, flights, context) {
+  return mergeDrawings([
+    buildRoomLabels(rooms, context),
+    { labels: buildStairsLabels(flights, context) },
+    { labels: context.areSeamsVisible ? buildCutNumbers(rooms, context) : [] },
+    context.areDimensionsVisible ? buildDimensions(rooms, context) : {},
+  ]);
+}
+
+function buildWallBadge(context) {
+  const segment = findWall(context.plan, context.selectedWallId);
+  if (!segment) {
+    return {};
+  }
+  const badge = createWallBadge(segment, context);
+  context.labelSpace.tryReserve(getLabelBounds(badge, context.scale));
+  return { labels: [badge] };
+}
+
+function dimDrawing({ shapes, labels }) {
+  return {
+    shapes: shapes.map(shape => ({
+      ...shape,
+      key: `dimmed-${shape.key}`,
+      opacity: (shape.opacity ?? 1) * DIMMED_OPACITY,
+    })),
+    labels: labels.map(label => ({ ...label, opacity: DIMMED_LABEL_OPACITY })),
+  };
+}
+
+/**
+ * Returns `{ shapes, labels }` (see shapes.js) for one level at `scale` points
+ * per millimeter.
+ *
+ * - `visibleBounds` leaves out what lies outside those plan bounds.
+ * - `focusedRoomId` dims the rest of the level and labels all of its walls.
+ * - `selectedWallId` shows that wall's length in a badge.
+ * - `highlight`, `{ productId, cutNumber }`, tints the pieces of one cut.
+ */
+export function buildPlanDrawing(plan, options) {
+  const {
+    levelId,
+    scale,
+    units,
+    rollPlansByProductId = {},
+    areSeamsVisible = true,
+    areDimensionsVisible = true,
+    visibleBounds = null,
+    focusedRoomId = null,
+    selectedWallId = null,
+    highlight = null,
+  } = options;
+  const rooms = plan.rooms.filter(
+    room =>
+      room.levelId === levelId &&
+      (visibleBounds === null ||
+        doBoundsOverlap(getRoomBounds(room), visibleBounds, CULLING_MARGIN_MM)),
+  );
+  const flights = plan.stairs.filter(stairs => stairs.levelId === levelId);
+  const isDimmed = room => focusedRoomId !== null && room.id !== focusedRoomId;
+  const mainRooms = rooms.filter(room => !isDimmed(room));
+  const mainFlights = focusedRoomId === null ? flights : [];
+  const dimmedRooms = rooms.filter(isDimmed);
+  const dimmedFlights = focusedRoomId === null ? [] : flights;
+  const context = {
+    plan,
+    scale,
+    units,
+    areSeamsVisible,
+    areDimensionsVisible,
+    focusedRoomId,
+    selectedWallId,
+    highlight,
+    rollLayoutsByRoomId: indexRollLayouts(rollPlansByProductId),
+    labelSpace: createLabelSpace(scale),
+    ...createFloorPredicates(mainRooms, mainFlights, scale),
+  };
+  const dimmedContext = {
+    ...context,
+    areSeamsVisible: false,
+    areDimensionsVisible: false,
+  };
+
+  const wallBadge = buildWallBadge(context);
+  const annotations = buildAnnotations(mainRooms, mainFlights, context);
+  const dimmedDrawing = mergeDrawings([
+    buildStructure(dimmedRooms, dimmedFlights, dimmedContext),
+    buildAnnotations(dimmedRooms, dimmedFlights, dimmedContext),
+  ]);
+  return mergeDrawings([
+    dimDrawing(dimmedDrawing),
+    buildStructure(mainRooms, mainFlights, context),
+    annotations,
+    wallBadge,
+  ]);
+}

@@ -1,0 +1,173 @@
+import { colors, planColors, tones } from '../../constants/theme';
+import { computeBounds } from '../geometry/bounds';
+import { createUnitVector, offsetPoint } from '../geometry/vector';
+import { findOverlappingRoomIds } from '../plan/findOverlappingRoomIds';
+import { needsMeasurementCheck } from '../plan/measurementStatus';
+import { computeRoomArea, getRoomLabelPoint } from '../plan/roomGeometry';
+import { formatArea } from '../units/formatArea';
+import { estimateTextWidth, getLabelBounds, shortenText } from './labelLayout';
+import { buildArrowPath } from './pathData';
+import { createShape } from './shapes';
+
+const FONT_SIZES = [13, 11, 9.5];
+const MIN_FONT_SIZE = FONT_SIZES[FONT_SIZES.length - 1];
+const LINE_HEIGHT_EM = 1.25;
+const PADDING_PX = 2;
+const ARROW_LENGTH_PX = 20;
+const VERTICAL_RAD = -Math.PI / 2;
+
+/** Breaks text at spaces; a word wider than `width` stays on its own line. */
+function wrapText(text, fontSize, width) {
+  const lines = [];
+  for (const word of text.trim().split(/\s+/)) {
+    const joined = `${lines[lines.length - 1]} ${word}`;
+    if (lines.length > 0 && estimateTextWidth(joined, fontSize) <= width) {
+      lines[lines.length - 1] = joined;
+    } else {
+      lines.push(word);
+    }
+  }
+  return lines;
+}
+
+const createNameLine = (text, fontSize) => ({
+  text,
+  fontSize,
+  fontWeight: '700',
+  color: planColors.label,
+});
+
+const computeHeight = lines =>
+  lines.reduce((height, line) => height + line.fontSize * LINE_HEIGHT_EM, 0);
+
+/** Returns the first block of lines that fits `box`, from fullest to shortest. */
+function fitLines({ name, details }, box) {
+  const turnedBox = { width: box.height, height: box.width };
+  const tryBlock = (nameLines, fontSize, blockDetails, angleRad) => {
+    const { width, height } = angleRad === 0 ? box : turnedBox;
+    const lines = [
+      ...nameLines(width).map(text => createNameLine(text, fontSize)),
+      ...blockDetails.map(detail => ({ ...detail, fontSize: fontSize - 1 })),
+    ];
+    const doesFit =
+      computeHeight(lines) <= height &&
+      lines.every(line => estimateTextWidth(line.text, line.fontSize) <= width);
+    return doesFit ? { lines, angleRad } : null;
+  };
+  for (const blockDetails of [details, details.slice(0, 1), []]) {
+    for (const angleRad of [0, VERTICAL_RAD]) {
+      for (const fontSize of FONT_SIZES) {
+        const wrapName = width => wrapText(name, fontSize, width);
+        const block = tryBlock(wrapName, fontSize, blockDetails, angleRad);
+        if (block) {
+          return block;
+        }
+      }
+    }
+  }
+  return tryBlock(
+    width => [shortenText(name, MIN_FONT_SIZE, width)],
+    MIN_FONT_SIZE,
+    [],
+    box.height > box.width ? VERTICAL_RAD : 0,
+  );
+}
+
+/**
+ * Lays out a name and detail lines within `space`, a result of
+ * `findLabelPoint`. Returns `{ labels, arrowPath }`, empty if nothing fits.
+ */
+function placeLabelBlock(content, space, { scale, labelSpace }) {
+  const box = {
+    width: space.widthMm * scale - PADDING_PX,
+    height: space.heightMm * scale - PADDING_PX,
+  };
+  const block =
+    Math.max(box.width, box.height) > 2 * MIN_FONT_SIZE &&
+    fitLines(content, box);
+  if (!block) {
+    return { labels: [], arrowPath: '' };
+  }
+  const { lines, angleRad } = block;
+  const pileDirection =
+    content.pileAngleRad === undefined
+      ? null
+      : createUnitVector(content.pileAngleRad);
+  const arrowHeight = 8 + ARROW_LENGTH_PX * Math.abs(pileDirection?.y ?? 0);
+  const hasArrow =
+    pileDirection !== null &&
+    angleRad === 0 &&
+    computeHeight(lines) + arrowHeight <= box.height;
+
+  const down = createUnitVector(angleRad + Math.PI / 2);
+  let top = -(computeHeight(lines) + (hasArrow ? arrowHeight : 0)) / 2;
+  const takeRow = height => {
+    top += height;
+    return offsetPoint(space, down, (top - height / 2) / scale);
+  };
+  const labels = lines.map(line => ({
+    ...line,
+    angleRad,
+    point: takeRow(line.fontSize * LINE_HEIGHT_EM),
+  }));
+  const arrow = hasArrow && {
+    center: offsetPoint(takeRow(arrowHeight), down, 2 / scale),
+    direction: pileDirection,
+    lengthMm: ARROW_LENGTH_PX / scale,
+    headMm: 6 / scale,
+  };
+  const boundsList = labels.map(label => getLabelBounds(label, scale));
+  if (arrow) {
+    const ends = [-0.5, 0.5].map(ratio =>
+      offsetPoint(arrow.center, pileDirection, ratio * arrow.lengthMm),
+    );
+    boundsList.push(computeBounds(ends));
+  }
+  return labelSpace.tryReserve(...boundsList)
+    ? { labels, arrowPath: arrow ? buildArrowPath(arrow) : '' }
+    : { labels: [], arrowPath: '' };
+}
+
+function listRoomDetails(plan, room, units) {
+  const details = [
+    {
+      text: formatArea(computeRoomArea(plan, room), units),
+      fontWeight: '400',
+      color: planColors.labelSecondary,
+    },
+  ];
+  const addFlag = (text, tone) =>
+    details.push({ text, fontWeight: '700', color: tone.foreground });
+  if (findOverlappingRoomIds(plan).includes(room.id)) {
+    addFlag('Overlaps', tones.red);
+  } else if (needsMeasurementCheck(room)) {
+    addFlag('Check measurements', tones.amber);
+  }
+  return details;
+}
+
+/** Returns each room's name, area, flag and pile arrow, as far as they fit. */
+export function buildRoomLabels(rooms, context) {
+  const { plan, units, rollLayoutsByRoomId } = context;
+  const blocks = rooms.map(room =>
+    placeLabelBlock(
+      {
+        name: room.name,
+        details: listRoomDetails(plan, room, units),
+        pileAngleRad: rollLayoutsByRoomId.get(room.id)?.pileAngleRad,
+      },
+      getRoomLabelPoint(room),
+      context,
+    ),
+  );
+  return {
+    shapes: [
+      createShape(
+        'pile-arrows',
+        blocks.map(({ arrowPath }) => arrowPath),
+        { stroke: colors.action, strokeWidthPx: 1.5 },
+      ),
+    ],
+    labels: blocks.flatMap(({ labels }) => labels),
+  };
+}
