@@ -93,7 +93,20 @@ export function createFakeFiles({
       await deleteFile(source);
     },
     deleteFile,
-    deleteDirectory: path => deleteByPrefix(`${path}/`),
+    async deleteDirectory(path) {
+      if (isFailing) {
+        throw new Error('delete failed: EIO (I/O error)');
+      }
+      await deleteByPrefix(`${path}/`);
+    },
+    async listDirectoryNames(path) {
+      const names = [...bytesByPath.keys()]
+        .filter(key => key.startsWith(`${path}/`))
+        .map(key => key.slice(path.length + 1).split('/'))
+        .filter(segments => segments.length > 1)
+        .map(([name]) => name);
+      return [...new Set(names)];
+    },
     deleteTemporaryFiles: () => deleteByPrefix(`${TEMPORARY_URI}outgoing/`),
 
     openReader(path) {

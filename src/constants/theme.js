@@ -21,6 +21,7 @@ export const colors = {
   divider: '#F1F2F4',
   disabled: '#C4C9D1',
   scrim: '#0F172A',
+  photoOverlay: 'rgba(15, 23, 42, 0.72)',
   transparent: 'transparent',
 
   text: '#111827',

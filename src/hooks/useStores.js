@@ -17,6 +17,7 @@ export const useEditorStore = createStoreHook('editor');
 export const useEntitlementStore = createStoreHook('entitlement');
 export const useMeasuringStore = createStoreHook('measuring');
 export const useMeterStore = createStoreHook('meter');
+export const usePhotosStore = createStoreHook('photos');
 export const useProjectsStore = createStoreHook('projects');
 export const useRollPlansStore = createStoreHook('rollPlans');
 export const useSettingsStore = createStoreHook('settings');

@@ -13,6 +13,7 @@ export const ROUTES = {
   meterPairing: 'meterPairing',
   paywall: 'paywall',
   photos: 'photos',
+  photoViewer: 'photoViewer',
   productForm: 'productForm',
   report: 'report',
   settings: 'settings',

@@ -4,6 +4,28 @@ import { ROUTES } from './routes';
 
 export const SCREENS = [
   {
+    name: ROUTES.home,
+    getComponent: () => require('../screens/Home/HomeScreen').default,
+  },
+  {
+    name: ROUTES.manageTags,
+    getComponent: () =>
+      require('../screens/ManageTags/ManageTagsScreen').default,
+  },
+  {
+    name: ROUTES.photos,
+    getComponent: () => require('../screens/Photos/PhotosScreen').default,
+  },
+  {
+    name: ROUTES.photoViewer,
+    getComponent: () =>
+      require('../screens/PhotoViewer/PhotoViewerScreen').default,
+  },
+  {
+    name: ROUTES.camera,
+    getComponent: () => require('../screens/Camera/CameraScreen').default,
+  },
+  {
     name: ROUTES.settings,
     getComponent: () => require('../screens/Settings/SettingsScreen').default,
   },

@@ -70,6 +70,13 @@ export const files = {
     deleteEntry(new Directory(Paths.document, relativePath));
   },
 
+  async listDirectoryNames(relativePath) {
+    const directory = new Directory(Paths.document, relativePath);
+    return (directory.exists ? directory.list() : [])
+      .filter(entry => entry instanceof Directory)
+      .map(entry => entry.name);
+  },
+
   async deleteTemporaryFiles() {
     deleteEntry(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME));
   },

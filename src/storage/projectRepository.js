@@ -1,4 +1,7 @@
-import { summarizeProject } from '../domain/project/summarizeProject';
+import {
+  createUnreadableSummary,
+  summarizeProject,
+} from '../domain/project/summarizeProject';
 import { parseRecord, readRecord } from './records';
 import { projectSchema } from './schemas/projectSchema';
 import { summarySchema } from './schemas/summarySchema';
@@ -10,32 +13,50 @@ export const getProjectKeyPrefix = projectId => `project/${projectId}/`;
 const getRecordKey = projectId => `${getProjectKeyPrefix(projectId)}record`;
 const getSummaryKey = projectId => SUMMARY_KEY_PREFIX + projectId;
 
-export async function readSummaries(storage) {
-  const keys = await storage.listKeys(SUMMARY_KEY_PREFIX);
-  const values = await storage.readMany(keys);
-  const summaries = [];
-  const unreadableIds = [];
-  keys.forEach((key, index) => {
-    const { record } = parseRecord(values[index], summarySchema);
-    if (record) {
-      summaries.push(record);
-    } else {
-      unreadableIds.push(key.slice(SUMMARY_KEY_PREFIX.length));
-    }
-  });
-  return { summaries, unreadableIds };
-}
-
 export function readProject(storage, projectId) {
   return readRecord(storage, getRecordKey(projectId), projectSchema);
 }
 
-/** Saves the record with its summary in one write, and returns the summary. */
-export function saveProject(storage, project) {
-  const summary = summarizeProject(project);
-  storage.save({
-    [getRecordKey(project.id)]: project,
-    [getSummaryKey(project.id)]: summary,
+/**
+ * Reads every summary. An invalid one is rebuilt from its project record. If
+ * that is invalid too, both stay untouched and the id is in `errorCodesById`.
+ */
+export async function readSummaries(storage) {
+  const keys = await storage.listKeys(SUMMARY_KEY_PREFIX);
+  const values = await storage.readMany(keys);
+  const summaries = values.map(
+    value => parseRecord(value, summarySchema).record,
+  );
+  const errorCodesById = {};
+  for (const [index, key] of keys.entries()) {
+    if (!summaries[index]) {
+      const projectId = key.slice(SUMMARY_KEY_PREFIX.length);
+      const { record, errorCode } = await readProject(storage, projectId);
+      if (record) {
+        summaries[index] = summarizeProject(record);
+        storage.save({ [key]: summaries[index] });
+      } else {
+        summaries[index] = createUnreadableSummary(projectId);
+        errorCodesById[projectId] = errorCode;
+      }
+    }
+  }
+  return { summaries, errorCodesById };
+}
+
+/** Returns the summaries of `projects`, and the values by key that store both. */
+export function prepareProjectWrite(projects) {
+  const summaries = projects.map(summarizeProject);
+  const valuesByKey = {};
+  projects.forEach((project, index) => {
+    valuesByKey[getRecordKey(project.id)] = project;
+    valuesByKey[getSummaryKey(project.id)] = summaries[index];
   });
-  return summary;
+  return { summaries, valuesByKey };
+}
+
+/** Removes every key of a project in one transaction. */
+export async function removeProject(storage, projectId) {
+  const keys = await storage.listKeys(getProjectKeyPrefix(projectId));
+  await storage.remove([getSummaryKey(projectId), ...keys]);
 }

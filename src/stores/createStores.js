@@ -2,9 +2,11 @@ import { createAccountStorage } from '../storage/createAccountStorage';
 import { createCatalogStore } from './createCatalogStore';
 import { createEditorStore } from './createEditorStore';
 import { createEntitlementStore } from './createEntitlementStore';
+import { createPhotosStore } from './createPhotosStore';
 import { createProjectsStore } from './createProjectsStore';
 import { createRollPlansStore } from './createRollPlansStore';
 import { createSettingsStore } from './createSettingsStore';
+import { createTagsStore } from './createTagsStore';
 import { createSettingsSyncStore } from './createSettingsSyncStore';
 import { createMeasuringStore } from './meter/createMeasuringStore';
 import { createMeterStore } from './meter/createMeterStore';
@@ -16,6 +18,8 @@ const STORE_FACTORIES = {
   catalog: createCatalogStore,
   projects: createProjectsStore,
   entitlement: createEntitlementStore,
+  tags: createTagsStore,
+  photos: createPhotosStore,
   editor: createEditorStore,
   rollPlans: createRollPlansStore,
   meter: createMeterStore,

@@ -10,10 +10,32 @@ export function createProjectFilePath(accountId, projectId, extension) {
   return `${getProjectDirectory(accountId, projectId)}/${createId()}.${extension}`;
 }
 
-export function getFileExtension(path) {
-  return path.slice(path.lastIndexOf('.') + 1);
+/** The app stores only PNG and JPEG images. */
+export function getImageExtension(path) {
+  return path.endsWith('.png') ? 'png' : 'jpg';
 }
 
 export function listProjectFilePaths(project) {
   return [...project.photos, ...project.snapshots].map(image => image.path);
+}
+
+/**
+ * Gives each photo and snapshot of `project` the path `createPath(oldPath)`.
+ * Returns the new project and the `{ sourcePath, destinationPath }` of each file.
+ */
+export function relocateProjectFiles(project, createPath) {
+  const relocations = [];
+  function relocate(image) {
+    const path = createPath(image.path);
+    relocations.push({ sourcePath: image.path, destinationPath: path });
+    return { ...image, path };
+  }
+  return {
+    project: {
+      ...project,
+      photos: project.photos.map(relocate),
+      snapshots: project.snapshots.map(relocate),
+    },
+    relocations,
+  };
 }

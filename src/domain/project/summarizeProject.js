@@ -1,6 +1,11 @@
+import { SCHEMA_VERSION } from '../../constants/storage';
+import { buildThumbnail } from '../drawing/buildThumbnail';
+import { computeRoomArea } from '../plan/roomGeometry';
+
 /** Returns the small record from which Home shows a project. */
 export function summarizeProject(project) {
-  const { schemaVersion, id, name, customerName, tagIds, updatedAt } = project;
+  const { schemaVersion, id, name, customerName, tagIds, updatedAt, plan } =
+    project;
   return {
     schemaVersion,
     id,
@@ -8,6 +13,28 @@ export function summarizeProject(project) {
     customerName,
     tagIds,
     updatedAt,
-    roomCount: project.plan.rooms.length,
+    roomCount: plan.rooms.length,
+    areaMm2: plan.rooms.reduce(
+      (totalMm2, room) => totalMm2 + computeRoomArea(plan, room),
+      0,
+    ),
+    photoCount: project.photos.length,
+    thumbnail: buildThumbnail(plan),
+  };
+}
+
+/** Stands in on Home for a project whose record and summary both fail validation. */
+export function createUnreadableSummary(projectId) {
+  return {
+    schemaVersion: SCHEMA_VERSION,
+    id: projectId,
+    name: 'Unreadable project',
+    customerName: null,
+    tagIds: [],
+    updatedAt: new Date(0).toISOString(),
+    roomCount: 0,
+    areaMm2: 0,
+    photoCount: 0,
+    thumbnail: [],
   };
 }

@@ -1,0 +1,22 @@
+import { MAX_PHOTO_COUNT } from '../constants/limits';
+import { showError } from './messages';
+
+export const PHOTO_ERROR_MESSAGES = {
+  diskFull: 'This phone is out of space. Free some up and try again.',
+  writeFailed: 'The photo could not be saved. Try again.',
+  unreadableImage: 'That image could not be read.',
+  tooManyPhotos: `A project holds up to ${MAX_PHOTO_COUNT} photos. Delete some to add more.`,
+  libraryFailed:
+    'The photo is in the project, but could not be saved to your library.',
+  libraryDenied:
+    'Autosave is off: Seamline isn’t allowed to add to your photo library. Photos are still kept in the project.',
+};
+
+export function showPhotoError(errorCode, permissions) {
+  showError(
+    PHOTO_ERROR_MESSAGES[errorCode],
+    errorCode === 'libraryDenied'
+      ? { label: 'Settings', onPress: permissions.openSettings }
+      : undefined,
+  );
+}

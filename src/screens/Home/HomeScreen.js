@@ -1,0 +1,135 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import ProjectDetailsSheet from '../../components/ProjectDetailsSheet';
+import ProjectMenu from '../../components/ProjectMenu/ProjectMenu';
+import Screen from '../../components/Screen';
+import { filterSummaries } from '../../domain/project/filterSummaries';
+import { selectTags, toggleTagId } from '../../domain/tags/tags';
+import { useProGate } from '../../hooks/useProGate';
+import { useProjectsStore, useTagsStore } from '../../hooks/useStores';
+import { ROUTES } from '../../navigation/routes';
+import ActiveFilters from './ActiveFilters';
+import HomeHeader from './HomeHeader';
+import NewProjectButton from './NewProjectButton';
+import NoMatches from './NoMatches';
+import NoProjects from './NoProjects';
+import ProjectList from './ProjectList';
+import TagFilterSheet from './TagFilterSheet';
+
+export default function HomeScreen({ navigation }) {
+  const runWithAccess = useProGate();
+  const summaries = useProjectsStore(state => state.summaries);
+  const createProject = useProjectsStore(state => state.createProject);
+  const tags = useTagsStore(state => state.tags);
+  const listRef = useRef(null);
+  const [query, setQuery] = useState('');
+  const [selectedTagIds, setSelectedTagIds] = useState([]);
+  const [openSheet, setOpenSheet] = useState(null);
+  const [menuProjectId, setMenuProjectId] = useState(null);
+
+  // A deleted tag leaves the filter, because it is no longer among `tags`.
+  const filterTags = useMemo(
+    () => selectTags(tags, selectedTagIds),
+    [tags, selectedTagIds],
+  );
+  const results = useMemo(
+    () =>
+      filterSummaries(summaries, {
+        query,
+        tagIds: filterTags.map(tag => tag.id),
+      }),
+    [summaries, query, filterTags],
+  );
+
+  const openProject = useCallback(
+    projectId => navigation.navigate(ROUTES.editor, { projectId }),
+    [navigation],
+  );
+  const closeSheet = () => setOpenSheet(null);
+  const scrollToTop = () =>
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+
+  function changeFilter(nextQuery, nextTagIds) {
+    setQuery(nextQuery);
+    setSelectedTagIds(nextTagIds);
+    scrollToTop();
+  }
+  const clearFilter = () => changeFilter('', []);
+  const clearTags = () => changeFilter(query, []);
+  const toggleTag = tagId =>
+    changeFilter(query, toggleTagId(selectedTagIds, tagId));
+
+  function createAndOpenProject(details) {
+    closeSheet();
+    clearFilter();
+    openProject(createProject(details).id);
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <HomeHeader
+          projectCount={summaries.length}
+          resultCount={results.length}
+          filterCount={filterTags.length}
+          query={query}
+          onChangeQuery={text => changeFilter(text, selectedTagIds)}
+          onOpenFilter={() => setOpenSheet('filter')}
+          onOpenSettings={() => navigation.navigate(ROUTES.settings)}
+        />
+      }
+    >
+      {filterTags.length > 0 && (
+        <ActiveFilters
+          tags={filterTags}
+          onRemove={toggleTag}
+          onClear={clearTags}
+        />
+      )}
+      <ProjectList
+        ref={listRef}
+        summaries={results}
+        emptyState={
+          summaries.length === 0 ? (
+            <NoProjects />
+          ) : (
+            <NoMatches
+              query={query}
+              tagCount={filterTags.length}
+              onClear={clearFilter}
+            />
+          )
+        }
+        onOpenProject={openProject}
+        onOpenMenu={setMenuProjectId}
+      />
+      <NewProjectButton
+        onPress={() =>
+          runWithAccess('newProject', () => setOpenSheet('newProject'))
+        }
+      />
+
+      {openSheet === 'newProject' && (
+        <ProjectDetailsSheet
+          onSubmit={createAndOpenProject}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'filter' && (
+        <TagFilterSheet
+          filterTags={filterTags}
+          resultCount={results.length}
+          onToggle={toggleTag}
+          onClear={clearTags}
+          onClose={closeSheet}
+        />
+      )}
+      <ProjectMenu
+        projectId={menuProjectId}
+        isVisible={menuProjectId !== null}
+        onDuplicated={scrollToTop}
+        onClose={() => setMenuProjectId(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Touchable from '../../components/Touchable';
+import { colors, radii, shadows, spacing } from '../../constants/theme';
+
+export const NEW_PROJECT_BUTTON_SIZE = 60;
+
+export default function NewProjectButton({ onPress }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Touchable
+      aria-label="New project"
+      onPress={onPress}
+      style={[
+        styles.button,
+        {
+          right: insets.right + spacing.lg,
+          bottom: insets.bottom + spacing.lg,
+        },
+      ]}
+    >
+      <Plus size={28} color={colors.onAction} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    width: NEW_PROJECT_BUTTON_SIZE,
+    height: NEW_PROJECT_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.action,
+    ...shadows.action,
+  },
+});

@@ -1,0 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+import EmptyState from '../../components/EmptyState';
+import PlanIllustration from './PlanIllustration';
+
+export default function NoProjects() {
+  const { height } = useWindowDimensions();
+  return (
+    <EmptyState
+      illustration={<PlanIllustration width={Math.min(260, height * 0.3)} />}
+      title="No projects yet — tap + to start."
+      message="Draw the rooms, pick the flooring and see exactly how much to order."
+    />
+  );
+}

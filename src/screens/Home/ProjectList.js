@@ -1,0 +1,54 @@
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../../constants/theme';
+import { NEW_PROJECT_BUTTON_SIZE } from './NewProjectButton';
+import ProjectCard from './ProjectCard';
+
+export default function ProjectList({
+  ref,
+  summaries,
+  emptyState,
+  onOpenProject,
+  onOpenMenu,
+}) {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const cardWidthPx = Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg;
+  return (
+    <FlatList
+      ref={ref}
+      data={summaries}
+      renderItem={({ item }) => (
+        <ProjectCard
+          summary={item}
+          widthPx={cardWidthPx}
+          onOpen={onOpenProject}
+          onOpenMenu={onOpenMenu}
+        />
+      )}
+      ListEmptyComponent={emptyState}
+      initialNumToRender={7}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        {
+          paddingBottom: insets.bottom + NEW_PROJECT_BUTTON_SIZE + spacing.xxl,
+        },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
+});

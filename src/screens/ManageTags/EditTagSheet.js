@@ -1,0 +1,77 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import Sheet from '../../components/Sheet';
+import { useTagForm } from '../../components/tags/useTagForm';
+import TextField from '../../components/TextField';
+import Touchable from '../../components/Touchable';
+import { colors, radii, sizes, tones } from '../../constants/theme';
+import { TAG_TONES } from '../../domain/tags/tags';
+import { useTagsStore } from '../../hooks/useStores';
+
+export default function EditTagSheet({ tag, onClose }) {
+  const updateTag = useTagsStore(state => state.updateTag);
+  const { formik, labelFieldProps } = useTagForm({
+    tag,
+    onSubmit(values) {
+      updateTag(tag.id, values);
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      isVisible
+      title="Edit tag"
+      hasUnsavedChanges={formik.dirty}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={formik.submitForm} />}
+    >
+      <TextField label="Tag name" {...labelFieldProps} />
+      <View role="radiogroup" aria-label="Tag color" style={styles.tones}>
+        {TAG_TONES.map(tone => (
+          <Touchable
+            key={tone}
+            role="radio"
+            aria-label={tone}
+            aria-checked={tone === formik.values.tone}
+            onPress={() => formik.setFieldValue('tone', tone)}
+            style={styles.target}
+          >
+            <View
+              style={[
+                styles.swatch,
+                { backgroundColor: tones[tone].foreground },
+              ]}
+            >
+              {tone === formik.values.tone && (
+                <Check size={18} strokeWidth={3} color={colors.onAction} />
+              )}
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tones: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginHorizontal: -10,
+  },
+  target: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  swatch: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+});

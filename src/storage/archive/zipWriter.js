@@ -1,0 +1,45 @@
+import { Zip, ZipDeflate, ZipPassThrough, strToU8 } from 'fflate';
+
+const CHUNK_BYTES = 262144;
+
+/**
+ * Streams a zip archive to `path`, one entry at a time. `onChunk(byteCount)` is
+ * awaited after each chunk of a file and may throw to abort.
+ */
+export function createZipWriter({ files, path, onChunk }) {
+  const output = files.openWriter(path);
+  const zip = new Zip((error, bytes) => {
+    if (error) {
+      throw error;
+    }
+    output.write(bytes);
+  });
+
+  return {
+    addJson(entryName, value) {
+      const entry = new ZipDeflate(entryName, { level: 1, mem: 2 });
+      zip.add(entry);
+      entry.push(strToU8(JSON.stringify(value)), true);
+    },
+
+    /** Stores the file uncompressed: images do not deflate. */
+    async addFile(entryName, sourcePath) {
+      const source = files.openReader(sourcePath);
+      try {
+        const entry = new ZipPassThrough(entryName);
+        zip.add(entry);
+        for (let offset = 0; offset < source.sizeBytes; offset += CHUNK_BYTES) {
+          const byteCount = Math.min(CHUNK_BYTES, source.sizeBytes - offset);
+          entry.push(source.read(offset, byteCount));
+          await onChunk(byteCount);
+        }
+        entry.push(new Uint8Array(0), true);
+      } finally {
+        source.close();
+      }
+    },
+
+    writeDirectory: () => zip.end(),
+    close: () => output.close(),
+  };
+}
