@@ -46,5 +46,13 @@ module.exports = {
         'test/app',
       ]),
     },
+    {
+      ...transformOptions,
+      // Needs the Firebase emulators, which `npm test` starts.
+      displayName: 'server',
+      testEnvironment: 'node',
+      setupFilesAfterEnv: ['<rootDir>/test/server/support/setUpEnvironment.js'],
+      testMatch: matchTests(['test/server']),
+    },
   ],
 };

@@ -57,7 +57,6 @@ export function createFakeBilling({ auth, backend }) {
     },
     getStatus: () => backend.readProStatus(),
     controls: {
-      getBehavior: () => behavior,
       /** One of 'succeed', 'cancel', 'fail', 'slow' and 'noPlans'. */
       setBehavior(nextBehavior) {
         behavior = nextBehavior;

@@ -7,16 +7,13 @@ import App from '../src/App';
 import { createAuthPersistence } from '../src/services/authPersistence';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import { createEmulatorServices } from './createEmulatorServices';
+import { EMULATOR_PORTS } from './emulatorPorts';
 
 const services = {
   ...createDeviceServices(),
   ...createEmulatorServices({
     host: emulators.auth.host,
-    ports: {
-      auth: emulators.auth.port,
-      firestore: emulators.firestore.port,
-      functions: emulators.functions.port,
-    },
+    ports: EMULATOR_PORTS,
     persistence: createAuthPersistence(),
   }),
 };

@@ -44,7 +44,16 @@ export function createAuth({ auth }) {
 
     signOut: () => signOut(auth),
 
-    sendPasswordReset: email => sendPasswordResetEmail(auth, email),
+    /** Resolves for an unknown address too, so it reveals no account. */
+    async sendPasswordReset(email) {
+      try {
+        await sendPasswordResetEmail(auth, email);
+      } catch (error) {
+        if (error.code !== 'auth/user-not-found') {
+          throw error;
+        }
+      }
+    },
 
     async reauthenticate(password) {
       const user = await requireCurrentUser(auth);
