@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   'expo[^/]*',
   'lucide-react-native',
   'clipper2-ts',
+  'earcut',
   'three',
 ];
 const transformOptions = {

@@ -6,7 +6,7 @@ module.exports = {
   testTimeout: 120000,
   maxWorkers: 1,
   transform: { '\\.js$': '<rootDir>/e2e/support/transformModule.js' },
-  transformIgnorePatterns: ['node_modules/(?!clipper2-ts/)'],
+  transformIgnorePatterns: ['node_modules/(?!(clipper2-ts|earcut)/)'],
   globalSetup: '<rootDir>/e2e/support/setUpRun.js',
   setupFilesAfterEnv: ['<rootDir>/e2e/support/setUpTestFile.js'],
 };

@@ -83,6 +83,24 @@ export const productColors = {
   denim: '#7891B5',
 };
 
+/** The 3D model and the wall elevation. */
+export const sceneColors = {
+  backdropCenter: '#F8FAFC',
+  backdropEdge: '#D9E1EC',
+  wall: '#FBF9F5',
+  wallSection: '#334155',
+  wallFootprint: '#CBD5E1',
+  edge: '#64748B',
+  shadow: '#1E293B',
+  fixture: '#FFFFFF',
+  bareFloor: '#E4E1DA',
+  grout: '#F6F4EF',
+  subfloor: '#E6D3AE',
+  pad: '#E9A23B',
+  board: '#8794A3',
+  underlay: '#6FC2B0',
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = {
