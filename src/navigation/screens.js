@@ -43,4 +43,26 @@ export const SCREENS = [
     getComponent: () => require('../screens/Paywall/PaywallScreen').default,
     options: { animation: 'slide_from_bottom' },
   },
+  {
+    name: ROUTES.catalog,
+    getComponent: () => require('../screens/Catalog/CatalogScreen').default,
+  },
+  {
+    name: ROUTES.productForm,
+    getComponent: () =>
+      require('../screens/ProductForm/ProductFormScreen').default,
+  },
+  {
+    name: ROUTES.assignProduct,
+    getComponent: () =>
+      require('../screens/AssignProduct/AssignProductScreen').default,
+  },
+  {
+    name: ROUTES.stairs,
+    getComponent: () => require('../screens/Stairs/StairsScreen').default,
+  },
+  {
+    name: ROUTES.estimate,
+    getComponent: () => require('../screens/Estimate/EstimateScreen').default,
+  },
 ];

@@ -31,10 +31,6 @@ export function listAreaPriceUnits(units) {
   return AREA_UNITS[units];
 }
 
-export function listLengthPriceUnits(units) {
-  return LENGTH_UNITS[units];
-}
-
 export function listMaterialPriceUnits(isRoll, units) {
   return [...AREA_UNITS[units], ...(isRoll ? LENGTH_UNITS[units] : ['box'])];
 }
@@ -43,4 +39,11 @@ export function listMaterialPriceUnits(isRoll, units) {
 export function convertToPriceUnit(measures, unit) {
   const { measure, size } = PRICE_UNITS[unit];
   return ceilTolerant((measures[measure] / size) * 100) / 100;
+}
+
+export function listAccessoryPriceUnits({ measures, countUnit }, units) {
+  if (countUnit) {
+    return [countUnit];
+  }
+  return 'lengthMm' in measures ? LENGTH_UNITS[units] : AREA_UNITS[units];
 }

@@ -1,3 +1,5 @@
+import { stripPrices } from './projectPrices';
+
 /** Returns `project` with `changes` merged into its pricing. */
 export function updatePricing(project, changes) {
   return { ...project, pricing: { ...project.pricing, ...changes } };
@@ -27,4 +29,12 @@ export function deleteFreeLine(project, lineId) {
   return updatePricing(project, {
     lines: project.pricing.lines.filter(line => line.id !== lineId),
   });
+}
+
+/**
+ * Switches the currency. The project's own amounts are cleared, not converted;
+ * product prices stay, since each records its currency.
+ */
+export function changeCurrency(project, currency) {
+  return { ...project, pricing: { ...stripPrices(project).pricing, currency } };
 }

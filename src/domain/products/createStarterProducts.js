@@ -2,7 +2,6 @@ import { productColors } from '../../constants/theme';
 import {
   MM2_PER_SQUARE_FOOT,
   MM2_PER_SQUARE_METER,
-  MM_PER_FOOT,
   MM_PER_INCH,
 } from '../units/conversions';
 import { createProduct } from './createProduct';
@@ -19,9 +18,10 @@ const toInchUnitSize = (lengthInches, widthInches, unitsPerBox) =>
     unitsPerBox,
   );
 
+export const DEFAULT_ROLL_WIDTHS_MM = { imperial: 3657.6, metric: 4000 };
+
 const SIZES = {
   imperial: {
-    rollWidthMm: 12 * MM_PER_FOOT,
     repeatMm: 18 * MM_PER_INCH,
     pad: { name: 'Carpet pad', coverageMm2: 270 * MM2_PER_SQUARE_FOOT },
     vinylPlank: toInchUnitSize(48, 7, 10),
@@ -31,7 +31,6 @@ const SIZES = {
     laminatePlank: toInchUnitSize(48, 8, 8),
   },
   metric: {
-    rollWidthMm: 4000,
     repeatMm: 500,
     pad: { name: 'Carpet underlay', coverageMm2: 15 * MM2_PER_SQUARE_METER },
     vinylPlank: toUnitSize(1220, 180, 10),
@@ -44,7 +43,8 @@ const SIZES = {
 
 /** Creates the generic, unpriced products of a new account's catalog. */
 export function createStarterProducts({ units, defaultWastePct }) {
-  const { rollWidthMm, repeatMm, pad, ...sizes } = SIZES[units];
+  const rollWidthMm = DEFAULT_ROLL_WIDTHS_MM[units];
+  const { repeatMm, pad, ...sizes } = SIZES[units];
   const rollProducts = [
     {
       id: 'starter-plush-carpet',

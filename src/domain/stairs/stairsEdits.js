@@ -84,3 +84,11 @@ export function deleteStairs(plan, { stairsId }) {
   const stairs = plan.stairs.filter(flight => flight.id !== stairsId);
   return { plan: { ...plan, stairs } };
 }
+
+/** Puts a deleted flight back, unless it is there or its level is gone. */
+export function restoreStairs(plan, stairs) {
+  const canRestore =
+    !findStairs(plan, stairs.id) &&
+    plan.levels.some(level => level.id === stairs.levelId);
+  return canRestore ? addStairs(plan, stairs) : { plan };
+}

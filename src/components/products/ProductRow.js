@@ -1,0 +1,23 @@
+import { formatUnitPrice } from '../../domain/pricing/productPricing';
+import { describeProduct } from '../../domain/products/describeProduct';
+import { useUnits } from '../../hooks/useUnits';
+import ListRow from '../ListRow';
+import ProductSwatch from './ProductSwatch';
+
+/** A ListRow for a product, or for "No product" when it is null. */
+export default function ProductRow({ product, ...rowProps }) {
+  const units = useUnits();
+  const price = product?.pricing?.material;
+  const details = [
+    product && describeProduct(product, units),
+    price && formatUnitPrice(price, product.pricing.currency),
+  ];
+  return (
+    <ListRow
+      leading={<ProductSwatch product={product} />}
+      title={product?.name ?? 'No product'}
+      subtitle={details.filter(Boolean).join(' · ')}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { SectionList, StyleSheet } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
+import CardListItem from '../CardListItem';
+import SectionTitle from '../SectionTitle';
+
+/** The body of a screen that lists products in titled cards. */
+export default function ProductSectionList({ renderProduct, ...listProps }) {
+  return (
+    <SectionList
+      keyboardShouldPersistTaps="handled"
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={24}
+      contentContainerStyle={styles.content}
+      renderSectionHeader={({ section }) => (
+        <SectionTitle style={styles.title}>{section.title}</SectionTitle>
+      )}
+      renderItem={({ item, index, section }) => (
+        <CardListItem index={index} rowCount={section.data.length}>
+          {renderProduct(item)}
+        </CardListItem>
+      )}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  title: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,46 @@
+import { formatCount } from '../estimate/formatEstimate';
+import { planStandardCuts } from '../rollPlan/planStandardCuts';
+import { getProductRollOptions } from '../rollPlan/rollOptions';
+import { formatCutLength, formatRollWidth } from '../units/formatLength';
+import { listStairsPieces } from './listStairsPieces';
+
+const PIECE_LABELS = {
+  step: 'step piece',
+  winder: 'winder piece',
+  landing: 'landing piece',
+};
+
+/**
+ * Describes what a flight takes of a roll product: its pieces grouped by size,
+ * and its cuts by the Standard method.
+ */
+export function describeStairsPieces(stairs, product, units) {
+  const { rollWidthMm } = product;
+  const { trimMm } = getProductRollOptions(product);
+  const pieces = listStairsPieces(stairs, { rollWidthMm, trimMm });
+  const groupsByKey = new Map();
+  for (const { kind, lengthMm, widthMm } of pieces) {
+    const size = `${formatCutLength(lengthMm, units)} × ${formatCutLength(widthMm, units)}`;
+    const key = `${kind} ${size}`;
+    groupsByKey.set(key, {
+      kind,
+      size,
+      count: (groupsByKey.get(key)?.count ?? 0) + 1,
+    });
+  }
+  const { cuts, totalLengthMm } = planStandardCuts({
+    rooms: [],
+    stairs: [stairs],
+    product,
+    trimMm,
+  });
+  return {
+    pieceCount: pieces.length,
+    groups: [...groupsByKey.values()].map(({ kind, size, count }) => ({
+      label: formatCount(count, PIECE_LABELS[kind]),
+      size,
+    })),
+    cutsLabel: `${formatCount(cuts.length, 'cut')} from a ${formatRollWidth(rollWidthMm, units)} roll`,
+    cutsLength: formatCutLength(totalLengthMm, units),
+  };
+}

@@ -1,0 +1,138 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ProductSwatch from '../../components/products/ProductSwatch';
+import Touchable from '../../components/Touchable';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { sumBy } from '../../domain/estimate/sumBy';
+import { computeRoomArea } from '../../domain/plan/roomGeometry';
+import { findProduct } from '../../domain/products/productEdits';
+import { computeStairsArea } from '../../domain/stairs/computeStairsArea';
+import { formatArea } from '../../domain/units/formatArea';
+import { useUnits } from '../../hooks/useUnits';
+
+const COLLAPSED_TARGET_COUNT = 9;
+const MARK_SIZE = 20;
+
+function TargetChip({ name, product, isSelected, onPress }) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={`${name}, ${product?.name ?? 'no product'}`}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+    >
+      {isSelected ? (
+        <Check size={MARK_SIZE} color={colors.actionText} />
+      ) : (
+        <ProductSwatch product={product} size={MARK_SIZE} />
+      )}
+      <AppText
+        variant="control"
+        color={isSelected ? colors.actionText : colors.text}
+        numberOfLines={1}
+        style={styles.chipLabel}
+      >
+        {name}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Selects rooms and stairs. Those that start selected are listed first. */
+export default function TargetPicker({ plan, selectedIds, onChange }) {
+  const units = useUnits();
+  const [initialIds] = useState(selectedIds);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isSelected = ({ id }) => selectedIds.includes(id);
+  const allTargets = [...plan.rooms, ...plan.stairs];
+  const targets = [
+    ...allTargets.filter(({ id }) => initialIds.includes(id)),
+    ...allTargets.filter(({ id }) => !initialIds.includes(id)),
+  ];
+  const isCollapsed = !isExpanded && targets.length > COLLAPSED_TARGET_COUNT;
+  const isAllSelected = targets.every(isSelected);
+  const areaMm2 =
+    sumBy(plan.rooms.filter(isSelected), room => computeRoomArea(plan, room)) +
+    sumBy(plan.stairs.filter(isSelected), computeStairsArea);
+
+  const toggleTarget = target =>
+    onChange(
+      isSelected(target)
+        ? selectedIds.filter(id => id !== target.id)
+        : [...selectedIds, target.id],
+    );
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="strong">
+            Where does it go?
+          </AppText>
+          <AppText variant="caption" color={colors.textOnCard}>
+            {selectedIds.length} of {targets.length} selected ·{' '}
+            {formatArea(areaMm2, units)}
+          </AppText>
+        </View>
+        {targets.length > 1 && (
+          <Button
+            label={isAllSelected ? 'None' : 'All'}
+            aria-label={isAllSelected ? 'Select none' : 'Select all'}
+            variant="plain"
+            isCompact
+            onPress={() =>
+              onChange(isAllSelected ? [] : targets.map(({ id }) => id))
+            }
+          />
+        )}
+      </View>
+      <View style={styles.chips}>
+        {(isCollapsed
+          ? targets.slice(0, COLLAPSED_TARGET_COUNT - 1)
+          : targets
+        ).map(target => (
+          <TargetChip
+            key={target.id}
+            name={target.name}
+            product={findProduct(plan, target.productId)}
+            isSelected={isSelected(target)}
+            onPress={() => toggleTarget(target)}
+          />
+        ))}
+        {isCollapsed && (
+          <Button
+            label={`Show all ${targets.length}`}
+            variant="neutral"
+            isCompact
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, gap: 1, paddingLeft: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
+  chip: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + 2,
+    paddingHorizontal: spacing.sm + 2,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radii.field,
+  },
+  selectedChip: { borderColor: colors.action, backgroundColor: colors.tint },
+  chipLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,23 @@
+import Section from '../../components/Section';
+import AccessoryRow from './AccessoryRow';
+
+export default function AccessoriesSection({ project, estimate }) {
+  const { accessories, totals } = estimate;
+  return (
+    accessories.length > 0 && (
+      <Section
+        title="Accessories"
+        footnote="Worked out from the plan. Check the ones that belong in this job."
+      >
+        {accessories.map(accessory => (
+          <AccessoryRow
+            key={accessory.id}
+            project={project}
+            accessory={accessory}
+            hasPrices={totals !== null}
+          />
+        ))}
+      </Section>
+    )
+  );
+}

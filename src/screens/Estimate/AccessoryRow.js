@@ -1,0 +1,72 @@
+import Layers from 'lucide-react-native/icons/layers';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../components/IconButton';
+import { colors, sizes, spacing } from '../../constants/theme';
+import { formatAccessoryQuantity } from '../../domain/estimate/formatEstimate';
+import { updateAccessory } from '../../domain/pricing/pricingEdits';
+import { useUnits } from '../../hooks/useUnits';
+import AccessorySheet from './AccessorySheet';
+import AmountRow from './AmountRow';
+import { describeCharges } from './describeCharges';
+import UnderlayerSheet from './UnderlayerSheet';
+import { useProjectUpdate } from './useProjectUpdate';
+
+export default function AccessoryRow({ project, accessory, hasPrices }) {
+  const units = useUnits();
+  const update = useProjectUpdate(project.id);
+  const [isOpen, setIsOpen] = useState(false);
+  const { kind, label, isEnabled, charge } = accessory;
+  const isUnderlayer = kind === 'underlayer';
+  const DetailSheet = isUnderlayer ? UnderlayerSheet : AccessorySheet;
+
+  return (
+    <View style={styles.row}>
+      {isUnderlayer ? (
+        <View style={styles.icon}>
+          <Layers size={sizes.icon} color={colors.action} />
+        </View>
+      ) : (
+        <IconButton
+          role="checkbox"
+          aria-checked={isEnabled}
+          icon={isEnabled ? SquareCheck : Square}
+          label={`Include ${label}`}
+          color={isEnabled ? colors.action : colors.textOnCard}
+          onPress={() =>
+            update(updateAccessory, kind, { isEnabled: !isEnabled })
+          }
+        />
+      )}
+      <AmountRow
+        title={label}
+        figure={formatAccessoryQuantity(accessory, units)}
+        isMuted={!isEnabled}
+        {...(isEnabled &&
+          hasPrices &&
+          describeCharges([charge], project.pricing.currency))}
+        onPress={() => setIsOpen(true)}
+        style={styles.details}
+      />
+      {isOpen && (
+        <DetailSheet
+          project={project}
+          accessory={accessory}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -spacing.sm - 2,
+  },
+  icon: { width: sizes.touchTarget, alignItems: 'center' },
+  details: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { useFormik } from 'formik';
+import Button from '../../components/Button';
+import PriceField from '../../components/PriceField';
+import SegmentedControl from '../../components/SegmentedControl';
+import Sheet from '../../components/Sheet';
+import TextField from '../../components/TextField';
+import {
+  createDiscountSchema,
+  resolveDiscountValues,
+  toDiscountValues,
+} from '../../domain/pricing/pricingForms';
+import { collectFormErrors } from '../../utils/collectFormErrors';
+import { getFieldProps } from '../../utils/getFieldProps';
+
+const KIND_OPTIONS = [
+  { value: 'percent', label: 'Percent' },
+  { value: 'amount', label: 'Amount' },
+];
+const HINT = 'Taken off before tax. Leave it empty for none.';
+
+export default function DiscountSheet({
+  pricing: { discount, currency },
+  onSave,
+  onClose,
+}) {
+  const formik = useFormik({
+    initialValues: toDiscountValues(discount, currency),
+    validate: values =>
+      collectFormErrors(createDiscountSchema(values, currency), values),
+    onSubmit(values) {
+      onSave(resolveDiscountValues(values, currency));
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      isVisible
+      title="Discount"
+      hasUnsavedChanges={formik.dirty}
+      onClose={onClose}
+      footer={<Button label="Save" onPress={formik.submitForm} />}
+    >
+      <SegmentedControl
+        label="Kind of discount"
+        options={KIND_OPTIONS}
+        value={formik.values.kind}
+        onChange={kind => formik.setFieldValue('kind', kind)}
+      />
+      {formik.values.kind === 'percent' ? (
+        <TextField
+          label="Percent off"
+          hint={HINT}
+          suffix="%"
+          isNumeric
+          autoFocus
+          {...getFieldProps(formik, 'percent')}
+        />
+      ) : (
+        <PriceField
+          label="Amount off"
+          hint={HINT}
+          currency={currency}
+          autoFocus
+          {...getFieldProps(formik, 'amount')}
+        />
+      )}
+    </Sheet>
+  );
+}

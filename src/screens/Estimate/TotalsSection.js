@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Breakdown from '../../components/Breakdown';
+import ListRow from '../../components/ListRow';
+import PercentSheet from '../../components/PercentSheet';
+import Section from '../../components/Section';
+import { spacing } from '../../constants/theme';
+import { formatMoney } from '../../domain/pricing/money';
+import { updatePricing } from '../../domain/pricing/pricingEdits';
+import AmountRow from './AmountRow';
+import DiscountSheet from './DiscountSheet';
+import PricingPrompt from './PricingPrompt';
+import { useProjectUpdate } from './useProjectUpdate';
+
+const MAX_TAX_PCT = 100;
+
+function listSubtotalRows(totals, currency) {
+  const groupRows = [
+    ['Material', totals.materialMinor],
+    ['Labor', totals.laborMinor],
+    ['Accessories', totals.accessoriesMinor],
+    ['Other work', totals.linesMinor],
+  ]
+    .filter(([, amountMinor]) => amountMinor > 0)
+    .map(([label, amountMinor]) => ({
+      label,
+      value: formatMoney(amountMinor, currency),
+    }));
+  return [
+    ...groupRows,
+    {
+      label: 'Subtotal',
+      value: formatMoney(totals.subtotalMinor, currency),
+      isTotal: true,
+    },
+  ];
+}
+
+export default function TotalsSection({ project, estimate }) {
+  const update = useProjectUpdate(project.id);
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const { totals, currency } = estimate;
+  if (!totals) {
+    return <PricingPrompt project={project} orders={estimate.orders} />;
+  }
+  const { discount, taxPct } = project.pricing;
+  const closeSheet = () => setOpenSheetName(null);
+  const unpricedLabels = totals.unpricedCharges
+    .map(charge => charge.label)
+    .join(', ');
+
+  return (
+    <>
+      <Section
+        title="Quote"
+        footnote={
+          !totals.isComplete &&
+          `Left out for lack of a price: ${unpricedLabels}.`
+        }
+      >
+        <View style={styles.subtotals}>
+          <Breakdown rows={listSubtotalRows(totals, currency)} />
+        </View>
+        <ListRow
+          title={
+            discount?.kind === 'percent'
+              ? `Discount, ${discount.valuePct}%`
+              : 'Discount'
+          }
+          value={
+            discount
+              ? `−${formatMoney(totals.discountMinor, currency)}`
+              : 'None'
+          }
+          hasChevron
+          onPress={() => setOpenSheetName('discount')}
+        />
+        <ListRow
+          title={`Tax, ${taxPct}%`}
+          value={formatMoney(totals.taxMinor, currency)}
+          hasChevron
+          onPress={() => setOpenSheetName('tax')}
+        />
+        <AmountRow
+          title="Total"
+          figure={formatMoney(totals.totalMinor, currency)}
+          note={!totals.isComplete && 'Incomplete'}
+          isWarning
+        />
+      </Section>
+      {openSheetName === 'discount' && (
+        <DiscountSheet
+          pricing={project.pricing}
+          onSave={value => update(updatePricing, { discount: value })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheetName === 'tax' && (
+        <PercentSheet
+          title="Tax rate"
+          description="For this project only. The rate for new projects is in Settings."
+          initialPct={taxPct}
+          maxPct={MAX_TAX_PCT}
+          onSave={value => update(updatePricing, { taxPct: value })}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  subtotals: { paddingVertical: spacing.sm },
+});

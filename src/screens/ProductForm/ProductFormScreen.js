@@ -1,0 +1,117 @@
+import { useFormik } from 'formik';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import DiscardSheet from '../../components/DiscardSheet';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import SwitchRow from '../../components/SwitchRow';
+import {
+  applyProductFormValues,
+  createProductFormSchema,
+  toProductFormValues,
+} from '../../domain/products/productForm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useUnits } from '../../hooks/useUnits';
+import { submitFormOrWarn } from '../../components/form/submitFormOrWarn';
+import { collectFormErrors } from '../../utils/collectFormErrors';
+import BoxFields from './BoxFields';
+import ColorPicker from './ColorPicker';
+import IdentityFields from './IdentityFields';
+import PriceFields from './PriceFields';
+import RollFields from './RollFields';
+import UnderlayerFields from './UnderlayerFields';
+import { useProductTarget } from './useProductTarget';
+
+export default function ProductFormScreen({ route: { params = {} } }) {
+  const units = useUnits();
+  const target = useProductTarget(params);
+  const { product, isNew, isProjectCopy, currency } = target;
+  const context = { units, currency };
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  const formik = useFormik({
+    initialValues: {
+      ...toProductFormValues(product, context),
+      shouldUpdateCatalog: false,
+    },
+    validate: values =>
+      collectFormErrors(createProductFormSchema(values, context), values),
+    async onSubmit(values) {
+      const edited = applyProductFormValues(product, values, context);
+      if (target.saveProduct(edited, values)) {
+        leaveScreen();
+      }
+    },
+  });
+  const { leaveScreen, discardSheetProps } = useDiscardGuard(formik.dirty);
+  const { values } = formik;
+
+  return (
+    <Screen
+      title={isNew ? 'New product' : 'Edit product'}
+      subtitle={isProjectCopy ? 'This project’s copy' : 'Product catalog'}
+      actions={
+        target.canDelete && (
+          <IconButton
+            icon={Trash}
+            label={isProjectCopy ? 'Remove from project' : 'Delete product'}
+            variant="header"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )
+      }
+      footer={
+        <Button label="Save product" onPress={() => submitFormOrWarn(formik)} />
+      }
+    >
+      <IdentityFields
+        formik={formik}
+        isTypeFixed={Boolean(params.requiredType)}
+      />
+      {values.isRoll ? (
+        <RollFields formik={formik} />
+      ) : (
+        <BoxFields formik={formik} />
+      )}
+      <PriceFields
+        formik={formik}
+        currency={currency}
+        storedPricing={product.pricing}
+      />
+      <UnderlayerFields formik={formik} currency={currency} />
+      <ColorPicker
+        value={values.color}
+        onChange={color => formik.setFieldValue('color', color)}
+      />
+      {isProjectCopy && (
+        <Section>
+          <SwitchRow
+            title="Also save to the catalog"
+            subtitle="Other projects keep their own copy"
+            isOn={values.shouldUpdateCatalog}
+            onChange={isOn => formik.setFieldValue('shouldUpdateCatalog', isOn)}
+          />
+        </Section>
+      )}
+      <DiscardSheet {...discardSheetProps} />
+      <ConfirmSheet
+        isVisible={isConfirmingDeletion}
+        title={`${isProjectCopy ? 'Remove' : 'Delete'} “${product.name}”?`}
+        message={
+          isProjectCopy
+            ? 'This project’s copy is removed, with any changes made to it. The catalog stays as it is.'
+            : 'It is deleted from your catalog, with its sizes and prices. Projects that use it keep their copy.'
+        }
+        confirmLabel={isProjectCopy ? 'Remove' : 'Delete'}
+        onConfirm={() => {
+          target.deleteProduct();
+          leaveScreen();
+        }}
+        onClose={() => setIsConfirmingDeletion(false)}
+      />
+    </Screen>
+  );
+}
