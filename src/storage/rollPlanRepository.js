@@ -5,7 +5,7 @@ import { getProjectKeyPrefix } from './projectRepository';
 import { readRecord } from './records';
 import { searchResultSchema } from './schemas/rollPlanSchema';
 
-const getResultKey = (projectId, productId) =>
+export const getResultKey = (projectId, productId) =>
   `${getProjectKeyPrefix(projectId)}rollPlan/${productId}`;
 
 /** Resolves to the product's last stored result, or null. */
