@@ -9,6 +9,8 @@ import {
 } from '../geometry/traverse';
 import { validatePolygon } from '../geometry/validatePolygon';
 import {
+  areNearlyParallel,
+  computeCrossProduct,
   computeDotProduct,
   computeOutwardNormal,
   scaleVector,
@@ -20,6 +22,7 @@ import { createRefusal } from './refusals';
 import { describeSpreadGap, roundCoordinate } from './roomTraverse';
 
 const MIN_CLOSING_WALL_MM = 1;
+const MAX_SIDEWAYS_GAP_MM = 10;
 
 /** Returns the two legs, along and across the first wall, that span the gap. */
 function createCornerLegs(legs) {
@@ -88,6 +91,23 @@ export function listOutlineClosings(draft) {
       addedLengthsMm.every(lengthMm => lengthMm >= MIN_CLOSING_WALL_MM) &&
       validatePolygon(vertices) === null,
   );
+}
+
+/**
+ * Returns the gap in millimeters if spreading it is clearly what is meant, or
+ * null. A sideways gap between two parallel walls may be a short missing wall.
+ */
+export function findSpreadableGap(draft) {
+  if (listOutlineClosings(draft)[0]?.kind !== 'spread') {
+    return null;
+  }
+  const legs = listDraftLegs(draft);
+  const { direction } = legs[0];
+  const sidewaysMm = computeCrossProduct(direction, computeClosingVector(legs));
+  const mayLackWall =
+    areNearlyParallel(direction, legs[legs.length - 1].direction) &&
+    Math.abs(sidewaysMm) > MAX_SIDEWAYS_GAP_MM;
+  return mayLackWall ? null : computeGap(legs);
 }
 
 /**

@@ -1,9 +1,11 @@
 import { createId } from '../../utils/createId';
+import { computeBounds } from '../geometry/bounds';
 import { addVectors } from '../geometry/vector';
+import { getCutoutOutline } from './cutoutGeometry';
 import { replaceById, replaceRoom } from './finalizeEdit';
 import { createRefusal } from './refusals';
 import { defineRoomEdit } from './roomEdits';
-import { getRoomLabelPoint } from './roomGeometry';
+import { getRoomBounds, getRoomLabelPoint } from './roomGeometry';
 
 const DEFAULT_SIZE_MM = { metric: 600, imperial: 609.6 };
 
@@ -48,3 +50,20 @@ export const deleteCutout = defineRoomEdit((plan, room, { cutoutId }) => {
   const cutouts = room.cutouts.filter(cutout => cutout.id !== cutoutId);
   return replaceRoom(plan, { ...room, cutouts });
 });
+
+/** Returns the distances from the room's left and top to the cut-out's. */
+export function measureCutoutPosition(room, cutout) {
+  const { minX, minY } = computeBounds(getCutoutOutline(cutout));
+  const roomBounds = getRoomBounds(room);
+  return { leftMm: minX - roomBounds.minX, topMm: minY - roomBounds.minY };
+}
+
+/** Returns the cut-out at the given distances; null keeps that coordinate. */
+export function positionCutout(room, cutout, { leftMm, topMm }) {
+  const current = measureCutoutPosition(room, cutout);
+  const offset = {
+    x: leftMm === null ? 0 : leftMm - current.leftMm,
+    y: topMm === null ? 0 : topMm - current.topMm,
+  };
+  return { ...cutout, center: addVectors(cutout.center, offset) };
+}

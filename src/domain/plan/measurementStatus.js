@@ -2,7 +2,7 @@ import { areNearlyParallel } from '../geometry/vector';
 import { memoizeByIdentity } from './memoize';
 import { listWallSegments } from './walls';
 
-const MAX_UNCHECKED_GAP_MM = 25;
+export const MAX_UNCHECKED_GAP_MM = 25;
 const SHORTFALL_TOLERANCE_MM = 0.001;
 
 /**

@@ -7,7 +7,7 @@ import {
 import { allowNull, dateField, idField, schemaVersionField } from './fields';
 import { estimatePricingFields } from './pricingSchema';
 import { productSchema } from './productSchema';
-import { doorSchema, roomSchema } from './roomSchema';
+import { doorSchema, outlineDraftSchema, roomSchema } from './roomSchema';
 import { stairsSchema } from './stairsSchema';
 
 const planSchema = v.looseObject({
@@ -50,7 +50,7 @@ export const projectSchema = v.looseObject({
   createdAt: dateField,
   updatedAt: dateField,
   plan: planSchema,
-  outlineDraft: allowNull(v.looseObject({})),
+  outlineDraft: allowNull(outlineDraftSchema),
   photos: v.pipe(v.array(photoSchema), v.maxLength(MAX_PHOTO_COUNT)),
   snapshots: v.array(snapshotSchema),
   pricing: v.looseObject(estimatePricingFields),

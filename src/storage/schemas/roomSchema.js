@@ -10,10 +10,12 @@ import {
 } from './fields';
 import { roomRollOptionsSchema } from './rollPlanSchema';
 
+const sourceField = v.picklist(['typed', 'meter']);
+
 const wallSchema = v.looseObject({
   id: idField,
   lengthMm: positiveField,
-  source: v.nullable(v.picklist(['typed', 'meter'])),
+  source: v.nullable(sourceField),
   arcRiseMm: numberField,
   wallStack: v.array(
     v.looseObject({ id: idField, productId: idField, heightMm: positiveField }),
@@ -69,4 +71,19 @@ export const doorSchema = v.looseObject({
   depthMm: sizeField,
   hinge: v.picklist(['start', 'end']),
   swing: v.picklist(['in', 'out']),
+});
+
+export const outlineDraftSchema = v.looseObject({
+  levelId: idField,
+  origin: pointField,
+  walls: v.pipe(
+    v.array(
+      v.looseObject({
+        lengthMm: positiveField,
+        angleRad: numberField,
+        source: sourceField,
+      }),
+    ),
+    v.maxLength(MAX_CORNER_COUNT),
+  ),
 });

@@ -1,0 +1,82 @@
+import { colors } from '../../constants/theme';
+import { computeBounds } from '../geometry/bounds';
+import { computeDistance, computeMidpoint } from '../geometry/vector';
+import { listRoomDoors } from '../plan/doorGeometry';
+import { getRoomOutline } from '../plan/roomGeometry';
+import { formatLength } from '../units/formatLength';
+import {
+  buildDoorShapes,
+  buildFloorShapes,
+  buildWallShapes,
+} from './floorShapes';
+import {
+  convertToScreenPoint,
+  convertToPlanPoint,
+  fitViewport,
+} from './viewport';
+import { buildSegmentsPath } from './pathData';
+import { createShape, mergeDrawings } from './shapes';
+
+const MARGIN_PX = 24;
+const BADGE_FONT_SIZE = 11;
+const BADGE_HALF_HEIGHT_PX = 12;
+const BADGE_CHARACTER_WIDTH_PX = 7;
+
+/** Returns the mark's label, moved as far as needed to stay in the picture. */
+function createBadge(mark, { units, size, viewport }) {
+  const { start, end } = mark;
+  const text = mark.text ?? formatLength(computeDistance(start, end), units);
+  const { x, y } = convertToScreenPoint(computeMidpoint(start, end), viewport);
+  const halfWidthPx =
+    (text.length * BADGE_CHARACTER_WIDTH_PX) / 2 + BADGE_HALF_HEIGHT_PX;
+  const point = {
+    x: Math.max(halfWidthPx, Math.min(size.width - halfWidthPx, x)),
+    y,
+  };
+  return {
+    point: convertToPlanPoint(point, viewport),
+    text,
+    fontSize: BADGE_FONT_SIZE,
+    fontWeight: '700',
+    color: colors.onAction,
+    badgeColor: colors.action,
+  };
+}
+
+function buildMarkShape(mark, index) {
+  return createShape(`mark-${index}`, [buildSegmentsPath([mark])], {
+    stroke: colors.selection,
+    ...(mark.isDashed
+      ? { strokeWidthPx: 1.5, dashPx: [5, 4] }
+      : { strokeWidthPx: 4 }),
+  });
+}
+
+/**
+ * Returns `{ drawing, viewport }` for one room alone in a picture of `size`.
+ * Each of `marks`, `{ start, end, isDashed?, text? }`, is a highlighted line
+ * labeled with `text`, or with its length by default.
+ */
+export function buildRoomPreview(plan, { room, marks, units, size }) {
+  const viewport = fitViewport(computeBounds(getRoomOutline(room)), {
+    minX: MARGIN_PX,
+    minY: MARGIN_PX,
+    maxX: size.width - MARGIN_PX,
+    maxY: size.height - MARGIN_PX,
+  });
+  const { scale } = viewport;
+  const drawing = mergeDrawings([
+    {
+      shapes: [
+        ...buildFloorShapes(plan, [room], scale),
+        ...buildWallShapes([room], scale),
+        ...buildDoorShapes(plan, listRoomDoors(plan, room), scale),
+        ...marks.map(buildMarkShape),
+      ],
+      labels: marks
+        .map(mark => createBadge(mark, { units, size, viewport }))
+        .filter(badge => badge.text !== ''),
+    },
+  ]);
+  return { drawing, viewport };
+}

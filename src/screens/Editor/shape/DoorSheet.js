@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import LengthField from '../../../components/LengthField';
+import SegmentedControl from '../../../components/SegmentedControl';
+import {
+  createDoor,
+  deleteDoor,
+  saveDoor,
+} from '../../../domain/plan/doorEdits';
+import { findDoor } from '../../../domain/plan/doorGeometry';
+import { findWall } from '../../../domain/plan/walls';
+import { usePlanEditor } from '../../../hooks/usePlanEditor';
+import { useUnits } from '../../../hooks/useUnits';
+import { describeWall } from './describeWall';
+import EditSheet from './EditSheet';
+import FieldRow from './FieldRow';
+import OffsetField, { createOffsetMark, resolveOffset } from './OffsetField';
+import { useEditForm } from './useEditForm';
+import { useInitialPlan } from './useInitialPlan';
+
+const MAX_DEPTH_MM = 1000;
+const KIND_OPTIONS = [
+  { value: 'door', label: 'Door' },
+  { value: 'opening', label: 'Opening' },
+];
+const HINGE_OPTIONS = [
+  { value: 'start', label: 'Hinge left' },
+  { value: 'end', label: 'Hinge right' },
+];
+const SWING_OPTIONS = [
+  { value: 'in', label: 'Opens in' },
+  { value: 'out', label: 'Opens out' },
+];
+
+/** Adds a door to the selected wall, or edits the selected door. */
+export default function DoorSheet({ projectId, selection, onSelect, onClose }) {
+  const units = useUnits();
+  const plan = useInitialPlan(projectId);
+  const { applyEdit } = usePlanEditor(projectId);
+  const [isNew] = useState(selection.kind === 'wall');
+  const [door] = useState(() =>
+    isNew
+      ? createDoor(plan, { wallId: selection.wallId, units })
+      : findDoor(plan, selection.doorId),
+  );
+  const segment = findWall(plan, door.wallId);
+  const form = useEditForm({
+    projectId,
+    plan,
+    lengths: {
+      offsetMm: { initialMm: door.offsetMm, minMm: 0 },
+      widthMm: { initialMm: door.widthMm, lengthKind: 'detail' },
+      heightMm: { initialMm: door.heightMm, lengthKind: 'detail' },
+      depthMm: {
+        initialMm: door.depthMm,
+        lengthKind: 'detail',
+        minMm: 0,
+        maxMm: MAX_DEPTH_MM,
+      },
+    },
+    initialValues: {
+      kind: door.kind,
+      hinge: door.hinge,
+      swing: door.swing,
+      isFromRight: false,
+    },
+    edit(current, values) {
+      const { isFromRight, ...changes } = values;
+      const offsetMm = resolveOffset(segment, values);
+      return saveDoor(current, { door: { ...door, ...changes, offsetMm } });
+    },
+    onSaved: onClose,
+  });
+
+  function removeDoor() {
+    onClose();
+    onSelect(null);
+    applyEdit(current => deleteDoor(current, { doorId: door.id }));
+  }
+
+  const { kind } = form.values;
+  const { adjoiningWallId } = findDoor(form.previewPlan ?? plan, door.id) ?? {};
+  const adjoiningRoom = findWall(plan, adjoiningWallId)?.room;
+  return (
+    <EditSheet
+      title={kind === 'door' ? 'Door' : 'Opening'}
+      subtitle={
+        adjoiningRoom
+          ? `Joins ${segment.room.name} and ${adjoiningRoom.name}`
+          : describeWall(segment, units)
+      }
+      submitLabel={isNew ? `Add ${kind}` : 'Save'}
+      deleteLabel={`Delete ${door.kind}`}
+      onDelete={isNew ? null : removeDoor}
+      form={form}
+      plan={plan}
+      roomId={segment.room.id}
+      marks={[createOffsetMark(segment, form.values)]}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        label="Kind"
+        options={KIND_OPTIONS}
+        {...form.getChoiceProps('kind')}
+      />
+      <OffsetField form={form} />
+      <FieldRow>
+        <LengthField label="Width" {...form.getLengthProps('widthMm')} />
+        <LengthField label="Height" {...form.getLengthProps('heightMm')} />
+      </FieldRow>
+      <LengthField
+        label="Wall thickness"
+        hint="Flooring runs to the middle of the doorway"
+        {...form.getLengthProps('depthMm')}
+      />
+      {kind === 'door' && (
+        <FieldRow>
+          <SegmentedControl
+            label="Hinge"
+            options={HINGE_OPTIONS}
+            {...form.getChoiceProps('hinge')}
+          />
+          <SegmentedControl
+            label="Swing"
+            options={SWING_OPTIONS}
+            {...form.getChoiceProps('swing')}
+          />
+        </FieldRow>
+      )}
+    </EditSheet>
+  );
+}

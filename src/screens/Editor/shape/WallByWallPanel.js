@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import LengthKeypad from '../../../components/LengthKeypad';
+import MeasureButton from '../../../components/meter/MeasureButton';
+import { spacing } from '../../../constants/theme';
+import { findSpreadableGap } from '../../../domain/plan/closeOutline';
+import { formatLength } from '../../../domain/units/formatLength';
+import { useUnits } from '../../../hooks/useUnits';
+import CloseOutlineSheet from './CloseOutlineSheet';
+import DirectionPicker from './DirectionPicker';
+import DraftWallsSheet from './DraftWallsSheet';
+import LengthReadout from './LengthReadout';
+import OutlineHeader from './OutlineHeader';
+import TurnAngleSheet from './TurnAngleSheet';
+import { useWallByWall } from './useWallByWall';
+
+/** Draws a room from one length and direction after another. */
+export default function WallByWallPanel({
+  projectId,
+  levelId,
+  onSelect,
+  onClose,
+}) {
+  const units = useUnits();
+  const outline = useWallByWall({
+    projectId,
+    levelId,
+    onRoomAdded: roomId => onSelect({ kind: 'room', roomId }),
+  });
+  const { plan, draft, entry, correctedWall } = outline;
+  const wallIndex = entry.correctedIndex ?? draft.walls.length;
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+
+  function requestClosing() {
+    // A typed length is the last wall, so it is added first.
+    const latestDraft = entry.text === '' ? draft : outline.submitText().draft;
+    if (!latestDraft) {
+      return;
+    }
+    if (findSpreadableGap(latestDraft) === null) {
+      setSheetName('closing');
+    } else {
+      outline.closeRoom(latestDraft);
+    }
+  }
+
+  return (
+    <View style={styles.panel}>
+      <OutlineHeader
+        draft={draft}
+        correctedIndex={entry.correctedIndex}
+        onStepBack={outline.stepBack}
+        onListWalls={() => setSheetName('walls')}
+        onCloseRoom={requestClosing}
+        onLeave={() => onClose()}
+      />
+      <View style={styles.lengthRow}>
+        <LengthReadout
+          text={entry.text}
+          placeholder={
+            correctedWall
+              ? formatLength(correctedWall.lengthMm, units)
+              : 'Length'
+          }
+          hint={correctedWall ? 'Type the new length' : 'Then tap an arrow'}
+          error={entry.error}
+        />
+        <MeasureButton
+          targetId={`outline:${wallIndex}`}
+          onReading={outline.saveReading}
+        />
+      </View>
+      <DirectionPicker
+        angleRad={entry.angleRad}
+        onSelect={outline.selectAngle}
+        onOtherAngle={() => setSheetName('angle')}
+      />
+      <LengthKeypad
+        value={entry.text}
+        onChangeText={outline.changeText}
+        submitLabel={correctedWall ? 'Save' : 'Add'}
+        onSubmit={outline.submitText}
+      />
+      {sheetName === 'angle' && (
+        <TurnAngleSheet
+          previousWall={draft.walls[wallIndex - 1] ?? null}
+          angleRad={entry.angleRad}
+          onSelect={outline.selectAngle}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetName === 'walls' && (
+        <DraftWallsSheet
+          draft={draft}
+          onCorrect={index => {
+            closeSheet();
+            outline.correctWall(index);
+          }}
+          onDiscard={() => {
+            closeSheet();
+            outline.discardDraft();
+          }}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetName === 'closing' && draft.walls.length >= 2 && (
+        <CloseOutlineSheet
+          plan={plan}
+          draft={draft}
+          onChoose={closing => {
+            closeSheet();
+            outline.closeRoom(draft, closing);
+          }}
+          onCorrect={() => setSheetName('walls')}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.sm },
+  lengthRow: { flexDirection: 'row', gap: spacing.sm },
+});
