@@ -27,8 +27,8 @@ function openFix(navigation, projectId, { kind, rooms, stairs }) {
   } else {
     const selection =
       kind === 'guessedWalls'
-        ? { kind: 'wall', id: findNextGuessedWallId(room) }
-        : { kind: 'room', id: room.id };
+        ? { kind: 'wall', wallId: findNextGuessedWallId(room) }
+        : { kind: 'room', roomId: room.id };
     navigation.navigate(ROUTES.editor, { projectId, selection }, { pop: true });
   }
 }

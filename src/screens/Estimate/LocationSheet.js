@@ -14,6 +14,8 @@ export default function LocationSheet({ project, location, onClose }) {
   const navigation = useNavigation();
   const units = useUnits();
   const { id, kind, name, source, usages } = location;
+  const selection =
+    kind === 'room' ? { kind, roomId: id } : { kind, stairsId: id };
 
   function openRoute(routeName, params) {
     onClose();
@@ -46,9 +48,7 @@ export default function LocationSheet({ project, location, onClose }) {
             label="Show on plan"
             variant="secondary"
             isCompact
-            onPress={() =>
-              openRoute(ROUTES.editor, { selection: { kind, id } })
-            }
+            onPress={() => openRoute(ROUTES.editor, { selection })}
           />
         </FieldRow>
       }
