@@ -1,6 +1,7 @@
 import { createFakeBluetooth } from './bluetooth.fake';
 import { createFakeAccountServices } from './createFakeAccountServices';
 import { createFakeMediaServices } from './createFakeMediaServices';
+import { createFakeReportServices } from './createFakeReportServices';
 import { createFakeHaptics } from './haptics.fake';
 import { createFakeKeyValueStore } from './keyValueStore.fake';
 import { createFakeNetwork } from './network.fake';
@@ -8,9 +9,11 @@ import { createFakePermissions } from './permissions.fake';
 
 /** Every service, in memory. `account: null` starts signed out. */
 export function createFakeServices({ account, locale = 'en-GB' } = {}) {
+  const mediaServices = createFakeMediaServices();
   return {
     ...createFakeAccountServices({ account }),
-    ...createFakeMediaServices(),
+    ...mediaServices,
+    ...createFakeReportServices({ files: mediaServices.files }),
     bluetooth: createFakeBluetooth(),
     haptics: createFakeHaptics(),
     keyValueStore: createFakeKeyValueStore(),

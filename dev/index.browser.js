@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../src/App';
 import { createKeyValueStore } from '../src/services/keyValueStore';
 import { createBrowserMediaServices } from './browser/createBrowserMediaServices';
+import { createBrowserReportServices } from './browser/createBrowserReportServices';
 import { createPreview } from './browser/createPreview';
 import { installBackButton } from './browser/installBackButton';
 import { installOfflineSwitch } from './browser/installOfflineSwitch';
@@ -19,6 +20,7 @@ async function createBrowserServices() {
   return {
     ...fakeServices,
     ...mediaServices,
+    ...createBrowserReportServices(mediaServices.files),
     ...createEmulatorServices({
       host: '127.0.0.1',
       ports: EMULATOR_PORTS,

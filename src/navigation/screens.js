@@ -65,4 +65,13 @@ export const SCREENS = [
     name: ROUTES.estimate,
     getComponent: () => require('../screens/Estimate/EstimateScreen').default,
   },
+  {
+    name: ROUTES.report,
+    getComponent: () => require('../screens/Report/ReportScreen').default,
+  },
+  {
+    name: ROUTES.businessSettings,
+    getComponent: () =>
+      require('../screens/BusinessSettings/BusinessSettingsScreen').default,
+  },
 ];

@@ -7,9 +7,12 @@ import { imagePicker } from './imagePicker';
 import { images } from './images';
 import { createKeyValueStore } from './keyValueStore';
 import { createNetwork } from './network';
+import { createPdf } from './pdf';
+import PdfView from './PdfView';
 import { permissions } from './permissions';
 import { photoLibrary } from './photoLibrary';
 import { share } from './share';
+import { viewCapture } from './viewCapture';
 
 /** The phone's capabilities. An entry point adds the account services. */
 export function createDeviceServices() {
@@ -24,8 +27,11 @@ export function createDeviceServices() {
     keyValueStore: createKeyValueStore(),
     locale: new Intl.DateTimeFormat().resolvedOptions().locale,
     network: createNetwork(),
+    pdf: createPdf(),
+    PdfView,
     permissions,
     photoLibrary,
     share,
+    viewCapture,
   };
 }

@@ -4,7 +4,14 @@ import {
   MAX_PHOTO_COUNT,
   MAX_ROOM_COUNT,
 } from '../../constants/limits';
-import { allowNull, dateField, idField, schemaVersionField } from './fields';
+import { MAX_VALID_DAY_COUNT } from '../../domain/report/quoteDetails';
+import {
+  allowNull,
+  countField,
+  dateField,
+  idField,
+  schemaVersionField,
+} from './fields';
 import { estimatePricingFields } from './pricingSchema';
 import { productSchema } from './productSchema';
 import { doorSchema, outlineDraftSchema, roomSchema } from './roomSchema';
@@ -38,6 +45,12 @@ const snapshotSchema = v.looseObject({
   createdAt: dateField,
 });
 
+const quoteSchema = v.object({
+  number: allowNull(v.string()),
+  issuedAt: allowNull(dateField),
+  validDayCount: v.pipe(countField, v.maxValue(MAX_VALID_DAY_COUNT)),
+});
+
 export const projectSchema = v.looseObject({
   schemaVersion: schemaVersionField,
   id: idField,
@@ -53,5 +66,8 @@ export const projectSchema = v.looseObject({
   outlineDraft: allowNull(outlineDraftSchema),
   photos: v.pipe(v.array(photoSchema), v.maxLength(MAX_PHOTO_COUNT)),
   snapshots: v.array(snapshotSchema),
-  pricing: v.looseObject(estimatePricingFields),
+  pricing: v.looseObject({
+    ...estimatePricingFields,
+    quote: v.nullish(quoteSchema),
+  }),
 });

@@ -1,0 +1,85 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import EstimateDoubts from '../../components/EstimateDoubts';
+import Screen from '../../components/Screen';
+import { colors } from '../../constants/theme';
+import { useEntitlement } from '../../hooks/useEntitlement';
+import { useEstimate } from '../../hooks/useEstimate';
+import { useProGate } from '../../hooks/useProGate';
+import { useProject } from '../../hooks/useProject';
+import { ROUTES } from '../../navigation/routes';
+import ReportPreview from './ReportPreview';
+
+export default function ReportScreen({ navigation, route }) {
+  const { projectId, kind = 'quote' } = route.params;
+  const project = useProject(projectId);
+  const { isPro } = useEntitlement();
+  const runWithAccess = useProGate();
+  const { doubts, locations } = useEstimate(projectId);
+  const [acceptedDoubtKinds, setAcceptedDoubtKinds] = useState([]);
+  const headerProps = { title: 'Report', subtitle: project.name };
+
+  if (!isPro) {
+    return (
+      <Screen {...headerProps}>
+        <EmptyState
+          icon={Lock}
+          tone="purple"
+          title="Reports are part of Pro"
+          message="Print or share a quote for the customer and a copy for the installer."
+          actionLabel="See Seamline Pro"
+          onAction={() => runWithAccess('report', () => {})}
+        />
+      </Screen>
+    );
+  }
+
+  if (locations.length === 0) {
+    return (
+      <Screen {...headerProps}>
+        <EmptyState
+          icon={FileText}
+          title="Nothing to report yet"
+          message="Draw a room and give it a product. Its quantities, price and plan appear here."
+          actionLabel="Open the plan"
+          onAction={() => navigation.popTo(ROUTES.editor, { projectId })}
+        />
+      </Screen>
+    );
+  }
+
+  if (doubts.some(doubt => !acceptedDoubtKinds.includes(doubt.kind))) {
+    return (
+      <Screen
+        {...headerProps}
+        footer={
+          <Button
+            label="Create report anyway"
+            icon={FileText}
+            onPress={() =>
+              setAcceptedDoubtKinds(doubts.map(doubt => doubt.kind))
+            }
+          />
+        }
+      >
+        <AppText color={colors.textSecondary}>
+          These can change what you order. Tap one to fix it before the report
+          goes out.
+        </AppText>
+        <EstimateDoubts projectId={projectId} doubts={doubts} />
+      </Screen>
+    );
+  }
+
+  return (
+    <ReportPreview
+      project={project}
+      initialKind={kind}
+      headerProps={headerProps}
+    />
+  );
+}
