@@ -8,6 +8,12 @@ export const SCREENS = [
     getComponent: () => require('../screens/Home/HomeScreen').default,
   },
   {
+    name: ROUTES.editor,
+    getComponent: () => require('../screens/Editor/EditorScreen').default,
+    // The swipe back of iOS would compete with panning the plan.
+    options: { gestureEnabled: false },
+  },
+  {
     name: ROUTES.manageTags,
     getComponent: () =>
       require('../screens/ManageTags/ManageTagsScreen').default,

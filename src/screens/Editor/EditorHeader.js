@@ -1,0 +1,69 @@
+import { useWindowDimensions } from 'react-native';
+import Header from '../../components/Header';
+import IconButton from '../../components/IconButton';
+import MeterStatusButton from '../../components/MeterStatusButton';
+import { formatCount } from '../../domain/estimate/formatEstimate';
+import { computeRoomArea } from '../../domain/plan/roomGeometry';
+import { formatArea } from '../../domain/units/formatArea';
+import { getTool, getToolState } from './tools/registry';
+
+// A narrower header has no space for a third button; More has the project menu.
+const MIN_WIDTH_FOR_MENU = 375;
+
+function describeScreen({ project, plan, selection, units }) {
+  if (selection?.kind === 'wall') {
+    const { room, index } = selection.segment;
+    const area = formatArea(computeRoomArea(plan, room), units);
+    return {
+      title: room.name,
+      subtitle: `Wall ${index + 1} of ${room.walls.length} · ${area}`,
+    };
+  }
+  if (plan.rooms.length === 0) {
+    return { title: project.name, subtitle: 'No rooms yet' };
+  }
+  const areaMm2 = plan.rooms.reduce(
+    (sum, room) => sum + computeRoomArea(plan, room),
+    0,
+  );
+  const roomCount = formatCount(plan.rooms.length, 'room');
+  return {
+    title: project.name,
+    subtitle: `${roomCount} · ${formatArea(areaMm2, units)}`,
+  };
+}
+
+export default function EditorHeader({ editor }) {
+  const { width } = useWindowDimensions();
+  const grid = getToolState(getTool('grid'), editor);
+  const projectMenu = getTool('projectMenu');
+  const hasMenu =
+    width >= MIN_WIDTH_FOR_MENU && editor.selection?.kind !== 'wall';
+  const isPanelOpen =
+    editor.mode !== 'select' || editor.selection?.kind === 'wall';
+  return (
+    <Header
+      {...describeScreen(editor)}
+      onBack={isPanelOpen ? editor.stepBack : undefined}
+      actions={
+        <>
+          {hasMenu && (
+            <IconButton
+              icon={projectMenu.icon}
+              label="Project menu"
+              variant="header"
+              onPress={() => projectMenu.run(editor)}
+            />
+          )}
+          <MeterStatusButton />
+          <IconButton
+            icon={grid.icon}
+            label={grid.isActive ? 'Hide grid' : 'Show grid'}
+            variant={grid.isActive ? 'headerActive' : 'header'}
+            onPress={() => grid.run(editor)}
+          />
+        </>
+      }
+    />
+  );
+}

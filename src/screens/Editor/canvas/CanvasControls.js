@@ -1,0 +1,102 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
+import Touchable from '../../../components/Touchable';
+import {
+  colors,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../../constants/theme';
+import { getTool, getToolState } from '../tools/registry';
+
+function ToolGroup({ toolIds, editor }) {
+  return (
+    <View style={styles.pill}>
+      {toolIds.map(getTool).map(tool => (
+        <IconButton
+          key={tool.id}
+          icon={tool.icon}
+          label={tool.label}
+          color={colors.text}
+          isDisabled={!getToolState(tool, editor).isAvailable}
+          onPress={() => tool.run(editor)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function LevelButton({ editor }) {
+  const { name } = editor.plan.levels.find(({ id }) => id === editor.levelId);
+  return (
+    <Touchable
+      aria-label={`Level: ${name}`}
+      onPress={() => editor.openSheet('levels')}
+      style={[styles.pill, styles.level]}
+    >
+      <AppText variant="control" numberOfLines={1} style={styles.levelName}>
+        {name}
+      </AppText>
+      <ChevronDown size={sizes.iconSmall} color={colors.textSecondary} />
+    </Touchable>
+  );
+}
+
+/** The buttons that float over the top of the plan. */
+export default function CanvasControls({ editor }) {
+  const { plan, mode, selection } = editor;
+  const isWallSelected = selection?.kind === 'wall';
+  const isBrowsing = mode === 'select' && !isWallSelected;
+  return (
+    <View style={styles.controls}>
+      {mode === 'select' ? (
+        <ToolGroup toolIds={['undo', 'redo']} editor={editor} />
+      ) : (
+        <View />
+      )}
+      {isBrowsing && plan.levels.length > 1 && <LevelButton editor={editor} />}
+      {isWallSelected ? (
+        <Button
+          isCompact
+          label="Done"
+          icon={Check}
+          onPress={editor.wallEntry.finish}
+          style={styles.done}
+        />
+      ) : (
+        <ToolGroup
+          toolIds={isBrowsing ? ['rooms', 'fit'] : ['fit']}
+          editor={editor}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.card,
+    ...shadows.floating,
+  },
+  level: { flexShrink: 1, gap: spacing.xs, paddingHorizontal: spacing.md },
+  levelName: { flexShrink: 1 },
+  done: { borderRadius: radii.round, ...shadows.floating },
+});

@@ -1,0 +1,105 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { listBoundsCorners } from '../../../domain/drawing/labelLayout';
+import { PLAN_MARGIN_PX } from '../../../domain/drawing/levelBounds';
+import { fitViewport, revealBounds } from '../../../domain/drawing/viewport';
+import { computeBounds } from '../../../domain/geometry/bounds';
+import { chooseViewport } from '../../../domain/selection/chooseViewport';
+
+const CONTROLS_HEIGHT = 56;
+const WALL_BADGE_SPACE = { width: 112, height: 48 };
+// On a shorter canvas the plan may pass between the controls at the top.
+const MIN_CLEAR_HEIGHT = 300;
+const OUTLINE_SCALE = 0.045;
+// Sketching starts zoomed out by this share of the screen, to leave free space.
+const SKETCH_MARGIN_RATIO = 0.2;
+
+/** Returns the part of the canvas that no control or panel covers. */
+function computeScreenBounds({ width, height }, bottomInset, selectedWall) {
+  const bottom = height - bottomInset;
+  const isShort = bottom < MIN_CLEAR_HEIGHT;
+  const { x, y } = selectedWall?.outwardNormal ?? { x: 0, y: 0 };
+  // The selected wall's badge needs more space on its side than a dimension.
+  const getMargin = (share, badgeSize) =>
+    Math.max(PLAN_MARGIN_PX, share * badgeSize);
+  return {
+    minX: getMargin(-x, WALL_BADGE_SPACE.width),
+    minY: isShort ? CONTROLS_HEIGHT : CONTROLS_HEIGHT + PLAN_MARGIN_PX,
+    maxX: width - getMargin(x, WALL_BADGE_SPACE.width),
+    maxY: bottom - getMargin(y, WALL_BADGE_SPACE.height),
+  };
+}
+
+function frameSketch(levelBounds, screenBounds) {
+  const margin = (screenBounds.maxX - screenBounds.minX) * SKETCH_MARGIN_RATIO;
+  return fitViewport(
+    levelBounds,
+    {
+      ...screenBounds,
+      maxX: screenBounds.maxX - 2 * margin,
+      maxY: screenBounds.maxY - 2 * margin,
+    },
+    OUTLINE_SCALE,
+  );
+}
+
+/**
+ * Moves the plan so that the selection or the outline stays visible above the
+ * panel. Returns the function that fits the whole level.
+ */
+export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
+  const { levelId, levelBounds, selection, mode, outline } = editor;
+  const { viewport, moveViewport, isUserPositionedRef } = viewportState;
+  const framedLevelIdRef = useRef(null);
+
+  function chooseNextViewport(isNewLevel) {
+    const screenBounds = computeScreenBounds(
+      size,
+      bottomInset,
+      selection?.segment,
+    );
+    const isUserPositioned = isUserPositionedRef.current && !isNewLevel;
+    if (mode === 'wallByWall' && outline.points.length > 0) {
+      const bounds = computeBounds(outline.points);
+      return isUserPositioned
+        ? revealBounds(viewport, bounds, screenBounds)
+        : fitViewport(bounds, screenBounds, OUTLINE_SCALE);
+    }
+    if (mode === 'draw') {
+      return levelBounds && !isUserPositioned && outline.points.length === 0
+        ? frameSketch(levelBounds, screenBounds)
+        : viewport;
+    }
+    return chooseViewport(viewport, {
+      selection,
+      levelBounds,
+      screenBounds,
+      isUserPositioned,
+    });
+  }
+
+  const updateViewport = useEffectEvent(() => {
+    const isNewLevel = framedLevelIdRef.current !== levelId;
+    const nextViewport = chooseNextViewport(isNewLevel);
+    framedLevelIdRef.current = levelId;
+    if (nextViewport !== viewport) {
+      moveViewport(nextViewport, { isAnimated: !isNewLevel });
+    }
+  });
+
+  useEffect(() => {
+    if (size && bottomInset !== null) {
+      updateViewport();
+    }
+  }, [bottomInset, levelBounds, levelId, mode, outline, selection, size]);
+
+  return function fitLevel() {
+    const points = [
+      ...(levelBounds ? listBoundsCorners(levelBounds) : []),
+      ...(outline?.points ?? []),
+    ];
+    if (points.length > 0) {
+      const screenBounds = computeScreenBounds(size, bottomInset);
+      moveViewport(fitViewport(computeBounds(points), screenBounds));
+    }
+  };
+}

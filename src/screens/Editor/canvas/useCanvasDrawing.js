@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { buildGridShape } from '../../../domain/drawing/buildGridShape';
+import { buildPlanDrawing } from '../../../domain/drawing/buildPlanDrawing';
+import {
+  buildGuideMarks,
+  buildOutlineMarks,
+  buildSelectionMarks,
+} from '../../../domain/drawing/editingMarks';
+import { mergeDrawings } from '../../../domain/drawing/shapes';
+import { resolveSelection } from '../../../domain/selection/resolveSelection';
+
+const FOCUSING_KINDS = ['wall', 'corner'];
+
+/** Returns all that the canvas shows within `bounds`, or the `preview` of a drag. */
+export function useCanvasDrawing({
+  editor,
+  preview,
+  rollPlansByProductId,
+  bounds,
+  scale,
+}) {
+  const { levelId, units, gridMm, outline } = editor;
+  const plan = preview?.plan ?? editor.plan;
+  const selectedItem = preview?.target ?? editor.selection;
+  const guides = preview?.guides;
+  // Seams belong to the saved plan, so they would lag behind a drag.
+  const areSeamsVisible = editor.areSeamsVisible && !preview;
+
+  return useMemo(() => {
+    const selection = resolveSelection(plan, selectedItem);
+    const grid = gridMm && buildGridShape({ bounds, spacingMm: gridMm, scale });
+    return mergeDrawings([
+      { shapes: grid ? [grid] : [] },
+      buildPlanDrawing(plan, {
+        levelId,
+        scale,
+        units,
+        rollPlansByProductId,
+        areSeamsVisible,
+        areDimensionsVisible: outline === null,
+        visibleBounds: bounds,
+        focusedRoomId: FOCUSING_KINDS.includes(selection?.kind)
+          ? selection.roomId
+          : null,
+        selectedWallId: selection?.segment?.wall.id ?? null,
+      }),
+      buildGuideMarks(guides ?? [], scale),
+      buildSelectionMarks(plan, selection, scale),
+      outline ? buildOutlineMarks(outline, { scale, units }) : {},
+    ]);
+  }, [
+    areSeamsVisible,
+    bounds,
+    gridMm,
+    guides,
+    levelId,
+    outline,
+    plan,
+    rollPlansByProductId,
+    scale,
+    selectedItem,
+    units,
+  ]);
+}

@@ -1,0 +1,112 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EstimateSummaryCard from '../../../components/EstimateSummaryCard';
+import Toolbar from '../../../components/Toolbar';
+import {
+  colors,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../../constants/theme';
+import WallByWallPanel from '../shape/WallByWallPanel';
+import { getToolState, runTool } from '../tools/registry';
+import { useFavoriteTools } from '../tools/useFavoriteTools';
+import SelectionPanel from './SelectionPanel';
+import SketchPanel from './SketchPanel';
+import WallPanel from './WallPanel';
+
+function KeypadPanel({ editor }) {
+  return editor.mode === 'wallByWall' ? (
+    <WallByWallPanel
+      projectId={editor.projectId}
+      levelId={editor.levelId}
+      onSelect={editor.select}
+      onClose={() => editor.setMode('select')}
+    />
+  ) : (
+    <WallPanel editor={editor} />
+  );
+}
+
+function FloatingCard({ editor }) {
+  if (editor.mode === 'draw') {
+    return <SketchPanel editor={editor} />;
+  }
+  return editor.selection ? (
+    <SelectionPanel editor={editor} />
+  ) : (
+    <EstimateSummaryCard projectId={editor.projectId} />
+  );
+}
+
+/** The bottom of the editor: a keypad panel, or a card above the toolbar. */
+export default function BottomDock({ editor, onHeightChange }) {
+  const insets = useSafeAreaInsets();
+  const { favoriteTools } = useFavoriteTools();
+  const hasKeypad =
+    editor.mode === 'wallByWall' || editor.selection?.kind === 'wall';
+  const paddingBottom = Math.max(
+    insets.bottom,
+    hasKeypad ? spacing.md : spacing.xs,
+  );
+  return (
+    <View
+      testID="editor-dock"
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      style={styles.dock}
+    >
+      {hasKeypad ? (
+        <View style={[styles.surface, styles.keypadPanel, { paddingBottom }]}>
+          <KeypadPanel editor={editor} />
+        </View>
+      ) : (
+        <>
+          <View style={styles.card}>
+            <FloatingCard editor={editor} />
+          </View>
+          <Toolbar
+            tools={favoriteTools.map(tool => getToolState(tool, editor))}
+            onPressTool={tool => runTool(tool, editor)}
+            onPressMore={() => editor.openSheet('more')}
+            style={[styles.surface, styles.toolbar, { paddingBottom }]}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const centeredColumn = {
+  width: '100%',
+  maxWidth: sizes.maxSheetWidth,
+  alignSelf: 'center',
+};
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+  surface: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    ...shadows.panel,
+  },
+  keypadPanel: {
+    ...centeredColumn,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  card: {
+    ...centeredColumn,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  toolbar: { paddingTop: spacing.xs },
+});

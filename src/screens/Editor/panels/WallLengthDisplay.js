@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Chip from '../../../components/Chip';
+import { colors, radii, sizes, spacing } from '../../../constants/theme';
+import { formatLength } from '../../../domain/units/formatLength';
+import { parseLength } from '../../../domain/units/parseLength';
+import { getWallFlag } from './roomFlags';
+
+function describeInterpretation(text, units) {
+  const { lengthMm } = parseLength(text, { units, lengthKind: 'room' });
+  const formatted = lengthMm ? formatLength(lengthMm, units) : text;
+  return formatted === text ? null : `= ${formatted}`;
+}
+
+/** Shows the wall's length, or `text` and how it will be read while typing. */
+export default function WallLengthDisplay({ segment, text, hasError, units }) {
+  const isTyping = Boolean(text);
+  const value = isTyping ? text : formatLength(segment.wall.lengthMm, units);
+  const interpretation = isTyping && describeInterpretation(text, units);
+  const flag = getWallFlag(segment);
+  const isTentative =
+    !isTyping && (text === '' || segment.wall.source === null);
+  const note = isTyping ? interpretation : flag.label;
+  return (
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      aria-label={[`Wall ${segment.index + 1} length`, value, note]
+        .filter(Boolean)
+        .join(', ')}
+      style={[styles.field, hasError && styles.invalid]}
+    >
+      <View style={styles.valueRow}>
+        <AppText
+          variant="figure"
+          color={isTentative ? colors.textOnCard : colors.text}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+        {isTyping && <View style={styles.caret} />}
+      </View>
+      {!isTyping && <Chip {...flag} style={styles.chip} />}
+      {Boolean(interpretation) && (
+        <AppText variant="control" color={colors.actionText} numberOfLines={1}>
+          {interpretation}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flex: 1,
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1.5,
+    borderColor: colors.action,
+    borderRadius: radii.field,
+  },
+  invalid: { borderColor: colors.danger },
+  valueRow: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  value: { flexShrink: 1, fontSize: 22, lineHeight: 26 },
+  caret: {
+    width: 2,
+    height: 24,
+    marginLeft: 1,
+    backgroundColor: colors.action,
+  },
+  chip: { minHeight: 20 },
+});

@@ -1,0 +1,67 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
+import Spline from 'lucide-react-native/icons/spline';
+import Split from 'lucide-react-native/icons/git-commit-horizontal';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import LengthKeypad from '../../../components/LengthKeypad';
+import MeasureButton from '../../../components/meter/MeasureButton';
+import { spacing, tones } from '../../../constants/theme';
+import { ROUTES } from '../../../navigation/routes';
+import { AlcoveIcon } from '../tools/icons';
+import { findFollowingWallId } from '../useWallEntry';
+import ActionRow from './ActionRow';
+import WallLengthDisplay from './WallLengthDisplay';
+
+const SHEET_ACTIONS = [
+  { label: 'Door', icon: DoorOpen, sheetName: 'door' },
+  { label: 'Alcove', icon: AlcoveIcon, sheetName: 'alcove' },
+  { label: 'Curve', icon: Spline, sheetName: 'curve' },
+  { label: 'Split', icon: Split, sheetName: 'split' },
+];
+
+export default function WallPanel({ editor }) {
+  const { selection, wallEntry, units } = editor;
+  const { segment, wallId } = selection;
+  const actions = [
+    ...SHEET_ACTIONS.map(({ sheetName, ...action }) => ({
+      ...action,
+      onPress: () => editor.openSheet(sheetName),
+    })),
+    {
+      label: 'Wall tile',
+      icon: Grid2x2,
+      onPress: () => editor.openScreen(ROUTES.wallStack, { wallId }),
+    },
+  ];
+  return (
+    <View style={styles.panel}>
+      <View style={styles.lengthRow}>
+        <WallLengthDisplay
+          segment={segment}
+          text={wallEntry.text}
+          hasError={wallEntry.error !== null}
+          units={units}
+        />
+        <MeasureButton targetId={wallId} onReading={wallEntry.applyReading} />
+      </View>
+      {wallEntry.error !== null && (
+        <AppText role="alert" variant="caption" color={tones.red.foreground}>
+          {wallEntry.error}
+        </AppText>
+      )}
+      <ActionRow actions={actions} />
+      <LengthKeypad
+        value={wallEntry.text ?? ''}
+        onChangeText={wallEntry.changeText}
+        submitLabel={findFollowingWallId(segment) ? 'Next' : 'Finish'}
+        onSubmit={wallEntry.submit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.xs + 2 },
+  lengthRow: { flexDirection: 'row', gap: spacing.sm },
+});

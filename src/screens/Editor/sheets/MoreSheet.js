@@ -1,0 +1,119 @@
+import Pin from 'lucide-react-native/icons/pin';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../../components/Button';
+import Chip from '../../../components/Chip';
+import ListRow from '../../../components/ListRow';
+import { showNotice } from '../../../components/messages';
+import SectionTitle from '../../../components/SectionTitle';
+import Sheet from '../../../components/Sheet';
+import Touchable from '../../../components/Touchable';
+import { MAX_TOOLBAR_TOOL_COUNT } from '../../../constants/limits';
+import { colors, sizes, spacing } from '../../../constants/theme';
+import { ROUTES } from '../../../navigation/routes';
+import { getToolState, runTool, TOOL_GROUPS } from '../tools/registry';
+import { useFavoriteTools } from '../tools/useFavoriteTools';
+
+function ToolRow({ tool, isPinned, onPress, onTogglePin }) {
+  return (
+    <View style={styles.row}>
+      <ListRow
+        aria-label={tool.label}
+        accessibilityHint={tool.unavailableReason ?? tool.description}
+        title={tool.label}
+        subtitle={tool.unavailableReason ?? tool.description}
+        icon={tool.icon}
+        tone={tool.isAvailable ? tool.tone : 'grey'}
+        trailing={tool.isActive && <Chip label="On" />}
+        onPress={onPress}
+        style={styles.tool}
+      />
+      <Touchable
+        aria-label={`${isPinned ? 'Unpin' : 'Pin'} ${tool.label}`}
+        onPress={onTogglePin}
+        style={styles.pin}
+      >
+        <Pin
+          size={20}
+          color={isPinned ? colors.action : colors.textOnCard}
+          fill={isPinned ? colors.action : colors.transparent}
+        />
+      </Touchable>
+    </View>
+  );
+}
+
+export default function MoreSheet({ editor }) {
+  const navigation = useNavigation();
+  const { favoriteTools, addTool, removeTool } = useFavoriteTools();
+  const isPinned = tool => favoriteTools.some(({ id }) => id === tool.id);
+
+  function pressTool(tool) {
+    if (tool.isAvailable) {
+      editor.closeSheet();
+    }
+    runTool(tool, editor);
+  }
+
+  function togglePin(tool) {
+    if (isPinned(tool)) {
+      removeTool(tool.id);
+    } else if (!addTool(tool.id)) {
+      showNotice(
+        `The toolbar holds ${MAX_TOOLBAR_TOOL_COUNT} tools. Unpin one to make room.`,
+      );
+    }
+  }
+
+  function openSettings() {
+    editor.closeSheet();
+    navigation.navigate(ROUTES.toolbarSettings);
+  }
+
+  return (
+    <Sheet
+      isVisible
+      title="All tools"
+      subtitle={`${favoriteTools.length} of ${MAX_TOOLBAR_TOOL_COUNT} pinned to the toolbar`}
+      onClose={editor.closeSheet}
+      footer={
+        <Button
+          isCompact
+          label="Arrange the toolbar"
+          icon={SlidersHorizontal}
+          variant="secondary"
+          onPress={openSettings}
+        />
+      }
+    >
+      {TOOL_GROUPS.map(({ title, tools }) => (
+        <View key={title}>
+          <SectionTitle style={styles.title}>{title}</SectionTitle>
+          {tools
+            .map(tool => getToolState(tool, editor))
+            .map(tool => (
+              <ToolRow
+                key={tool.id}
+                tool={tool}
+                isPinned={isPinned(tool)}
+                onPress={() => pressTool(tool)}
+                onTogglePin={() => togglePin(tool)}
+              />
+            ))}
+        </View>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: 0, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', marginRight: -spacing.md },
+  tool: { flex: 1, paddingVertical: spacing.xs },
+  pin: {
+    width: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
