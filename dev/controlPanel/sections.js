@@ -2,6 +2,7 @@ import BillingControls from './BillingControls';
 import DeviceControls from './DeviceControls';
 import MeterControls from './MeterControls';
 import ReportControls from './ReportControls';
+import PhotoControls from './PhotoControls';
 import SampleControls from './SampleControls';
 
 export const SECTIONS = [
@@ -10,4 +11,5 @@ export const SECTIONS = [
   { title: 'Subscription', Controls: BillingControls },
   { title: 'Laser meter', Controls: MeterControls },
   { title: 'Report', Controls: ReportControls },
+  { title: 'Photos and files', Controls: PhotoControls },
 ];

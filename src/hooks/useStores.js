@@ -22,3 +22,4 @@ export const useProjectsStore = createStoreHook('projects');
 export const useRollPlansStore = createStoreHook('rollPlans');
 export const useSettingsStore = createStoreHook('settings');
 export const useTagsStore = createStoreHook('tags');
+export const useTransferStore = createStoreHook('transfer');

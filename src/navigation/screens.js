@@ -80,4 +80,8 @@ export const SCREENS = [
     getComponent: () =>
       require('../screens/BusinessSettings/BusinessSettingsScreen').default,
   },
+  {
+    name: ROUTES.backup,
+    getComponent: () => require('../screens/Backup/BackupScreen').default,
+  },
 ];

@@ -7,6 +7,7 @@ import { createProjectsStore } from './createProjectsStore';
 import { createRollPlansStore } from './createRollPlansStore';
 import { createSettingsStore } from './createSettingsStore';
 import { createTagsStore } from './createTagsStore';
+import { createTransferStore } from './createTransferStore';
 import { createSettingsSyncStore } from './createSettingsSyncStore';
 import { createMeasuringStore } from './meter/createMeasuringStore';
 import { createMeterStore } from './meter/createMeterStore';
@@ -24,6 +25,7 @@ const STORE_FACTORIES = {
   rollPlans: createRollPlansStore,
   meter: createMeterStore,
   measuring: createMeasuringStore,
+  transfer: createTransferStore,
 };
 
 /** Builds the stores of one account. Await `load()` before showing its data. */

@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
@@ -144,6 +145,10 @@ export default function ProjectActionsSheet({
             {...createRowProps('Report', () =>
               runWithAccess('report', () => openScreen(ROUTES.report)),
             )}
+          />
+          <ListRow
+            icon={Share2}
+            {...createRowProps('Share project', () => onOpenPage('share'))}
           />
           {deleteRow}
         </RowGroup>

@@ -7,6 +7,7 @@ import { PROJECT_ERROR_MESSAGES } from '../projectErrorMessages';
 import DeleteProjectSheet from './DeleteProjectSheet';
 import ProjectActionsSheet from './ProjectActionsSheet';
 import ProjectTagsSheet from './ProjectTagsSheet';
+import ShareProjectSheet from './ShareProjectSheet';
 
 function OpenProjectMenu({ summary, onClose, onDuplicated }) {
   const { loadProject, updateProject } = useStores().projects.getState();
@@ -37,6 +38,15 @@ function OpenProjectMenu({ summary, onClose, onDuplicated }) {
   }
   if (page === 'tags' && project) {
     return <ProjectTagsSheet project={project} onClose={showActions} />;
+  }
+  if (page === 'share' && project) {
+    return (
+      <ShareProjectSheet
+        project={project}
+        onShared={onClose}
+        onClose={showActions}
+      />
+    );
   }
   if (page === 'delete') {
     return (

@@ -2,14 +2,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import X from 'lucide-react-native/icons/x';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../constants/theme';
-import { describeProjectSize } from '../../domain/project/describeProjectSize';
-import { useUnits } from '../../hooks/useUnits';
-import AppText from '../AppText';
+import { spacing } from '../../constants/theme';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import { showError } from '../messages';
-import PlanThumbnail from '../PlanThumbnail';
+import ProjectIdentity from '../ProjectIdentity';
 
 const MAP_URL_PREFIX = Platform.OS === 'ios' ? 'maps:?q=' : 'geo:0,0?q=';
 
@@ -31,38 +28,21 @@ export default function ProjectMenuHeader({
   isUnreadable,
   onClose,
 }) {
-  const units = useUnits();
   const { phone, siteAddress } = project ?? {};
   return (
     <View style={styles.header}>
-      <View style={styles.identity}>
-        <PlanThumbnail thumbnail={summary.thumbnail} size={76} />
-        <View style={styles.texts}>
-          <AppText role="heading" variant="heading" numberOfLines={2}>
-            {summary.name}
-          </AppText>
-          {summary.customerName !== null && (
-            <AppText
-              variant="caption"
-              color={colors.textSecondary}
-              numberOfLines={1}
-            >
-              {summary.customerName}
-            </AppText>
-          )}
-          {!isUnreadable && (
-            <AppText variant="caption" color={colors.textOnCard}>
-              {describeProjectSize(summary, units)}
-            </AppText>
-          )}
-        </View>
-        <IconButton
-          icon={X}
-          label="Close"
-          onPress={() => onClose()}
-          style={styles.close}
-        />
-      </View>
+      <ProjectIdentity
+        summary={summary}
+        isSizeVisible={!isUnreadable}
+        trailing={
+          <IconButton
+            icon={X}
+            label="Close"
+            onPress={() => onClose()}
+            style={styles.close}
+          />
+        }
+      />
       {Boolean(phone || siteAddress) && (
         <View style={styles.shortcuts}>
           {Boolean(phone) && (
@@ -98,8 +78,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
   close: {
     alignSelf: 'flex-start',
     marginTop: -spacing.sm,

@@ -1,8 +1,9 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import FieldInput from '../../components/form/FieldInput';
 import HeaderGradient from '../../components/HeaderGradient';
@@ -17,6 +18,8 @@ import {
 import { formatCount } from '../../domain/estimate/formatEstimate';
 
 const CONTROL_HEIGHT = 46;
+
+const Spinner = ({ color }) => <ActivityIndicator color={color} />;
 
 function describeCount(projectCount, resultCount) {
   if (projectCount === 0) {
@@ -33,6 +36,8 @@ export default function HomeHeader({
   query,
   onChangeQuery,
   onOpenFilter,
+  isOpeningFile,
+  onImport,
   onOpenSettings,
 }) {
   return (
@@ -52,6 +57,13 @@ export default function HomeHeader({
               {describeCount(projectCount, resultCount)}
             </AppText>
           </View>
+          <IconButton
+            icon={isOpeningFile ? Spinner : FileDown}
+            label="Import"
+            aria-busy={isOpeningFile}
+            variant="header"
+            onPress={() => onImport()}
+          />
           <IconButton
             icon={Settings}
             label="Settings"

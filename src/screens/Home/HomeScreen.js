@@ -2,6 +2,8 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import ProjectDetailsSheet from '../../components/ProjectDetailsSheet';
 import ProjectMenu from '../../components/ProjectMenu/ProjectMenu';
 import Screen from '../../components/Screen';
+import ImportSheets from '../../components/transfer/ImportSheets';
+import { useArchiveImport } from '../../components/transfer/useArchiveImport';
 import { filterSummaries } from '../../domain/project/filterSummaries';
 import { selectTags, toggleTagId } from '../../domain/tags/tags';
 import { useProGate } from '../../hooks/useProGate';
@@ -58,6 +60,8 @@ export default function HomeScreen({ navigation }) {
   const toggleTag = tagId =>
     changeFilter(query, toggleTagId(selectedTagIds, tagId));
 
+  const importFlow = useArchiveImport({ onImported: clearFilter });
+
   function createAndOpenProject(details) {
     closeSheet();
     clearFilter();
@@ -75,6 +79,8 @@ export default function HomeScreen({ navigation }) {
           query={query}
           onChangeQuery={text => changeFilter(text, selectedTagIds)}
           onOpenFilter={() => setOpenSheet('filter')}
+          isOpeningFile={importFlow.isOpening}
+          onImport={importFlow.pickFile}
           onOpenSettings={() => navigation.navigate(ROUTES.settings)}
         />
       }
@@ -91,7 +97,7 @@ export default function HomeScreen({ navigation }) {
         summaries={results}
         emptyState={
           summaries.length === 0 ? (
-            <NoProjects />
+            <NoProjects onImport={importFlow.pickFile} />
           ) : (
             <NoMatches
               query={query}
@@ -124,6 +130,7 @@ export default function HomeScreen({ navigation }) {
           onClose={closeSheet}
         />
       )}
+      <ImportSheets flow={importFlow} />
       <ProjectMenu
         projectId={menuProjectId}
         isVisible={menuProjectId !== null}

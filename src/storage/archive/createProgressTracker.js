@@ -7,7 +7,7 @@ const YIELD_INTERVAL_MS = 80;
  * reports the fraction done, yields so that touches and renders get through,
  * and throws a 'cancelled' ArchiveError once `signal` is aborted.
  */
-export function createProgressTracker({ totalBytes, onProgress, signal }) {
+export function createProgressTracker({ totalBytes = 0, onProgress, signal }) {
   let doneBytes = 0;
   let lastYieldMs = Date.now();
 

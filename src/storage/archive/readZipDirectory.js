@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 
 import { ArchiveError } from './ArchiveError';
-import { ARCHIVE_LIMITS } from './archiveFormat';
+import { ARCHIVE_LIMITS } from '../../constants/archive';
 
 // fflate's streaming Unzip finds the end of an entry by scanning for a
 // signature, which the bytes of a photo can contain, and unzipSync needs the

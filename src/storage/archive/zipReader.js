@@ -1,7 +1,7 @@
 import { Inflate, ZipPassThrough, strFromU8 } from 'fflate';
 
 import { ArchiveError } from './ArchiveError';
-import { ARCHIVE_LIMITS, MANIFEST_ENTRY_NAME } from './archiveFormat';
+import { ARCHIVE_LIMITS, MANIFEST_ENTRY_NAME } from '../../constants/archive';
 import { findEntryDataOffset, readZipDirectory } from './readZipDirectory';
 
 const STORE_METHOD = 0;

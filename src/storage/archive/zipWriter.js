@@ -1,5 +1,8 @@
 import { Zip, ZipDeflate, ZipPassThrough, strToU8 } from 'fflate';
 
+import { ARCHIVE_LIMITS } from '../../constants/archive';
+import { ArchiveError } from './ArchiveError';
+
 const CHUNK_BYTES = 262144;
 
 /**
@@ -8,6 +11,7 @@ const CHUNK_BYTES = 262144;
  */
 export function createZipWriter({ files, path, onChunk }) {
   const output = files.openWriter(path);
+  let totalJsonBytes = 0;
   const zip = new Zip((error, bytes) => {
     if (error) {
       throw error;
@@ -16,10 +20,22 @@ export function createZipWriter({ files, path, onChunk }) {
   });
 
   return {
+    /** Refuses what the reader would refuse, so that every written file can be opened. */
     addJson(entryName, value) {
+      const bytes = strToU8(JSON.stringify(value));
+      totalJsonBytes += bytes.length;
+      if (
+        bytes.length > ARCHIVE_LIMITS.jsonEntryBytes ||
+        totalJsonBytes > ARCHIVE_LIMITS.totalJsonBytes
+      ) {
+        throw new ArchiveError(
+          'tooLarge',
+          `totalJsonBytes is ${totalJsonBytes}`,
+        );
+      }
       const entry = new ZipDeflate(entryName, { level: 1, mem: 2 });
       zip.add(entry);
-      entry.push(strToU8(JSON.stringify(value)), true);
+      entry.push(bytes, true);
     },
 
     /** Stores the file uncompressed: images do not deflate. */

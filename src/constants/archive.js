@@ -1,6 +1,6 @@
 // The constants of docs/file-format.md.
 
-const BYTES_PER_MB = 2 ** 20;
+export const BYTES_PER_MB = 2 ** 20;
 
 export const FORMAT_NAME = 'seamline';
 export const FORMAT_VERSION = 1;
