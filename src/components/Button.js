@@ -6,6 +6,8 @@ import Touchable from './Touchable';
 const VARIANTS = {
   primary: { background: colors.action, foreground: colors.onAction },
   secondary: tones.blue,
+  // For the grey screen background, on which the tinted variants fade.
+  raised: { background: colors.card, foreground: colors.actionText },
   neutral: tones.grey,
   danger: { background: colors.danger, foreground: colors.onAction },
   plain: { background: colors.transparent, foreground: colors.actionText },

@@ -84,4 +84,14 @@ export const SCREENS = [
     name: ROUTES.backup,
     getComponent: () => require('../screens/Backup/BackupScreen').default,
   },
+  {
+    name: ROUTES.systemSettings,
+    getComponent: () =>
+      require('../screens/SystemSettings/SystemSettingsScreen').default,
+  },
+  {
+    name: ROUTES.toolbarSettings,
+    getComponent: () =>
+      require('../screens/ToolbarSettings/ToolbarSettingsScreen').default,
+  },
 ];

@@ -8,36 +8,35 @@ import {
   removeToolId,
 } from '../../../domain/toolbar/toolbarIds';
 import { useSettingsStore, useStores } from '../../../hooks/useStores';
-import { getTool, TOOLS } from './registry';
+import { TOOLS } from './registry';
 
-const KNOWN_TOOL_IDS = TOOLS.map(tool => tool.id);
+const KNOWN_IDS = TOOLS.map(tool => tool.id);
 
-/** The account's toolbar tools in order, and the actions that change them. */
+/** The account's toolbar as registry entries, and the actions that change it. */
 export function useFavoriteTools() {
   const { settings } = useStores();
   const storedIds = useSettingsStore(state => state.toolbar);
-  const favoriteTools = useMemo(
-    () => listValidToolIds(storedIds, KNOWN_TOOL_IDS).map(getTool),
-    [storedIds],
-  );
 
-  /** Reads the latest ids, since an Undo message outlives its render. */
-  function updateToolIds(update) {
-    const { toolbar, updateSettings } = settings.getState();
-    const toolIds = update(listValidToolIds(toolbar, KNOWN_TOOL_IDS));
-    updateSettings({ toolbar: toolIds });
-    return toolIds;
-  }
+  return useMemo(() => {
+    // Reads the store, because an Undo message calls an action from an earlier render.
+    function changeToolIds(change) {
+      const toolIds = listValidToolIds(settings.getState().toolbar, KNOWN_IDS);
+      const toolbar = change(toolIds);
+      settings.getState().updateSettings({ toolbar });
+      return toolbar;
+    }
 
-  return {
-    favoriteTools,
-    isFull: isToolbarFull(favoriteTools),
-    /** Returns false if the toolbar has no room for the tool. */
-    addTool: (toolId, index) =>
-      updateToolIds(ids => insertToolId(ids, toolId, index)).includes(toolId),
-    removeTool: toolId => updateToolIds(ids => removeToolId(ids, toolId)),
-    moveTool: (toolId, index) =>
-      updateToolIds(ids => moveToolId(ids, toolId, index)),
-    resetTools: () => updateToolIds(() => DEFAULT_TOOLBAR),
-  };
+    const toolIds = listValidToolIds(storedIds, KNOWN_IDS);
+    return {
+      favoriteTools: toolIds.map(id => TOOLS.find(tool => tool.id === id)),
+      isFull: isToolbarFull(toolIds),
+      /** Returns false when the toolbar has no room for the tool. */
+      addTool: (toolId, index) =>
+        changeToolIds(ids => insertToolId(ids, toolId, index)).includes(toolId),
+      removeTool: toolId => changeToolIds(ids => removeToolId(ids, toolId)),
+      moveTool: (toolId, index) =>
+        changeToolIds(ids => moveToolId(ids, toolId, index)),
+      resetTools: (resetIds = DEFAULT_TOOLBAR) => changeToolIds(() => resetIds),
+    };
+  }, [settings, storedIds]);
 }

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Store from 'lucide-react-native/icons/store';
+import ListRow from '../../components/ListRow';
+import Section from '../../components/Section';
+import { useSettingsStore } from '../../hooks/useStores';
+import { ROUTES } from '../../navigation/routes';
+import CurrencyRow from './CurrencyRow';
+import PercentSettingRow from './PercentSettingRow';
+
+export default function QuotesSection() {
+  const navigation = useNavigation();
+  const businessName = useSettingsStore(settings => settings.business.name);
+
+  return (
+    <Section
+      title="Quotes"
+      footnote="Each new project takes this currency and tax rate. Existing quotes keep theirs."
+    >
+      <ListRow
+        icon={Store}
+        tone="green"
+        title="Business details"
+        subtitle={businessName ?? 'Name, logo and terms on your quotes'}
+        hasChevron
+        onPress={() => navigation.navigate(ROUTES.businessSettings)}
+      />
+      <CurrencyRow />
+      <PercentSettingRow
+        field="taxPct"
+        icon={Landmark}
+        tone="green"
+        title="Tax rate"
+        description="Added to the total of each new project."
+        maxPct={100}
+      />
+    </Section>
+  );
+}
