@@ -20,3 +20,12 @@ export async function runInSlices(iterator, isCancelled) {
   }
   return step.value;
 }
+
+/** Steps through `iterator` without pausing and returns its return value. */
+export function runToEnd(iterator) {
+  let step = iterator.next();
+  while (!step.done) {
+    step = iterator.next();
+  }
+  return step.value;
+}

@@ -3,7 +3,7 @@ import { createStairsPieces } from './pieces';
 import { resolveRollRules } from './rollRules';
 
 /** Increment when the search can return another plan for the same input. */
-const PLANNER_VERSION = 1;
+const PLANNER_VERSION = 2;
 
 /** Returns 64 bits from two multiplicative hashes, in base 36. */
 function hashValue(value) {
@@ -35,6 +35,7 @@ export const hashSearchInput = memoizeByIdentity(input => {
     input.stairs.map(stairs => [
       stairs.id,
       createStairsPieces(stairs, rules).map(piece => [
+        piece.kind,
         piece.lengthMm,
         piece.widthMm,
       ]),

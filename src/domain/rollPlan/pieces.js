@@ -128,8 +128,9 @@ export function createRoomPieces(orientedRoom, regions, phaseMm, rules) {
 export function createStairsPieces(stairs, rules) {
   return [...listStairsPieces(stairs, rules)]
     .sort((a, b) => b.lengthMm - a.lengthMm || b.widthMm - a.widthMm)
-    .map(({ lengthMm, widthMm }, stripIndex) => ({
+    .map(({ kind, lengthMm, widthMm }, stripIndex) => ({
       stairsId: stairs.id,
+      kind,
       stripIndex,
       partIndex: 0,
       lengthMm,

@@ -90,6 +90,24 @@ export function* findGridAngles(rooms) {
     .map(grid => grid.angleRad);
 }
 
+/** Returns 0, 1, 2 or 3 for a direction that is right, down, left or up. */
+export function getQuarterIndex(angleRad) {
+  const wrappedRad = wrapAngle(angleRad, 2 * Math.PI);
+  return Math.floor((wrappedRad - MIN_AXIS_ANGLE_RAD) / QUARTER_TURN_RAD);
+}
+
+/** Returns the rooms whose pile runs otherwise than most rooms' pile. */
+export function listTurnedRooms(rooms) {
+  const listOthers = ({ pileAngleRad }) =>
+    rooms.filter(room => !isSameDirection(room.pileAngleRad, pileAngleRad));
+  const roomsByDirection = new Map(
+    rooms.map(room => [room.pileAngleRad, room]),
+  );
+  return [...roomsByDirection.values()]
+    .map(listOthers)
+    .reduce((a, b) => (b.length < a.length ? b : a), rooms);
+}
+
 /** Returns the four directions of the grid that `angleRad` lies on. */
 export function listQuarterTurns(angleRad) {
   const gridAngleRad = wrapAngle(angleRad, QUARTER_TURN_RAD);

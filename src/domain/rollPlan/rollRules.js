@@ -10,6 +10,13 @@ export const ROLL_FIT_TOLERANCE_MM = 0.5;
 export const EPSILON_MM = 0.01;
 const REPEAT_TOLERANCE_MM = 0.6;
 
+/** Patterned cuts are whole repeats, so a roll's last part repeat is unused. */
+function getUsableRollLength(lengthMm, repeatMm) {
+  return repeatMm > 0
+    ? Math.max(1, Math.floor((lengthMm + EPSILON_MM) / repeatMm)) * repeatMm
+    : lengthMm;
+}
+
 /**
  * Resolves the product and options of a `planRollCuts` input.
  *
@@ -43,7 +50,7 @@ export function resolveRollRules({
     trimMm,
     minFillWidthMm: MIN_PIECE_WIDTH_MM - Math.min(trimMm, DEFAULT_TRIM_MM),
     maxCrossSeamCount,
-    maxRollLengthMm: maxRollLengthMm ?? Infinity,
+    maxRollLengthMm: getUsableRollLength(maxRollLengthMm ?? Infinity, repeatMm),
   };
 }
 

@@ -53,7 +53,7 @@ const pieceSchema = v.union([
       maxAcrossMm: numberField,
     }),
   }),
-  v.object({ ...pieceFields, stairsId: idField }),
+  v.object({ ...pieceFields, stairsId: idField, kind: v.string() }),
 ]);
 
 export const searchResultSchema = v.object({

@@ -1,4 +1,4 @@
-import { MIN_CROSS_SEAMED_LENGTH_MM } from '../rollRules';
+import { EPSILON_MM, MIN_CROSS_SEAMED_LENGTH_MM } from '../rollRules';
 import { sliceStrip } from '../stripLayout';
 
 const MIN_STEP_DEPTH_MM = 150;
@@ -31,7 +31,7 @@ function listStepPositions({ edgePoints, minX, maxX }) {
     .sort((a, b) => b.depthMm - a.depthMm)
     .slice(0, MAX_STEP_COUNT)
     .flatMap(({ start, end }) =>
-      Math.abs(start.x - end.x) < 0.01 ? [start.x] : [start.x, end.x],
+      Math.abs(start.x - end.x) < EPSILON_MM ? [start.x] : [start.x, end.x],
     );
   return positionsMm.sort((a, b) => a - b);
 }
@@ -73,7 +73,7 @@ function isInstallable(parts, rules) {
       widthMm <= rules.rollWidthMm / 2 &&
       part.maxX - part.minX >= MIN_CROSS_SEAMED_LENGTH_MM;
     return (
-      widthMm >= rules.minFillWidthMm - 0.01 &&
+      widthMm >= rules.minFillWidthMm - EPSILON_MM &&
       (canBeCrossSeamed || !isCrossSeamed(index))
     );
   });

@@ -3,7 +3,7 @@
 import { computeBounds, doBoundsOverlap } from '../../geometry/bounds';
 import { choosePatternPhase, measurePiece } from '../pieces';
 import { convertToPileFrame } from '../pileFrame';
-import { MIN_PIECE_WIDTH_MM } from '../rollRules';
+import { EPSILON_MM, MIN_PIECE_WIDTH_MM, roundUpToRepeat } from '../rollRules';
 import {
   divideIntoStrips,
   getFixedSeamOffset,
@@ -24,8 +24,11 @@ export function fillsRollWidth(size, rules) {
   return size.widthMm + MIN_PIECE_WIDTH_MM > rules.rollWidthMm;
 }
 
-/** Returns a layout for piece sizes; `penaltyMm` is the cost of its seams. */
-export function createLayout(sizes, penaltyMm, rules) {
+/**
+ * Returns a layout for piece sizes; `penaltyMm` is the cost of its seams.
+ * `minCostMm` is its cost if the pieces nest without any gap.
+ */
+function createLayout(sizes, penaltyMm, rules) {
   const nestedSizes = [];
   let fixedCostMm = penaltyMm;
   let nestedAreaMm2 = 0;
@@ -38,7 +41,8 @@ export function createLayout(sizes, penaltyMm, rules) {
     }
   }
   nestedSizes.sort((a, b) => b.widthMm - a.widthMm);
-  return { sizes, nestedSizes, fixedCostMm, nestedAreaMm2 };
+  const minCostMm = fixedCostMm + nestedAreaMm2 / rules.rollWidthMm;
+  return { sizes, nestedSizes, fixedCostMm, minCostMm };
 }
 
 /** Returns the seam offsets that put a seam in line with an inner wall. */
@@ -82,10 +86,12 @@ function listSeamOffsets(orientedRoom, span, targetWidthsMm, rules) {
   }
   return offsetsMm.filter(
     (offsetMm, index) =>
-      offsetsMm.findIndex(other => Math.abs(other - offsetMm) < 0.01) === index,
+      offsetsMm.findIndex(other => Math.abs(other - offsetMm) < EPSILON_MM) ===
+      index,
   );
 }
 
+/** A doorway that is close to several regions is close to their seams. */
 function countDoorwaySeams(regions, doorwayBounds) {
   let count = 0;
   for (const doorway of doorwayBounds) {
@@ -110,6 +116,12 @@ function createRoomLayout(regions, doorwayBounds, rules) {
   layout.regions = regions;
   layout.phaseMm = phaseMm;
   return layout;
+}
+
+export function createStairsLayout({ lengthMm, widthMm }, rules) {
+  const rollLengthMm = roundUpToRepeat(lengthMm, rules);
+  const size = { widthMm, rollLengthMm, rollAcrossMm: 0, acrossStepMm: 0 };
+  return createLayout([size], 0, rules);
 }
 
 /**
