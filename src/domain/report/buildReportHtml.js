@@ -5,10 +5,7 @@ import { getPageMetrics } from './layout/pageMetrics';
 import { renderDocument } from './layout/renderDocument';
 import { joinDetails } from './layout/text';
 import { formatReportDate, getQuoteDetails } from './quoteDetails';
-import {
-  createSignatureSection,
-  createTermsSection,
-} from './sections/acceptance';
+import { createAcceptanceSection } from './sections/acceptance';
 import { createCutsSection } from './sections/cuts';
 import { createDiagramsSection } from './sections/diagrams';
 import {
@@ -64,8 +61,7 @@ function listQuoteBlocks(context) {
       areSeamsVisible: false,
     }),
     ...createSnapshotsSection(context),
-    ...createTermsSection(context),
-    ...createSignatureSection(context, quote.number),
+    ...createAcceptanceSection(context),
   ];
 }
 
@@ -87,6 +83,7 @@ function listInstallerBlocks(context) {
         hasRollGoods &&
         'Numbers are the cuts of the cut list. Arrows show the pile direction.',
       areSeamsVisible: true,
+      hasEnlargements: true,
     }),
     ...createCutsSection(context),
     ...createStairsSection(context),

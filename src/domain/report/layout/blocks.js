@@ -66,7 +66,8 @@ export function createRow(columns, cells, className = '') {
 
 /**
  * Returns a header and one block for each of `rows`, `{ cells, className,
- * isKeptWithNext }`. The column without a `widthPx` takes the remaining width.
+ * isKeptWithNext, groupName }`. The header repeats on each page and names the
+ * group that continues there. The column without a `widthPx` takes the rest.
  */
 export function createTable({ columns, rows, widthPx }) {
   const fixedPx = columns.reduce((sum, { widthPx: px = 0 }) => sum + px, 0);
@@ -74,20 +75,23 @@ export function createTable({ columns, rows, widthPx }) {
     widthPx: widthPx - fixedPx,
     ...column,
   }));
-  const header = {
+  const createHeader = (firstLabel = columns[0].label) => ({
     ...createRow(
       sizedColumns,
-      columns.map(({ label }) => [createLine(label, 'label')]),
+      columns.map(({ label }, index) => [
+        createLine(index === 0 ? firstLabel : label, 'label'),
+      ]),
       'header',
     ),
     isKeptWithNext: true,
-  };
+  });
   return [
-    header,
-    ...rows.map(({ cells, className, isKeptWithNext }) => ({
+    createHeader(),
+    ...rows.map(({ cells, className, isKeptWithNext, groupName }) => ({
       ...createRow(sizedColumns, cells, className),
       isKeptWithNext,
-      repeatedHeader: header,
+      createRepeatedHeader: () =>
+        createHeader(groupName && `${groupName}, continued`),
     })),
   ];
 }

@@ -51,9 +51,9 @@ ${TEXT_RULES}
 
 .signature { border-top: 1px solid ${colors.text}; }
 .figure { overflow: hidden; border-radius: 10px; background: ${planColors.canvas}; }
-.figure img { width: 100%; height: 100%; object-fit: contain; }
-.legend { display: flex; align-items: center; gap: 6px; overflow: hidden; }
-.legend p { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
+.figure img, .figure svg { width: 100%; height: 100%; object-fit: contain; }
+.legends { display: flex; justify-content: center; gap: 20px; }
+.legend { display: flex; align-items: center; gap: 6px; }
 .swatch { flex: none; width: 12px; height: 12px; border: 1px solid; border-radius: 3px; }
 .swatch.seam { width: 18px; height: 0; border: 0; border-top: 2px dashed ${planColors.seam}; border-radius: 0; }
 `;

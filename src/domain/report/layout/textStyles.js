@@ -50,9 +50,10 @@ function countWrappedLines(paragraph, lineWidthEm) {
 
 /** Returns an upper bound of the height of `text` wrapped to `widthPx`. */
 export function estimateTextHeightPx(text, styleName, widthPx) {
+  const printedText = styleName === 'label' ? text.toUpperCase() : text;
   const { sizePx, lineHeightPx, weight } = TEXT_STYLES[styleName];
   const emPx = sizePx * (weight > 400 ? BOLD_WIDTH_FACTOR : 1);
-  const lineCount = text
+  const lineCount = printedText
     .split('\n')
     .reduce((sum, line) => sum + countWrappedLines(line, widthPx / emPx), 0);
   return lineCount * lineHeightPx;

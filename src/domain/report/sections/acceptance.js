@@ -1,3 +1,4 @@
+import { formatMoney } from '../../pricing/money';
 import { createHeading, createParagraphs } from '../layout/blocks';
 import { markup } from '../layout/markup';
 import { TEXT_STYLES } from '../layout/textStyles';
@@ -9,22 +10,30 @@ const FIELDS = [
   { label: 'Date', widthPct: 20 },
 ];
 
-export function createTermsSection({ business, page }) {
-  return business.terms
-    ? [
-        createHeading('Terms', null, page.contentWidthPx),
-        ...createParagraphs(business.terms, 'detail', page.contentWidthPx),
-      ]
-    : [];
+const renderField = ({ label, widthPct }) =>
+  markup`<div class="signature" style="width:${widthPct}%"><p class="label">${label}</p></div>`;
+
+function createTerms(terms, widthPx) {
+  const paragraphs = createParagraphs(terms ?? '', 'detail', widthPx);
+  if (paragraphs.length === 0) {
+    return [];
+  }
+  // The signature shares a page with the end of the terms.
+  const lastParagraph = { ...paragraphs.pop(), isKeptWithNext: true };
+  return [createHeading('Terms', null, widthPx), ...paragraphs, lastParagraph];
 }
 
-export function createSignatureSection({ page }, quoteNumber) {
-  const renderField = ({ label, widthPct }) =>
-    markup`<div class="signature" style="width:${widthPct}%"><p class="label">${label}</p></div>`;
+/** The terms and the signature line. */
+export function createAcceptanceSection({ business, estimate, quote, page }) {
+  const { totals, currency } = estimate;
+  const price = totals?.isComplete
+    ? ` for ${formatMoney(totals.totalMinor, currency)}`
+    : '';
   return [
+    ...createTerms(business.terms, page.contentWidthPx),
     createHeading(
       'Acceptance',
-      `By signing, I accept quote ${quoteNumber}.`,
+      `By signing, I accept quote ${quote.number}${price}.`,
       page.contentWidthPx,
     ),
     {

@@ -1,98 +1,91 @@
-import { floorColors } from '../../../constants/theme';
 import { getLevelBounds, PLAN_MARGIN_PX } from '../../drawing/levelBounds';
 import { renderPlanSvg } from '../../drawing/renderPlanSvg';
-import { PRODUCT_TYPE_LABELS } from '../../products/productTypes';
 import { createHeading } from '../layout/blocks';
 import { markup, trustMarkup } from '../layout/markup';
+import { LEGEND_HEIGHT_PX, renderLegend } from './legend';
+import { splitLevel } from './splitLevel';
 
-const LEGEND_HEIGHT_PX = 26;
-const PADDING_PX = 16;
-// A diagram shrinks this far to stay on a started page, but not below the
-// scale at which its dimensions fit.
+const PADDING_PX = 12;
+const INSET_PX = 2 * (PADDING_PX + PLAN_MARGIN_PX);
+// Paper is sharper than a screen, so labels print smaller and more of them fit.
+const SVG_UNITS_PER_PX = 1.3;
+// Below this, in pixels per millimeter, rooms lose dimensions and cut numbers.
+const MIN_LEGIBLE_SCALE = 0.036;
+// A diagram shrinks this far, while it stays legible, to share a page.
 const MIN_SHRINK_FACTOR = 0.7;
-const MIN_SHRUNK_SCALE_PX_PER_MM = 0.035;
 
-function renderLegend({ project: { plan }, rollPlansByProductId }, options) {
-  const isOnLevel = item => item.levelId === options.levelId;
-  const items = [...plan.rooms, ...plan.stairs].filter(isOnLevel);
-  const products = plan.products.filter(({ id }) =>
-    items.some(item => item.productId === id),
-  );
-  const hasSeams = Object.values(rollPlansByProductId).some(({ rollPlan }) =>
-    rollPlan.rooms.some(
-      ({ roomId, seams }) =>
-        seams.length > 0 && items.some(item => item.id === roomId),
-    ),
-  );
-  const renderType = type => {
-    const { fill, line } = floorColors[type];
-    return markup`<div class="legend"><span class="swatch" style="background:${fill};border-color:${line}"></span><p class="detail">${PRODUCT_TYPE_LABELS[type]}</p></div>`;
-  };
-  const types = [...new Set(products.map(product => product.type))];
-  return markup`<div style="display:flex;justify-content:center;gap:20px;height:${LEGEND_HEIGHT_PX}px">${types.map(renderType)}${
-    options.areSeamsVisible &&
-    hasSeams &&
-    markup`<div class="legend"><span class="swatch seam"></span><p class="detail">Seam</p></div>`
-  }</div>`;
-}
-
-function createDiagram(context, options, { bounds, maxHeightPx }) {
+function createDiagram(context, { title, detail, ...options }) {
   const { project, units, rollPlansByProductId, page } = context;
-  const insetPx = 2 * (PADDING_PX + PLAN_MARGIN_PX);
-  const framePx = insetPx + LEGEND_HEIGHT_PX;
-  const depthMm = bounds.maxY - bounds.minY;
-  const fullScale = Math.min(
-    (page.contentWidthPx - insetPx) / (bounds.maxX - bounds.minX),
-    (maxHeightPx - framePx) / depthMm,
+  const { minX, maxX, minY, maxY } = options.bounds;
+  const heading = createHeading(title, detail, page.contentWidthPx);
+  const framePx = INSET_PX + LEGEND_HEIGHT_PX;
+  const maxScale = Math.min(
+    (page.contentWidthPx - INSET_PX) / (maxX - minX),
+    (page.contentHeightPx - heading.heightPx - framePx) / (maxY - minY),
   );
   const minScale = Math.min(
-    fullScale,
-    Math.max(fullScale * MIN_SHRINK_FACTOR, MIN_SHRUNK_SCALE_PX_PER_MM),
+    maxScale,
+    Math.max(maxScale * MIN_SHRINK_FACTOR, MIN_LEGIBLE_SCALE),
   );
+  const getHeightPx = scale => Math.floor((maxY - minY) * scale + framePx);
 
-  function fit(availableHeightPx) {
-    const heightPx = Math.floor(
-      Math.min(availableHeightPx, depthMm * fullScale + framePx),
-    );
+  function render(maxHeightPx) {
+    const heightPx = Math.min(maxHeightPx, getHeightPx(maxScale));
+    const toSvgUnits = px =>
+      Math.floor((px - 2 * PADDING_PX) * SVG_UNITS_PER_PX);
     const svg = renderPlanSvg(project.plan, {
       ...options,
       units,
       rollPlansByProductId,
-      width: page.contentWidthPx - 2 * PADDING_PX,
-      height: heightPx - 2 * PADDING_PX - LEGEND_HEIGHT_PX,
+      width: toSvgUnits(page.contentWidthPx),
+      height: toSvgUnits(heightPx - LEGEND_HEIGHT_PX),
     });
-    return {
-      content: markup`<div class="figure" style="padding:${PADDING_PX}px">${trustMarkup(svg)}</div>${renderLegend(context, options)}`,
-      heightPx,
-    };
+    return markup`<div class="figure" style="height:${heightPx - LEGEND_HEIGHT_PX}px;padding:${PADDING_PX}px">${trustMarkup(svg)}</div>${renderLegend(context, options)}`;
   }
-  return { heightPx: Math.floor(depthMm * minScale + framePx), fit };
+  return [heading, { heightPx: getHeightPx(minScale), render }];
+}
+
+/** Returns enlarged parts of a level that is too large to read on one page. */
+function createEnlargements(context, overview) {
+  const { project, page } = context;
+  const parts = splitLevel(
+    project.plan.rooms.filter(room => room.levelId === overview.levelId),
+    overview.bounds,
+    {
+      maxWidthMm: page.contentWidthPx / MIN_LEGIBLE_SCALE,
+      maxDepthMm: page.contentHeightPx / MIN_LEGIBLE_SCALE,
+    },
+  );
+  if (parts.length < 2) {
+    return [];
+  }
+  return parts.flatMap((bounds, index) =>
+    createDiagram(context, {
+      ...overview,
+      title: `${overview.title}, part ${index + 1} of ${parts.length}`,
+      detail: null,
+      bounds,
+    }),
+  );
 }
 
 /** Returns the dimensioned plan of each level that holds anything. */
 export function createDiagramsSection(
   context,
-  { title, detail, areSeamsVisible },
+  { title, detail, areSeamsVisible, hasEnlargements },
 ) {
-  const { project, page } = context;
-  const { levels } = project.plan;
-  return levels.flatMap(level => {
-    const bounds = getLevelBounds(project.plan, level.id);
-    if (!bounds) {
-      return [];
-    }
-    const heading = createHeading(
-      levels.length > 1 ? `${title}: ${level.name}` : title,
+  const { plan } = context.project;
+  return plan.levels
+    .map(level => ({
+      title: plan.levels.length > 1 ? `${title}: ${level.name}` : title,
       detail,
-      page.contentWidthPx,
-    );
-    return [
-      heading,
-      createDiagram(
-        context,
-        { levelId: level.id, areSeamsVisible },
-        { bounds, maxHeightPx: page.contentHeightPx - heading.heightPx },
-      ),
-    ];
-  });
+      areSeamsVisible,
+      levelId: level.id,
+      bounds: getLevelBounds(plan, level.id),
+    }))
+    .filter(overview => overview.bounds !== null)
+    .flatMap(overview => [
+      ...createDiagram(context, overview),
+      ...(hasEnlargements ? createEnlargements(context, overview) : []),
+    ]);
 }

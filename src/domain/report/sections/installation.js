@@ -1,4 +1,5 @@
 import { formatCount } from '../../estimate/formatEstimate';
+import { getCyclicItem } from '../../geometry/polygon';
 import { listWallSegments } from '../../plan/walls';
 import { formatDetailSize } from '../../products/describeProduct';
 import { computeStairsArea } from '../../stairs/computeStairsArea';
@@ -63,6 +64,29 @@ export function createStairsSection({ project: { plan }, units, page }) {
   });
 }
 
+// Clockwise from the positive x axis, with y pointing down.
+const SIDE_NAMES = [
+  'right',
+  'bottom right',
+  'bottom',
+  'bottom left',
+  'left',
+  'top left',
+  'top',
+  'top right',
+];
+
+/** Names a wall by its number and by its side of the room on the plan. */
+function nameWall({ room, index, outwardNormal }) {
+  const turnCount =
+    Math.atan2(outwardNormal.y, outwardNormal.x) / (2 * Math.PI);
+  const side = getCyclicItem(
+    SIDE_NAMES,
+    Math.round(turnCount * SIDE_NAMES.length),
+  );
+  return `${room.name}, wall ${index + 1} (${side})`;
+}
+
 function createWallStackRows(segment, { project: { plan }, units }) {
   const { lengthMm, bands } = getWallElevation(plan, segment);
   return bands.map((band, index) => {
@@ -71,14 +95,7 @@ function createWallStackRows(segment, { project: { plan }, units }) {
       className: isLast ? '' : 'plain',
       isKeptWithNext: !isLast,
       cells: [
-        index === 0
-          ? [
-              createLine(
-                `${segment.room.name}, wall ${segment.index + 1}`,
-                'strong',
-              ),
-            ]
-          : '',
+        index === 0 ? [createLine(nameWall(segment), 'strong')] : '',
         index === 0 ? formatLength(lengthMm, units) : '',
         findProductName(plan, band.productId),
         formatDetailLength(band.bottomMm, units),
@@ -92,9 +109,10 @@ function createWallStackRows(segment, { project: { plan }, units }) {
 export function createWallStacksSection(context) {
   return createTableSection({
     title: 'Wall stacks',
-    detail: 'Heights are from the floor. Areas leave out doors.',
+    detail:
+      'Sides are as drawn on the plan. Heights are from the floor, and areas leave out doors.',
     columns: [
-      { label: 'Wall', widthPx: 160 },
+      { label: 'Wall', widthPx: 190 },
       { label: 'Length', widthPx: 90 },
       { label: 'Product' },
       createFigureColumn('From', 80),

@@ -61,7 +61,11 @@ function createOrderRows(order, { project, units }) {
       ],
     }),
   );
-  return [productRow, ...usageRows, ...adjustmentRows];
+  const groupName = order.product.name;
+  return [
+    productRow,
+    ...[...usageRows, ...adjustmentRows].map(row => ({ ...row, groupName })),
+  ];
 }
 
 function createUncoveredRows({ estimate, project, units }) {
