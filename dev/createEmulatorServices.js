@@ -1,6 +1,7 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
+import { emulators } from '../firebase.dev.json';
 import { createAuth } from '../src/services/auth';
 import { createBackend } from '../src/services/backend';
 import { createFirebaseClient } from '../src/services/firebaseClient';
@@ -9,19 +10,19 @@ import { createFakeCrashReporter } from './crashReporter.fake';
 
 /**
  * Returns the account services of a dev entry: the real Firebase adapters on
- * the emulators at `host` and `ports.{auth,firestore,functions}`, the fake
- * store and the fake crash reporter.
+ * the emulators, the fake store and the fake crash reporter.
  */
-export function createEmulatorServices({ host, ports, persistence }) {
+export function createEmulatorServices({ persistence }) {
+  const { host } = emulators.auth;
   const client = createFirebaseClient({
     options: { projectId: 'demo-seamline', apiKey: 'emulator' },
     persistence,
   });
-  connectAuthEmulator(client.auth, `http://${host}:${ports.auth}`, {
+  connectAuthEmulator(client.auth, `http://${host}:${emulators.auth.port}`, {
     disableWarnings: true,
   });
-  connectFirestoreEmulator(client.firestore, host, ports.firestore);
-  connectFunctionsEmulator(client.functions, host, ports.functions);
+  connectFirestoreEmulator(client.firestore, host, emulators.firestore.port);
+  connectFunctionsEmulator(client.functions, host, emulators.functions.port);
 
   const auth = createAuth(client);
   const backend = createBackend(client);

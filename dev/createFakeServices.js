@@ -2,6 +2,7 @@ import { createFakeBluetooth } from './bluetooth.fake';
 import { createFakeAccountServices } from './createFakeAccountServices';
 import { createFakeMediaServices } from './createFakeMediaServices';
 import { createFakeReportServices } from './createFakeReportServices';
+import { createFakeGl } from './gl.fake';
 import { createFakeHaptics } from './haptics.fake';
 import { createFakeKeyValueStore } from './keyValueStore.fake';
 import { createFakeNetwork } from './network.fake';
@@ -15,6 +16,7 @@ export function createFakeServices({ account, locale = 'en-GB' } = {}) {
     ...mediaServices,
     ...createFakeReportServices({ files: mediaServices.files }),
     bluetooth: createFakeBluetooth(),
+    gl: createFakeGl(),
     haptics: createFakeHaptics(),
     keyValueStore: createFakeKeyValueStore(),
     locale,

@@ -10,7 +10,6 @@ import { installOfflineSwitch } from './browser/installOfflineSwitch';
 import ControlPanel from './controlPanel/ControlPanel';
 import { createEmulatorServices } from './createEmulatorServices';
 import { createFakeServices } from './createFakeServices';
-import { EMULATOR_PORTS } from './emulatorPorts';
 import { createFakeKeyValueStore } from './keyValueStore.fake';
 
 async function createBrowserServices() {
@@ -21,11 +20,8 @@ async function createBrowserServices() {
     ...fakeServices,
     ...mediaServices,
     ...createBrowserReportServices(mediaServices.files),
-    ...createEmulatorServices({
-      host: '127.0.0.1',
-      ports: EMULATOR_PORTS,
-      persistence: browserLocalPersistence,
-    }),
+    ...createEmulatorServices({ persistence: browserLocalPersistence }),
+    gl: { loadCanvas: () => require('./browser/BrowserGlCanvas').default },
     keyValueStore: createFakeKeyValueStore(createKeyValueStore()),
   };
 }

@@ -32,6 +32,16 @@ export const SCREENS = [
     getComponent: () => require('../screens/Camera/CameraScreen').default,
   },
   {
+    name: ROUTES.view3d,
+    getComponent: () => require('../screens/View3d/View3dScreen').default,
+    // A drag from the screen's edge turns the model.
+    options: { gestureEnabled: false },
+  },
+  {
+    name: ROUTES.wallStack,
+    getComponent: () => require('../screens/WallStack/WallStackScreen').default,
+  },
+  {
     name: ROUTES.settings,
     getComponent: () => require('../screens/Settings/SettingsScreen').default,
   },

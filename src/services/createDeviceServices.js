@@ -2,6 +2,7 @@ import { createBluetooth } from './bluetooth';
 import { camera } from './camera';
 import { documentPicker } from './documentPicker';
 import { files } from './files';
+import { gl } from './gl';
 import { createHaptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { images } from './images';
@@ -21,6 +22,7 @@ export function createDeviceServices() {
     camera,
     documentPicker,
     files,
+    gl,
     haptics: createHaptics(),
     imagePicker,
     images,

@@ -6,6 +6,7 @@ import { createPhotosStore } from './createPhotosStore';
 import { createProjectsStore } from './createProjectsStore';
 import { createRollPlansStore } from './createRollPlansStore';
 import { createSettingsStore } from './createSettingsStore';
+import { createSnapshotsStore } from './createSnapshotsStore';
 import { createTagsStore } from './createTagsStore';
 import { createTransferStore } from './createTransferStore';
 import { createSettingsSyncStore } from './createSettingsSyncStore';
@@ -21,6 +22,7 @@ const STORE_FACTORIES = {
   entitlement: createEntitlementStore,
   tags: createTagsStore,
   photos: createPhotosStore,
+  snapshots: createSnapshotsStore,
   editor: createEditorStore,
   rollPlans: createRollPlansStore,
   meter: createMeterStore,

@@ -31,11 +31,43 @@ export function computeAvailableHeight({ room, wall }, bandId = null) {
   return availableMm > HEIGHT_TOLERANCE_MM ? availableMm : 0;
 }
 
-/** Changes band `bandId`, or adds a band on top of the stack if it is null. */
-export function saveBand(plan, { wallId, bandId = null, product, heightMm }) {
+/** Returns whether the ceiling was lowered below the top of the stack. */
+export function isStackTooTall({ room, wall }) {
+  return (
+    computeStackHeight(wall.wallStack) > room.wallHeightMm + HEIGHT_TOLERANCE_MM
+  );
+}
+
+/** Returns the refusal to add another band to the wall, or null. */
+export function checkNewBand(segment) {
+  if (segment.wall.wallStack.length >= MAX_WALL_BAND_COUNT) {
+    return {
+      errorCode: 'tooManyBands',
+      message: `A wall can have up to ${MAX_WALL_BAND_COUNT} bands.`,
+    };
+  }
+  return computeAvailableHeight(segment) === 0
+    ? {
+        errorCode: 'wallFull',
+        message:
+          'This wall is tiled to the ceiling. Shorten a band to make room.',
+      }
+    : null;
+}
+
+/** Changes band `bandId`, or adds it on top of the stack if the wall lacks it. */
+export function saveBand(
+  plan,
+  { wallId, bandId = createId(), product, heightMm },
+) {
   const segment = findWall(plan, wallId);
   const { wallStack } = segment.wall;
+  const isNew = wallStack.every(band => band.id !== bandId);
   const availableMm = computeAvailableHeight(segment, bandId);
+  const newBandRefusal = isNew && checkNewBand(segment);
+  if (newBandRefusal) {
+    return newBandRefusal;
+  }
   if (product.type !== 'tile') {
     return { errorCode: 'notTile', message: 'Only tile can go on a wall.' };
   }
@@ -48,21 +80,15 @@ export function saveBand(plan, { wallId, bandId = null, product, heightMm }) {
       message: 'The bands would be taller than the wall.',
     };
   }
-  if (bandId === null && wallStack.length >= MAX_WALL_BAND_COUNT) {
-    return {
-      errorCode: 'tooManyBands',
-      message: `A wall can have up to ${MAX_WALL_BAND_COUNT} bands.`,
-    };
-  }
   const band = {
-    id: bandId ?? createId(),
+    id: bandId,
     productId: product.id,
     heightMm: Math.min(heightMm, availableMm),
   };
   return setWallStack(
     addProductToPlan(plan, product).plan,
     segment,
-    bandId === null
+    isNew
       ? [...wallStack, band]
       : wallStack.map(item => (item.id === bandId ? band : item)),
   );
@@ -102,12 +128,9 @@ export function isStackOnAllWalls({ room, wall: { wallStack } }) {
 /** Replaces the bands of the room's other walls with copies of this wall's. */
 export function applyStackToRoom(plan, { wallId }) {
   const { room, wall } = findWall(plan, wallId);
-  return {
-    ...replaceWallStacks(plan, room, item =>
-      item === wall
-        ? wall.wallStack
-        : wall.wallStack.map(band => ({ ...band, id: createId() })),
-    ),
-    notice: `Applied to all ${room.walls.length} walls`,
-  };
+  return replaceWallStacks(plan, room, item =>
+    item === wall
+      ? wall.wallStack
+      : wall.wallStack.map(band => ({ ...band, id: createId() })),
+  );
 }

@@ -1,0 +1,53 @@
+import { findProduct } from '../products/productEdits';
+import { buildSeamMesh } from './buildDecalMeshes';
+import { buildFloorMesh } from './buildFloorMesh';
+import { buildWallTileMesh, listTiledSegments } from './buildWallTileMesh';
+import { describeUnderlayer } from './finishes';
+
+/**
+ * Returns the meshes of a level that the switches change: `{ floors, seams,
+ * wallTiles }`. `rollPlans` is the result of `getRollPlans`.
+ */
+export function buildFinishes(
+  plan,
+  { rooms },
+  { rollPlans, areTilesVisible, isUnderlayerVisible },
+) {
+  const rollPlansByRoomId = new Map(
+    Object.values(rollPlans).flatMap(({ rollPlan }) =>
+      rollPlan.rooms.map(room => [room.roomId, room]),
+    ),
+  );
+  const seams = isUnderlayerVisible
+    ? []
+    : rooms.flatMap(room => rollPlansByRoomId.get(room.id)?.seams ?? []);
+  return {
+    floors: buildFloorMesh(plan, rooms, {
+      rollPlansByRoomId,
+      isUnderlayerVisible,
+    }),
+    seams: buildSeamMesh(seams),
+    wallTiles: buildWallTileMesh(plan, rooms, {
+      areTilesVisible,
+      isUnderlayerVisible,
+    }),
+  };
+}
+
+/** Returns the distinct `{ name, color }` of the underlayers that `rooms` reveal. */
+export function listVisibleUnderlayers(plan, rooms) {
+  const floorProducts = rooms.map(room => findProduct(plan, room.productId));
+  const wallProducts = listTiledSegments(rooms)
+    .flatMap(({ wall }) =>
+      wall.wallStack.map(band => findProduct(plan, band.productId)),
+    )
+    .filter(product => product.underlayer);
+  const underlayers = [...floorProducts, ...wallProducts].map(
+    describeUnderlayer,
+  );
+  return [
+    ...new Map(
+      underlayers.map(item => [item.color + item.name, item]),
+    ).values(),
+  ];
+}

@@ -1,0 +1,179 @@
+import { colors } from '../../constants/theme';
+import { computeBounds, doBoundsOverlap } from '../geometry/bounds';
+import {
+  addVectors,
+  computeDirection,
+  computeDotProduct,
+  computeMidpoint,
+  offsetPoint,
+} from '../geometry/vector';
+import { formatDetailLength } from '../units/formatLength';
+import { listPlacedBands } from '../wallStack/wallElevation';
+import { listTiledSegments } from './buildWallTileMesh';
+import { parseColor } from './finishes';
+import { layOutText } from './strokeFont';
+
+// Screen sizes are in points.
+const TEXT_HEIGHT = 9;
+const TEXT_RADIUS = 0.8;
+const LABEL_RADIUS = 9.5;
+const LABEL_PADDING = 8;
+const LABEL_PITCH = 2 * LABEL_RADIUS + 2;
+const LABEL_OFFSET = 14;
+const LINE_RADIUS = 0.8;
+const HALO_RADIUS = 2;
+const TICK_HALF_LENGTH = 4;
+const MAX_LABEL_COUNT = 24;
+const ACCENT_COLOR = parseColor(colors.actionText);
+const CONTRAST_COLOR = parseColor(colors.onAction);
+
+/**
+ * Returns one `{ bands, anchors }` for each distinct wall stack of each room.
+ * An anchor, `{ point, outwardNormal, lengthMm }`, is a wall that carries it.
+ */
+export function listDimensionGroups(levels, units) {
+  const groupsByKey = new Map();
+  for (const { rooms, offset } of levels) {
+    for (const segment of listTiledSegments(rooms)) {
+      const { room, wall, start, end, outwardNormal, chordMm } = segment;
+      const bands = listPlacedBands(segment).filter(
+        ({ bottomMm, topMm }) => topMm > bottomMm,
+      );
+      const key = [room.id, ...bands.map(band => band.topMm)].join();
+      if (!groupsByKey.has(key)) {
+        const addText = band => ({
+          ...band,
+          text: layOutText(
+            formatDetailLength(band.topMm - band.bottomMm, units),
+            TEXT_HEIGHT,
+          ),
+        });
+        groupsByKey.set(key, { bands: bands.map(addText), anchors: [] });
+      }
+      const middle = offsetPoint(
+        computeMidpoint(start, end),
+        outwardNormal,
+        wall.arcRiseMm,
+      );
+      groupsByKey
+        .get(key)
+        .anchors.push({
+          point: addVectors(middle, offset),
+          outwardNormal,
+          lengthMm: chordMm,
+        });
+    }
+  }
+  return [...groupsByKey.values()];
+}
+
+/** Returns the anchor whose tiled face is most nearly turned to the camera. */
+function findFacingAnchor(anchors, [x, , y]) {
+  const getScore = ({ point, outwardNormal, lengthMm }) =>
+    computeDotProduct(outwardNormal, computeDirection({ x, y }, point)) *
+    Math.min(lengthMm, 1000);
+  return anchors.reduce((best, anchor) =>
+    getScore(anchor) > getScore(best) ? anchor : best,
+  );
+}
+
+/** Returns `{ ticks, labels, bounds }` on screen, or null if the wall is out of view. */
+function placeGroup({ bands, anchors }, pose, viewport) {
+  const { point } = findFacingAnchor(anchors, pose.eye);
+  const ticks = [0, ...bands.map(band => band.topMm)].map(heightMm =>
+    pose.projectPoint([point.x, heightMm, point.y]),
+  );
+  const viewBounds = {
+    minX: 0,
+    minY: 0,
+    maxX: viewport.width,
+    maxY: viewport.height,
+  };
+  if (
+    ticks.includes(null) ||
+    !doBoundsOverlap(computeBounds(ticks), viewBounds)
+  ) {
+    return null;
+  }
+  const width =
+    Math.max(...bands.map(({ text }) => text.width)) + 2 * LABEL_PADDING;
+  const { minX, maxX } = computeBounds(ticks);
+  const isOnRight = maxX + LABEL_OFFSET + width <= viewport.width;
+  const left = isOnRight ? maxX + LABEL_OFFSET : minX - LABEL_OFFSET - width;
+  let previousY = Infinity;
+  const labels = bands.map(({ text }, index) => {
+    const leaderStart = computeMidpoint(ticks[index], ticks[index + 1]);
+    previousY = Math.min(leaderStart.y, previousY - LABEL_PITCH);
+    const leaderEnd = { x: isOnRight ? left : left + width, y: previousY };
+    return { text, left, width, y: previousY, leaderStart, leaderEnd };
+  });
+  const corners = labels.flatMap(({ y }) => [
+    { x: left, y: y - LABEL_RADIUS },
+    { x: left + width, y: y + LABEL_RADIUS },
+  ]);
+  return { ticks, labels, bounds: computeBounds([...ticks, ...corners]) };
+}
+
+function listGroupStrokes({ ticks, labels }) {
+  const toSegment = (start, end) => [start.x, start.y, end.x, end.y];
+  const toStrokes = (segments, radius, color) =>
+    segments.map(segment => ({ segment, radius, color }));
+  const lines = [
+    toSegment(ticks[0], ticks[ticks.length - 1]),
+    ...ticks.map(({ x, y }) => [
+      x - TICK_HALF_LENGTH,
+      y,
+      x + TICK_HALF_LENGTH,
+      y,
+    ]),
+    ...labels.map(({ leaderStart, leaderEnd }) =>
+      toSegment(leaderStart, leaderEnd),
+    ),
+  ];
+  const backgrounds = labels.map(({ left, width, y }) => [
+    left + LABEL_RADIUS,
+    y,
+    left + width - LABEL_RADIUS,
+    y,
+  ]);
+  const letters = labels.flatMap(({ text, left, width, y }) => {
+    const x = left + (width - text.width) / 2;
+    return text.segments.map(([startX, startY, endX, endY]) => [
+      x + startX,
+      y + startY,
+      x + endX,
+      y + endY,
+    ]);
+  });
+  return [
+    ...toStrokes(lines, HALO_RADIUS, CONTRAST_COLOR),
+    ...toStrokes(lines, LINE_RADIUS, ACCENT_COLOR),
+    ...toStrokes(backgrounds, LABEL_RADIUS, ACCENT_COLOR),
+    ...toStrokes(letters, TEXT_RADIUS, CONTRAST_COLOR),
+  ];
+}
+
+/** Returns the groups that are in view and clear of one another. */
+export function placeDimensions(groups, pose, viewport) {
+  const placements = [];
+  let labelCount = 0;
+  for (const group of groups) {
+    const placement =
+      labelCount < MAX_LABEL_COUNT ? placeGroup(group, pose, viewport) : null;
+    if (
+      placement &&
+      !placements.some(({ bounds }) =>
+        doBoundsOverlap(bounds, placement.bounds),
+      )
+    ) {
+      placements.push(placement);
+      labelCount += placement.labels.length;
+    }
+  }
+  return placements;
+}
+
+/** Returns round-ended `{ segment, radius, color }` strokes in drawing order. */
+export function listDimensionStrokes(placements) {
+  return placements.flatMap(listGroupStrokes);
+}

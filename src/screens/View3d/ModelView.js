@@ -1,0 +1,174 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import MonitorX from 'lucide-react-native/icons/monitor-x';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import { showNotice } from '../../components/messages';
+import Screen from '../../components/Screen';
+import { spacing } from '../../constants/theme';
+import { arrangeLevels } from '../../domain/scene/arrangeLevels';
+import { listVisibleUnderlayers } from '../../domain/scene/buildFinishes';
+import { listTiledSegments } from '../../domain/scene/buildWallTileMesh';
+import { INITIAL_ORBIT } from '../../domain/scene/orbit';
+import { PROJECT_SCOPE, listScopes } from '../../domain/scene/scopes';
+import useRollPlans from '../../hooks/useRollPlans';
+import { useUnits } from '../../hooks/useUnits';
+import SceneCaption from './SceneCaption';
+import SceneViewport from './SceneViewport';
+import ScopePicker from './ScopePicker';
+import SwitchBar from './SwitchBar';
+import { useAddToReport } from './useAddToReport';
+import { useCanvasStatus } from './useCanvasStatus';
+
+const FAILURES = {
+  unavailable: {
+    title: '3D could not start',
+    message:
+      'This phone’s graphics did not respond. Your plan and estimate are not affected.',
+  },
+  lost: {
+    title: '3D was interrupted',
+    message:
+      'The phone needed its graphics memory for something else. Your plan is not affected.',
+  },
+};
+
+function showWallTileHint() {
+  showNotice(
+    'No wall tile here yet. Select a wall on the plan and tap Wall tile.',
+  );
+}
+
+/** The 3D screen of a project that has rooms. `initialScopeId` is a level's or a room's id. */
+export default function ModelView({
+  project,
+  initialScopeId,
+  isWallTileFocused,
+  onReviewSnapshots,
+  ...headerProps
+}) {
+  const { id: projectId, plan } = project;
+  const units = useUnits();
+  const rollPlans = useRollPlans(projectId);
+  const canvas = useCanvasStatus();
+  const sceneRef = useRef(null);
+  const [addToReport, isAdding] = useAddToReport({
+    projectId,
+    sceneRef,
+    onReview: onReviewSnapshots,
+  });
+  const [orbitStore] = useState(() => createStore(() => INITIAL_ORBIT));
+  const [scopeId, setScopeId] = useState(initialScopeId);
+  const [switches, setSwitches] = useState({
+    areWallsTransparent: isWallTileFocused,
+    areTilesVisible: true,
+    areDimensionsVisible: isWallTileFocused,
+    isUnderlayerVisible: false,
+  });
+
+  const scopes = useMemo(() => listScopes(plan), [plan]);
+  const scope = scopes.find(({ id }) => id === scopeId) ?? PROJECT_SCOPE;
+  const { levels, size } = useMemo(
+    () => arrangeLevels(plan, scope),
+    [plan, scope],
+  );
+  const rooms = levels.flatMap(level => level.rooms);
+  const resetOrbit = () => orbitStore.setState(INITIAL_ORBIT, true);
+
+  if (FAILURES[canvas.status]) {
+    return (
+      <Screen {...headerProps}>
+        <EmptyState
+          {...FAILURES[canvas.status]}
+          icon={MonitorX}
+          tone="amber"
+          actionLabel="Try again"
+          onAction={canvas.restart}
+        />
+      </Screen>
+    );
+  }
+
+  const isReady = canvas.status === 'ready';
+  return (
+    <Screen
+      {...headerProps}
+      isScrollable={false}
+      footer={
+        <>
+          <SwitchBar
+            switches={switches}
+            hasWallTile={listTiledSegments(rooms).length > 0}
+            onChange={setSwitches}
+            onMissingWallTile={showWallTileHint}
+          />
+          <Button
+            label="Add to report"
+            icon={ImagePlus}
+            isDisabled={!isReady}
+            isBusy={isAdding}
+            onPress={addToReport}
+          />
+        </>
+      }
+    >
+      <View style={styles.stage}>
+        <SceneViewport
+          ref={sceneRef}
+          canvas={canvas}
+          plan={plan}
+          levels={levels}
+          size={size}
+          rollPlans={rollPlans}
+          switches={switches}
+          units={units}
+          orbitStore={orbitStore}
+        />
+        <View style={styles.controls}>
+          <ScopePicker
+            scopes={scopes}
+            selectedScope={scope}
+            onSelect={({ id }) => {
+              setScopeId(id);
+              resetOrbit();
+            }}
+          />
+          <IconButton
+            icon={RotateCcw}
+            label="Reset view"
+            variant="floating"
+            onPress={resetOrbit}
+          />
+        </View>
+        {isReady && (
+          <SceneCaption
+            underlayers={
+              switches.isUnderlayerVisible
+                ? listVisibleUnderlayers(plan, rooms)
+                : []
+            }
+            orbitStore={orbitStore}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+});
