@@ -34,7 +34,7 @@ const DOUBT_TEXTS = {
   },
 };
 
-function formatNames(items) {
+export function formatNames(items) {
   const names = items
     .slice(0, MAX_LISTED_NAME_COUNT)
     .map(item => item.name)

@@ -1,0 +1,18 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime } from './renderApp';
+
+export function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  return advanceTime();
+}
+
+export function pressText(text) {
+  fireEvent.press(screen.getByText(text));
+  return advanceTime();
+}
+
+/** Types into the field `label`, which a dialog around it may share. */
+export function enterText(label, text) {
+  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
+  return advanceTime();
+}
