@@ -15,3 +15,4 @@ export const MAX_UNDO_STEP_COUNT = 100;
 export const MAX_FREE_PROJECT_COUNT = 2;
 export const MAX_WALL_BAND_COUNT = 8;
 export const MAX_SNAPSHOT_COUNT = 20;
+export const MAX_TRIM_MM = 500;

@@ -104,4 +104,8 @@ export const SCREENS = [
     getComponent: () =>
       require('../screens/ToolbarSettings/ToolbarSettingsScreen').default,
   },
+  {
+    name: ROUTES.cutSheet,
+    getComponent: () => require('../screens/CutSheet/CutSheetScreen').default,
+  },
 ];

@@ -12,6 +12,19 @@ import {
 } from '../storage/rollPlanRepository';
 import { runInSlices } from '../utils/runInSlices';
 
+/** A stored result may come from an imported file, so its hash is not enough. */
+function hasEveryRoom({ cuts }, { rooms, stairs }) {
+  const ownerIds = new Set(
+    cuts.flatMap(cut =>
+      cut.pieces.map(piece => piece.roomId ?? piece.stairsId),
+    ),
+  );
+  return (
+    ownerIds.size === rooms.length + stairs.length &&
+    [...rooms, ...stairs].every(({ id }) => ownerIds.has(id))
+  );
+}
+
 /** Runs and caches the Least waste searches, one at a time. */
 export function createRollPlansStore({ storage, projects }) {
   const jobsByKey = new Map();
@@ -60,7 +73,7 @@ export function createRollPlansStore({ storage, projects }) {
     async function runJob(job) {
       const { projectId, productId, inputHash } = job;
       const stored = await readSearchResult(storage, projectId, productId);
-      if (stored?.inputHash === inputHash) {
+      if (stored?.inputHash === inputHash && hasEveryRoom(stored, job.input)) {
         if (!isOutdated(job)) {
           putResult(job, stored);
         }

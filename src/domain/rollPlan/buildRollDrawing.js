@@ -11,7 +11,7 @@ import { createShape, mergeDrawings } from '../drawing/shapes';
 import { formatCutSize, getPieceOwnerName } from './cutTexts';
 
 /** Space above the roll for the cut numbers, and below it for the cut lines. */
-export const ROLL_MARGINS_PX = { top: 24, bottom: 6 };
+const ROLL_MARGINS_PX = { top: 24, bottom: 6 };
 const HATCH_SPACING_PX = 7;
 const MIN_PATTERN_SPACING_PX = 5;
 const TEXT_PADDING_PX = 3;
@@ -172,6 +172,10 @@ function buildCutDrawing(cut, startMm, context) {
   };
 }
 
+export function getRollDrawingHeight({ rollWidthMm }, scale) {
+  return ROLL_MARGINS_PX.top + rollWidthMm * scale + ROLL_MARGINS_PX.bottom;
+}
+
 /**
  * Draws `cuts` of a roll plan end to end at `scale` points per millimeter.
  * Returns the `drawing` with the `viewport`, `width` and `height` to paint it.
@@ -192,6 +196,6 @@ export function buildRollDrawing(
     drawing: mergeDrawings(drawings),
     viewport: { x: 0, y: ROLL_MARGINS_PX.top, scale },
     width: lengthMm * scale,
-    height: ROLL_MARGINS_PX.top + rollWidthMm * scale + ROLL_MARGINS_PX.bottom,
+    height: getRollDrawingHeight(rollPlan, scale),
   };
 }

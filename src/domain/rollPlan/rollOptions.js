@@ -26,30 +26,30 @@ export function getRoomRollOptions(room) {
   return { ...DEFAULT_ROOM_OPTIONS, ...room.rollOptions };
 }
 
-function updateRollOptions(records, id, getOptions, changes) {
-  return records.map(record =>
-    record.id === id
-      ? { ...record, rollOptions: { ...getOptions(record), ...changes } }
-      : record,
+/** Returns `plan` itself when `changes` change nothing, to add no undo step. */
+function updateRollOptions(plan, listName, id, getOptions, changes) {
+  const record = plan[listName].find(candidate => candidate.id === id);
+  const options = getOptions(record);
+  const rollOptions = { ...options, ...changes };
+  if (JSON.stringify(rollOptions) === JSON.stringify(options)) {
+    return { plan };
+  }
+  const records = plan[listName].map(other =>
+    other === record ? { ...record, rollOptions } : other,
   );
+  return { plan: { ...plan, [listName]: records } };
 }
 
 export function setProductRollOptions(plan, { productId, changes }) {
-  const products = updateRollOptions(
-    plan.products,
+  return updateRollOptions(
+    plan,
+    'products',
     productId,
     getProductRollOptions,
     changes,
   );
-  return { plan: { ...plan, products } };
 }
 
 export function setRoomRollOptions(plan, { roomId, changes }) {
-  const rooms = updateRollOptions(
-    plan.rooms,
-    roomId,
-    getRoomRollOptions,
-    changes,
-  );
-  return { plan: { ...plan, rooms } };
+  return updateRollOptions(plan, 'rooms', roomId, getRoomRollOptions, changes);
 }

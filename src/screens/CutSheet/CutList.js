@@ -1,0 +1,157 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../../components/AppText';
+import CardListItem from '../../components/CardListItem';
+import EstimateDoubts from '../../components/EstimateDoubts';
+import SectionTitle from '../../components/SectionTitle';
+import { colors, sizes, spacing } from '../../constants/theme';
+import CutDetails from './CutDetails';
+import CutRow from './CutRow';
+import FirstCutSheet from './FirstCutSheet';
+import LayoutNotices from './LayoutNotices';
+import MethodSwitch from './MethodSwitch';
+import RollDiagram from './RollDiagram';
+import RollSummaryCard from './RollSummaryCard';
+import RoomLayoutRow from './RoomLayoutRow';
+import { useFirstCut } from './useFirstCut';
+
+/** Returns list items for `records`, which together look like one card. */
+const listCardItems = (kind, records, getId) =>
+  records.map((record, index) => ({
+    key: `${kind}/${getId(record)}`,
+    kind,
+    record,
+    index,
+    rowCount: records.length,
+  }));
+
+/**
+ * The scrolling body of one product's sheet. A selected cut's details open
+ * where it was tapped: under the roll, or in its row.
+ */
+export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
+  const { projectId, product, rollPlan } = sheet;
+  const insets = useSafeAreaInsets();
+  const firstCut = useFirstCut(projectId, product.id);
+  const [selection, setSelection] = useState(null);
+  const selectedCut = rollPlan.cuts.find(cut => cut.id === selection?.cutId);
+
+  const toggleSelection = (cut, source) =>
+    setSelection(
+      cut === selectedCut && source === selection.source
+        ? null
+        : { cutId: cut.id, source },
+    );
+  const renderDetails = source =>
+    selectedCut &&
+    selection.source === source && (
+      <CutDetails
+        sheet={sheet}
+        cut={selectedCut}
+        hasTitle={source === 'roll'}
+        onToggleFirstCut={firstCut.toggleFirstCut}
+      />
+    );
+
+  function renderItem({ item: { kind, record, index, rowCount } }) {
+    if (kind === 'divider') {
+      return (
+        <View style={styles.divider}>
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+            style={styles.hint}
+          >
+            Hold a cut to make it the first cut.
+          </AppText>
+          <LayoutNotices sheet={sheet} onOpenOptions={onOpenOptions} />
+          {rollPlan.rooms.length > 0 && (
+            <SectionTitle>Seams and pile</SectionTitle>
+          )}
+        </View>
+      );
+    }
+    return (
+      <CardListItem index={index} rowCount={rowCount}>
+        {kind === 'cut' ? (
+          <CutRow
+            sheet={sheet}
+            cut={record}
+            isSelected={record === selectedCut}
+            onPress={() => toggleSelection(record, 'list')}
+            onLongPress={() => firstCut.openMenu(record)}
+            onToggleFirstCut={() => firstCut.toggleFirstCut(record)}
+          >
+            {record === selectedCut && renderDetails('list')}
+          </CutRow>
+        ) : (
+          <RoomLayoutRow
+            plan={sheet.plan}
+            layout={record}
+            onPress={() => onOpenRoom(record.roomId)}
+          />
+        )}
+      </CardListItem>
+    );
+  }
+
+  return (
+    <>
+      <FlatList
+        data={[
+          ...listCardItems('cut', rollPlan.cuts, cut => cut.id),
+          { key: 'divider', kind: 'divider' },
+          ...listCardItems('room', rollPlan.rooms, room => room.roomId),
+        ]}
+        renderItem={renderItem}
+        initialNumToRender={8}
+        windowSize={7}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: spacing.lg + insets.bottom },
+        ]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <MethodSwitch sheet={sheet} />
+            <RollSummaryCard sheet={sheet}>
+              <RollDiagram
+                sheet={sheet}
+                selectedCutId={selectedCut?.id}
+                onPressCut={cut => toggleSelection(cut, 'roll')}
+                onLongPressCut={firstCut.openMenu}
+              />
+              {renderDetails('roll')}
+            </RollSummaryCard>
+            <EstimateDoubts projectId={projectId} doubts={doubts} />
+            <SectionTitle>Cutting order</SectionTitle>
+          </View>
+        }
+      />
+      {firstCut.menuCut && (
+        <FirstCutSheet
+          sheet={sheet}
+          cut={firstCut.menuCut}
+          onToggleFirstCut={firstCut.toggleFirstCut}
+          onClose={firstCut.closeMenu}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    padding: spacing.lg,
+  },
+  header: { gap: spacing.lg, paddingBottom: spacing.sm },
+  divider: {
+    gap: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  hint: { textAlign: 'center' },
+});

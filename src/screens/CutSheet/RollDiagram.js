@@ -1,0 +1,163 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import AppText from '../../components/AppText';
+import IconButton from '../../components/IconButton';
+import PlanDrawing from '../../components/PlanDrawing';
+import Touchable from '../../components/Touchable';
+import { colors, spacing } from '../../constants/theme';
+import {
+  buildRollDrawing,
+  getRollDrawingHeight,
+} from '../../domain/rollPlan/buildRollDrawing';
+import { formatCutLength } from '../../domain/units/formatLength';
+import { useUnits } from '../../hooks/useUnits';
+import { useRollZoom } from './useRollZoom';
+
+const ROLL_GAP = 20;
+
+const CutPicture = memo(function CutPicture({
+  rollPlan,
+  cut,
+  isSelected,
+  ...options
+}) {
+  const selectedCutId = isSelected ? cut.id : null;
+  return (
+    <PlanDrawing
+      {...buildRollDrawing(rollPlan, {
+        ...options,
+        cuts: [cut],
+        selectedCutId,
+      })}
+    />
+  );
+});
+
+/** Returns the cuts roll by roll, each with its horizontal extent in points. */
+function layOutCuts(cuts, scale) {
+  let offset = 0;
+  return [...cuts]
+    .sort((a, b) => a.rollNumber - b.rollNumber)
+    .map((cut, index, sortedCuts) => {
+      const isRollStart = cut.rollNumber > sortedCuts[index - 1]?.rollNumber;
+      const length = cut.lengthMm * scale + (isRollStart ? ROLL_GAP : 0);
+      offset += length;
+      return { cut, isRollStart, index, length, offset: offset - length };
+    });
+}
+
+function describeRolls({ rolls, repeatMm }, units) {
+  if (rolls.length === 1) {
+    return repeatMm
+      ? 'Hatched: offcuts · Dotted: pattern lines'
+      : 'Hatched: offcuts';
+  }
+  return rolls
+    .map(
+      roll => `Roll ${roll.number}: ${formatCutLength(roll.lengthMm, units)}`,
+    )
+    .join(' · ');
+}
+
+/** The roll to scale, in cutting order. It scrolls, pinches and zooms. */
+export default function RollDiagram({
+  sheet: { plan, rollPlan },
+  selectedCutId,
+  onPressCut,
+  onLongPressCut,
+}) {
+  const units = useUnits();
+  const [width, setWidth] = useState(0);
+  const { scale, pinch, ...zoom } = useRollZoom(rollPlan, width);
+  const listRef = useRef(null);
+  const startMmRef = useRef(0);
+  const items = useMemo(
+    () => layOutCuts(rollPlan.cuts, scale),
+    [rollPlan.cuts, scale],
+  );
+  const selected = items.find(({ cut }) => cut.id === selectedCutId);
+  const selectedOffset =
+    selected && selected.offset - Math.max(0, (width - selected.length) / 2);
+  const leadingCutId = rollPlan.cuts[0].id;
+
+  useEffect(() => {
+    startMmRef.current = 0;
+  }, [leadingCutId]);
+
+  // The selected cut stays in view; otherwise zooming keeps the left edge.
+  useEffect(() => {
+    const offset = Math.max(0, selectedOffset ?? startMmRef.current * scale);
+    listRef.current.scrollToOffset({ offset, animated: false });
+  }, [selectedOffset, scale, leadingCutId]);
+
+  const renderItem = ({ item: { cut, isRollStart } }) => (
+    <Touchable
+      aria-label={`Show cut ${cut.number} of the roll`}
+      onPress={() => onPressCut(cut)}
+      onLongPress={() => onLongPressCut(cut)}
+      style={isRollStart && styles.rollStart}
+    >
+      <CutPicture
+        {...{ plan, rollPlan, cut, units, scale }}
+        isSelected={cut.id === selectedCutId}
+      />
+    </Touchable>
+  );
+
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <GestureDetector gesture={pinch} touchAction="pan-x pan-y">
+        <View collapsable={false} testID="roll-diagram">
+          <FlatList
+            ref={listRef}
+            horizontal
+            data={width > 0 ? items : []}
+            keyExtractor={({ cut }) => cut.id}
+            renderItem={renderItem}
+            getItemLayout={(_, index) => items[index]}
+            initialNumToRender={6}
+            windowSize={3}
+            onScroll={({ nativeEvent }) => {
+              startMmRef.current = nativeEvent.contentOffset.x / scale;
+            }}
+            style={{ height: getRollDrawingHeight(rollPlan, scale) }}
+          />
+        </View>
+      </GestureDetector>
+      <View style={styles.controls}>
+        <AppText
+          variant="caption"
+          color={colors.textOnCard}
+          style={styles.legend}
+        >
+          {describeRolls(rollPlan, units)}
+        </AppText>
+        <IconButton
+          icon={ZoomOut}
+          label="Zoom out"
+          isDisabled={!zoom.canZoomOut}
+          onPress={zoom.zoomOut}
+        />
+        <IconButton
+          icon={ZoomIn}
+          label="Zoom in"
+          isDisabled={!zoom.canZoomIn}
+          onPress={zoom.zoomIn}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rollStart: { marginLeft: ROLL_GAP },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+  },
+  legend: { flex: 1 },
+});

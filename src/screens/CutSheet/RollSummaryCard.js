@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import { colors, spacing } from '../../constants/theme';
+import {
+  formatTradeQuantity,
+  formatWastePct,
+} from '../../domain/estimate/formatEstimate';
+import { formatCutLength } from '../../domain/units/formatLength';
+import { useUnits } from '../../hooks/useUnits';
+import OversizeCutBanner from './OversizeCutBanner';
+import SavingStatus from './SavingStatus';
+
+function Statistic({ value, label }) {
+  return (
+    <View accessible style={styles.statistic}>
+      <AppText variant="measurement">{value}</AppText>
+      <AppText variant="caption" color={colors.textOnCard}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** The roll's totals, above `children`. */
+export default function RollSummaryCard({ sheet, children }) {
+  const { rollPlan, netAreaMm2 } = sheet;
+  const { totalLengthMm, patternAllowanceMm, cuts, seamCount } = rollPlan;
+  const units = useUnits();
+  const orderedAreaMm2 = totalLengthMm * rollPlan.rollWidthMm;
+  const orderedText = formatTradeQuantity(
+    { isRoll: true, quantity: totalLengthMm, orderedAreaMm2 },
+    units,
+  );
+  const patternText =
+    patternAllowanceMm >= 1 &&
+    `pattern adds ${formatCutLength(patternAllowanceMm, units)}`;
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <View style={styles.totals}>
+          <View accessible>
+            <AppText variant="caption" color={colors.textOnCard}>
+              Total roll length
+            </AppText>
+            <AppText variant="figure" style={styles.total}>
+              {formatCutLength(totalLengthMm, units)}
+            </AppText>
+          </View>
+          <View style={styles.statistics}>
+            <Statistic
+              value={formatWastePct((orderedAreaMm2 / netAreaMm2 - 1) * 100)}
+              label="waste"
+            />
+            <Statistic
+              value={cuts.length}
+              label={cuts.length === 1 ? 'cut' : 'cuts'}
+            />
+            <Statistic
+              value={seamCount}
+              label={seamCount === 1 ? 'seam' : 'seams'}
+            />
+          </View>
+        </View>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {[orderedText, patternText].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <SavingStatus sheet={sheet} />
+      <OversizeCutBanner sheet={sheet} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingBottom: spacing.sm },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  total: { fontSize: 30 },
+  statistics: { flexDirection: 'row', gap: spacing.md },
+  statistic: { alignItems: 'center' },
+});

@@ -1,0 +1,36 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { View } from 'react-native';
+import Chip from '../../components/Chip';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+import { formatCount } from '../../domain/estimate/formatEstimate';
+import { getNamesById } from '../../domain/rollPlan/cutTexts';
+import { getDirectionName } from './pileOptions';
+
+function describeLayout({ pieces, pileAngleRad }) {
+  const seams =
+    pieces.length === 1 ? 'No seams' : formatCount(pieces.length - 1, 'seam');
+  const labels = pieces.map(piece => piece.label).join(', ');
+  return `${seams} · pile ${getDirectionName(pileAngleRad)} · cut ${labels}`;
+}
+
+export default function RoomLayoutRow({ plan, layout, onPress }) {
+  const rotation = { transform: [{ rotate: `${layout.pileAngleRad}rad` }] };
+  const warning = layout.isTightFit
+    ? 'Tight fit'
+    : layout.hasNarrowFill && 'Narrow fill';
+  return (
+    <ListRow
+      title={getNamesById(plan).get(layout.roomId)}
+      subtitle={describeLayout(layout)}
+      leading={
+        <View style={rotation}>
+          <IconTile icon={ArrowRight} />
+        </View>
+      }
+      trailing={warning && <Chip label={warning} tone="amber" />}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useMemo, useRef, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+
+const MIN_ROLL_HEIGHT = 88;
+const MAX_FITTED_ROLL_HEIGHT = 150;
+const MAX_ROLL_HEIGHT = 320;
+// Android paints each SVG into a bitmap, so one cut's width must stay bounded.
+const MAX_CUT_WIDTH = 3000;
+const STEP_FACTOR = 1.2;
+const STEPS_PER_PRESS = 2;
+
+const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+const countSteps = factor => Math.log(factor) / Math.log(STEP_FACTOR);
+
+/**
+ * Returns the roll diagram's scale in points per millimeter and its controls.
+ * Step 0 fits the roll into `width`, unless that makes it too small to read.
+ */
+export function useRollZoom({ rollWidthMm, totalLengthMm, cuts }, width) {
+  const [requestedStep, setRequestedStep] = useState(0);
+  const maxScale = Math.min(
+    MAX_ROLL_HEIGHT / rollWidthMm,
+    MAX_CUT_WIDTH / Math.max(...cuts.map(cut => cut.lengthMm)),
+  );
+  const baseScale = clamp(
+    width / totalLengthMm,
+    MIN_ROLL_HEIGHT / rollWidthMm,
+    Math.min(maxScale, MAX_FITTED_ROLL_HEIGHT / rollWidthMm),
+  );
+  const maxStep = Math.floor(countSteps(maxScale / baseScale));
+  const step = clamp(requestedStep, 0, maxStep);
+
+  const stepRef = useRef(step);
+  stepRef.current = step;
+  const pinch = useMemo(() => {
+    let startStep = 0;
+    return Gesture.Pinch()
+      .runOnJS(true)
+      .onStart(() => {
+        startStep = stepRef.current;
+      })
+      .onUpdate(event =>
+        setRequestedStep(startStep + Math.round(countSteps(event.scale))),
+      );
+  }, []);
+
+  return {
+    scale: baseScale * STEP_FACTOR ** step,
+    pinch,
+    canZoomIn: step < maxStep,
+    canZoomOut: step > 0,
+    zoomIn: () => setRequestedStep(step + STEPS_PER_PRESS),
+    zoomOut: () => setRequestedStep(step - STEPS_PER_PRESS),
+  };
+}
