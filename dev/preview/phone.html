@@ -25,6 +25,10 @@
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
       }
+      /* A phone draws SVG text in the system font; a browser defaults to serif. */
+      svg {
+        font-family: Roboto, system-ui, sans-serif;
+      }
       input,
       textarea {
         outline: none;

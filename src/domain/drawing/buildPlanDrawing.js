@@ -13,11 +13,12 @@ import {
 import {
   createLabelSpace,
   getLabelBounds,
-  listBoundsCorners,
+  listLabelCorners,
 } from './labelLayout';
 import {
   buildCutNumbers,
   buildSeamShapes,
+  buildStairsHighlight,
   indexRollLayouts,
 } from './rollMarks';
 import { buildRoomLabels } from './roomLabels';
@@ -52,10 +53,7 @@ function createFloorPredicates(rooms, flights, scale) {
   return {
     isOnFloor: point => isAnyOnFloor([point]),
     isClearOfFloors: label =>
-      !isAnyOnFloor([
-        label.point,
-        ...listBoundsCorners(getLabelBounds(label, scale)),
-      ]),
+      !isAnyOnFloor([label.point, ...listLabelCorners(label, scale)]),
   };
 }
 
@@ -67,6 +65,7 @@ function buildStructure(rooms, flights, context) {
       ...buildFloorShapes(plan, rooms, scale),
       ...(areSeamsVisible ? buildSeamShapes(rooms, context) : []),
       ...buildStairsShapes(plan, flights, scale),
+      buildStairsHighlight(flights, context),
       ...buildWallShapes(rooms, scale),
       ...buildDoorShapes(plan, [...doors], scale),
     ],
@@ -147,6 +146,7 @@ export function buildPlanDrawing(plan, options) {
     focusedRoomId,
     selectedWallId,
     highlight,
+    rollPlansByProductId,
     rollLayoutsByRoomId: indexRollLayouts(rollPlansByProductId),
     labelSpace: createLabelSpace(scale),
     ...createFloorPredicates(mainRooms, mainFlights, scale),

@@ -1,5 +1,4 @@
 import { colors, planColors } from '../../constants/theme';
-import { isPointInPolygon } from '../geometry/polygon';
 import {
   areNearlyParallel,
   computeMidpoint,
@@ -12,7 +11,7 @@ import { formatLength } from '../units/formatLength';
 import {
   computeUprightAngle,
   getLabelBounds,
-  listBoundsCorners,
+  isLabelInside,
   measureLabel,
 } from './labelLayout';
 import { buildSegmentsPath } from './pathData';
@@ -22,16 +21,16 @@ import { CENTERLINE_OFFSET_MM, listWallCenterlines } from './wallCenterline';
 const FONT_SIZE = 11;
 const OUTSIDE_OFFSET_PX = 15;
 const INSIDE_OFFSET_PX = -11;
-const BADGE_GAP_PX = 14;
+const BADGE_OFFSET_PX = 25;
 const TICK_HALF_LENGTH_PX = 3.5;
 const TEXT_GAP_PX = 4;
-const MIN_WALL_LENGTH_PX = 26;
+const MIN_WALL_LENGTH_PX = 36;
 const MIN_FOCUSED_WALL_LENGTH_PX = 10;
 // Shorter interior walls get a label only when their room is focused.
-const MIN_INTERIOR_WALL_LENGTH_PX = 120;
+const MIN_INTERIOR_WALL_LENGTH_PX = 160;
 
 /** Returns the wall's length as entered, or with a `~` if it is a guess. */
-export function formatWallLength({ room, wall }, units) {
+function formatWallLength({ room, wall }, units) {
   const prefix = getWallStatus(room, wall) === 'guessed' ? '~' : '';
   return prefix + formatLength(wall.lengthMm, units);
 }
@@ -57,20 +56,15 @@ function createDimensionLabel(segment, offsetPx, { scale, units }) {
   };
 }
 
-/** Returns the level badge that shows the selected wall's length. */
-export function createWallBadge(segment, { scale, units }) {
-  const badge = {
-    text: formatWallLength(segment, units),
+/** Returns the badge that shows the selected wall's length. */
+export function createWallBadge(segment, context) {
+  return {
+    ...createDimensionLabel(segment, BADGE_OFFSET_PX, context),
     fontSize: 14,
     fontWeight: '700',
     color: colors.onAction,
     badgeColor: colors.action,
   };
-  const { width, height } = measureLabel(badge);
-  const { x, y } = segment.outwardNormal;
-  const offsetPx = (Math.abs(x) * width + Math.abs(y) * height) / 2;
-  const offsetMm = (offsetPx + BADGE_GAP_PX) / scale;
-  return { ...badge, point: getPointBesideWall(segment, offsetMm) };
 }
 
 /** Returns the dimension line on both sides of `label`, with its end ticks. */
@@ -111,12 +105,9 @@ function placeOutside(segment, context) {
 
 function placeInside(segment, context) {
   const label = createDimensionLabel(segment, INSIDE_OFFSET_PX, context);
-  const bounds = getLabelBounds(label, context.scale);
-  const outline = getRoomOutline(segment.room);
-  const isInside = listBoundsCorners(bounds).every(point =>
-    isPointInPolygon(point, outline),
-  );
-  return isInside && context.labelSpace.tryReserve(bounds)
+  const { scale, labelSpace } = context;
+  return isLabelInside(label, getRoomOutline(segment.room), scale) &&
+    labelSpace.tryReserve(getLabelBounds(label, scale))
     ? { segment, label, lines: [] }
     : null;
 }

@@ -1,6 +1,7 @@
 // What the editor draws over the plan: the selection, guides and new outlines.
 import { colors, planColors, tones } from '../../constants/theme';
 import { getCyclicItem } from '../geometry/polygon';
+import { projectOntoLine } from '../geometry/snapToLines';
 import {
   computeDirection,
   computeDistance,
@@ -81,9 +82,8 @@ function buildActiveHandle(point, scale) {
 const SELECTION_BUILDERS = {
   room: ({ room }, scale) => [
     createShape('selection', [buildPolygonPath(getRoomCenterline(room))], {
-      stroke: colors.selection,
-      strokeWidthPx: 10,
-      opacity: 0.28,
+      fill: colors.selection,
+      opacity: 0.14,
     }),
     buildHandles(listCorners(room), scale),
   ],
@@ -117,9 +117,32 @@ export function buildSelectionMarks(plan, selection, scale) {
     : {};
 }
 
-/** Guides extend past both ends, so that they show around the finger. */
-export function buildGuideMarks(guides, scale) {
-  const extended = guides.map(({ start, end }) => {
+/** Moves a guide from the inside face that it marks onto the drawn wall. */
+function alignGuide(guide, room) {
+  const line = {
+    start: guide.start,
+    direction: computeDirection(guide.start, guide.end),
+  };
+  const index = room.vertices.findIndex(
+    vertex => computeDistance(vertex, projectOntoLine(vertex, line)) < 1,
+  );
+  if (index === -1) {
+    return guide;
+  }
+  const drawnLine = { ...line, start: listCorners(room)[index] };
+  return {
+    start: projectOntoLine(guide.start, drawnLine),
+    end: projectOntoLine(guide.end, drawnLine),
+  };
+}
+
+/**
+ * Returns the snapping guides of a drag in `room` (undefined for stairs). They
+ * extend past both ends, so that they show around the finger.
+ */
+export function buildGuideMarks(guides, room, scale) {
+  const extended = guides.map(guide => {
+    const { start, end } = room ? alignGuide(guide, room) : guide;
     const direction = computeDirection(start, end);
     return {
       start: offsetPoint(start, direction, -GUIDE_EXTENSION_PX / scale),

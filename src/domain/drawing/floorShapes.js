@@ -9,6 +9,7 @@ import { getDoorGeometry } from '../plan/doorGeometry';
 import { findOverlappingRoomIds } from '../plan/findOverlappingRoomIds';
 import { listGuessedWallIds } from '../plan/measurementStatus';
 import { memoizeByIdentity } from '../plan/memoize';
+import { isRollProduct } from '../products/isRollProduct';
 import { findProduct } from '../products/productEdits';
 import { getFloorTexturePath } from './floorTexture';
 import { buildArcPath, buildPolygonPath, buildPolylinePath } from './pathData';
@@ -23,6 +24,10 @@ const WALL_WIDTH_PX = 4;
 const OVERVIEW_WALL_WIDTH_PX = 1.5;
 // Below this scale a small room is narrower than 30 points.
 const MIN_DETAIL_SCALE = 0.015;
+const ROLL_TEXTURE_STYLES = {
+  carpet: { strokeWidthPx: 1.25, dashPx: [1.25, 6] },
+  vinyl: { strokeWidthPx: 0.5 },
+};
 
 function getWallWidthPx(scale) {
   return scale < MIN_DETAIL_SCALE ? OVERVIEW_WALL_WIDTH_PX : WALL_WIDTH_PX;
@@ -46,22 +51,31 @@ export function buildFloorShapes(plan, rooms, scale) {
     room,
     product: findProduct(plan, room.productId),
   }));
+  const hasTextures = scale >= MIN_DETAIL_SCALE;
   const floorShapes = Object.entries(floorColors).flatMap(([type, color]) => {
     const entriesOfType = entries.filter(
       ({ product }) => (product?.type ?? 'none') === type,
     );
-    const textures = entriesOfType
-      .filter(({ product }) => product && scale >= MIN_DETAIL_SCALE)
-      .map(({ room, product }) => getFloorTexturePath(room, product, scale));
+    const listTextures = isRoll =>
+      entriesOfType
+        .filter(
+          ({ product }) =>
+            hasTextures && product && isRollProduct(product) === isRoll,
+        )
+        .map(({ room, product }) => getFloorTexturePath(room, product, scale));
     return [
       createShape(
         `floor-${type}`,
         entriesOfType.map(({ room }) => getRoomPaths(room).outline),
         { fill: color.fill },
       ),
-      createShape(`texture-${type}`, textures, {
+      createShape(`joints-${type}`, listTextures(false), {
         stroke: color.line,
         strokeWidthPx: 0.75,
+      }),
+      createShape(`texture-${type}`, listTextures(true), {
+        stroke: color.line,
+        ...ROLL_TEXTURE_STYLES[type],
       }),
     ];
   });

@@ -1,4 +1,6 @@
-import { doBoundsOverlap } from '../geometry/bounds';
+import { computeBounds, doBoundsOverlap } from '../geometry/bounds';
+import { isPointInPolygon } from '../geometry/polygon';
+import { addVectors, rotateVector } from '../geometry/vector';
 
 const NARROW_CHARACTERS = ' .,\'"/-:;!|()fijlrt²';
 const WIDE_CHARACTERS = 'mwMW';
@@ -64,19 +66,25 @@ export function measureLabel({ text, fontSize, badgeColor }) {
   return { width: Math.max(width, height), height };
 }
 
-/** Returns the bounds in plan millimeters that the label covers at `scale`. */
-export function getLabelBounds(label, scale) {
+/** Returns the corners in plan millimeters of the label's box at `scale`. */
+export function listLabelCorners(label, scale) {
   const { width, height } = measureLabel(label);
-  const cosine = Math.abs(Math.cos(label.angleRad ?? 0));
-  const sine = Math.abs(Math.sin(label.angleRad ?? 0));
-  const halfWidthMm = (width * cosine + height * sine) / 2 / scale;
-  const halfHeightMm = (width * sine + height * cosine) / 2 / scale;
-  return {
-    minX: label.point.x - halfWidthMm,
-    minY: label.point.y - halfHeightMm,
-    maxX: label.point.x + halfWidthMm,
-    maxY: label.point.y + halfHeightMm,
-  };
+  const x = width / 2 / scale;
+  const y = height / 2 / scale;
+  return listBoundsCorners({ minX: -x, minY: -y, maxX: x, maxY: y }).map(
+    corner =>
+      addVectors(label.point, rotateVector(corner, label.angleRad ?? 0)),
+  );
+}
+
+export function getLabelBounds(label, scale) {
+  return computeBounds(listLabelCorners(label, scale));
+}
+
+export function isLabelInside(label, outline, scale) {
+  return listLabelCorners(label, scale).every(corner =>
+    isPointInPolygon(corner, outline),
+  );
 }
 
 export function listBoundsCorners({ minX, minY, maxX, maxY }) {

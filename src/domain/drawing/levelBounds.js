@@ -5,7 +5,7 @@ import { listBoundsCorners } from './labelLayout';
 import { fitViewport } from './viewport';
 
 // Leaves space for the dimension lines around the outer walls.
-export const PLAN_MARGIN_PX = 28;
+export const PLAN_MARGIN_PX = 31;
 
 /** Returns the bounds of a level's rooms and stairs, or null if it is empty. */
 export function getLevelBounds(plan, levelId) {

@@ -6,6 +6,7 @@ import {
   getShapeAttributes,
   getViewportTransform,
 } from './svgAttributes';
+import { convertToPlanBounds } from './viewport';
 
 const convertToKebabCase = name =>
   name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
@@ -29,20 +30,14 @@ function renderLabel(label, viewport) {
   );
 }
 
-/**
- * Returns one level as SVG text fitted into `width` × `height`, or '' for an
- * empty level. The other options are those of `buildPlanDrawing`.
- */
-export function renderPlanSvg(plan, { width, height, ...options }) {
-  const bounds = getLevelBounds(plan, options.levelId);
-  if (!bounds) {
-    return '';
-  }
-  const viewport = fitPicture(bounds, { width, height });
-  const { scale } = viewport;
-  const { shapes, labels } = buildPlanDrawing(plan, { ...options, scale });
+/** Returns any drawing as SVG text, as seen through `viewport`. */
+export function renderDrawingSvg(
+  { shapes, labels },
+  viewport,
+  { width, height },
+) {
   const paths = shapes.map(shape =>
-    renderElement('path', getShapeAttributes(shape, scale)),
+    renderElement('path', getShapeAttributes(shape, viewport.scale)),
   );
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">`,
@@ -54,4 +49,25 @@ export function renderPlanSvg(plan, { width, height, ...options }) {
     ...labels.map(label => renderLabel(label, viewport)),
     '</svg>',
   ].join('');
+}
+
+/**
+ * Returns one level, or its part within `bounds`, as SVG text fitted into `width`
+ * × `height`; '' for an empty level. The other options are `buildPlanDrawing`'s.
+ */
+export function renderPlanSvg(plan, { width, height, bounds, ...options }) {
+  const shownBounds = bounds ?? getLevelBounds(plan, options.levelId);
+  if (!shownBounds) {
+    return '';
+  }
+  const viewport = fitPicture(shownBounds, { width, height });
+  const drawing = buildPlanDrawing(plan, {
+    ...options,
+    scale: viewport.scale,
+    visibleBounds: convertToPlanBounds(
+      { minX: 0, minY: 0, maxX: width, maxY: height },
+      viewport,
+    ),
+  });
+  return renderDrawingSvg(drawing, viewport, { width, height });
 }

@@ -1,24 +1,25 @@
 import { colors, planColors } from '../../constants/theme';
 import { isPointInPolygon } from '../geometry/polygon';
+import { offsetPoint } from '../geometry/vector';
 import { findRoom } from '../plan/walls';
-import { getLabelBounds } from './labelLayout';
+import { getStairsFootprint } from '../stairs/getStairsFootprint';
+import { getLabelBounds, isLabelInside } from './labelLayout';
 import { buildPolygonPath, buildSegmentsPath } from './pathData';
 import { createShape } from './shapes';
 
 // Positions to try around a piece's center when another label is there.
 const BADGE_OFFSETS_PX = [
   [0, 0],
-  [0, -38],
-  [0, 38],
+  ...[24, 32, 40, 48, 56].flatMap(distance => [
+    [0, -distance],
+    [0, distance],
+  ]),
   [-54, 0],
   [54, 0],
-  [0, -54],
-  [0, 54],
-  [0, -26],
-  [0, 26],
 ];
 // Below this scale a badge would cover most of a small room.
 const MIN_BADGE_SCALE = 0.015;
+const HIGHLIGHT_STYLE = { fill: colors.selection, opacity: 0.35 };
 
 /** Maps each room's id to its seams, pieces and pile direction. */
 export function indexRollLayouts(rollPlansByProductId) {
@@ -38,6 +39,23 @@ const isHighlighted = (piece, roomId, { plan, highlight }) =>
   piece.cutNumber === highlight.cutNumber &&
   findRoom(plan, roomId).productId === highlight.productId;
 
+/** Tints the flights that the highlighted cut has pieces for. */
+export function buildStairsHighlight(
+  flights,
+  { rollPlansByProductId, highlight },
+) {
+  const cuts = rollPlansByProductId[highlight?.productId]?.rollPlan.cuts ?? [];
+  const pieces =
+    cuts.find(cut => cut.number === highlight.cutNumber)?.pieces ?? [];
+  return createShape(
+    'highlighted-stairs',
+    flights
+      .filter(({ id }) => pieces.some(piece => piece.stairsId === id))
+      .map(stairs => buildPolygonPath(getStairsFootprint(stairs))),
+    HIGHLIGHT_STYLE,
+  );
+}
+
 /** Returns the seams of `rooms` and the pieces of the highlighted cut. */
 export function buildSeamShapes(rooms, context) {
   const layouts = listLayouts(rooms, context);
@@ -49,7 +67,7 @@ export function buildSeamShapes(rooms, context) {
           .filter(piece => isHighlighted(piece, roomId, context))
           .map(piece => buildPolygonPath(piece.outline)),
       ),
-      { fill: colors.selection, opacity: 0.35 },
+      HIGHLIGHT_STYLE,
     ),
     createShape(
       'seams',
@@ -70,25 +88,26 @@ function getBadgeColors(piece, roomId, context) {
 
 function placeBadge(piece, roomId, context) {
   const { scale, labelSpace } = context;
-  for (const [offsetX, offsetY] of BADGE_OFFSETS_PX) {
-    const label = {
-      text: piece.isFirstCut ? `★ ${piece.label}` : piece.label,
-      point: {
-        x: piece.labelPoint.x + offsetX / scale,
-        y: piece.labelPoint.y + offsetY / scale,
-      },
-      fontSize: 10,
-      fontWeight: '700',
-      ...getBadgeColors(piece, roomId, context),
-    };
-    if (
-      isPointInPolygon(label.point, piece.outline) &&
-      labelSpace.tryReserve(getLabelBounds(label, scale))
-    ) {
-      return [label];
-    }
-  }
-  return [];
+  const candidates = BADGE_OFFSETS_PX.map(([x, y]) => ({
+    text: piece.isFirstCut ? `★ ${piece.label}` : piece.label,
+    point: offsetPoint(piece.labelPoint, { x, y }, 1 / scale),
+    fontSize: 10,
+    fontWeight: '700',
+    ...getBadgeColors(piece, roomId, context),
+  }));
+  const tryReserve = label =>
+    labelSpace.tryReserve(getLabelBounds(label, scale));
+  // A piece narrower than the badge still gets one, centered on it.
+  return (
+    candidates.find(
+      label => isLabelInside(label, piece.outline, scale) && tryReserve(label),
+    ) ??
+    candidates.find(
+      label =>
+        isPointInPolygon(label.point, piece.outline) && tryReserve(label),
+    ) ??
+    []
+  );
 }
 
 /** Returns a badge with the cut number on each piece; the first cut has a star. */

@@ -36,6 +36,9 @@ export function getLabelAttributes(label, viewport) {
   const x = roundToHundredth(center.x);
   const y = roundToHundredth(center.y);
   const angleDeg = roundToHundredth(convertToDegrees(label.angleRad ?? 0));
+  const rotation = angleDeg !== 0 && {
+    transform: `rotate(${angleDeg} ${x} ${y})`,
+  };
   const text = {
     x,
     y: roundToHundredth(y + label.fontSize * BASELINE_OFFSET_EM),
@@ -44,7 +47,7 @@ export function getLabelAttributes(label, viewport) {
     fontSize: label.fontSize,
     fontWeight: label.fontWeight,
     textAnchor: 'middle',
-    ...(angleDeg !== 0 && { transform: `rotate(${angleDeg} ${x} ${y})` }),
+    ...rotation,
   };
   if (!label.badgeColor) {
     return { text, badge: null };
@@ -57,6 +60,7 @@ export function getLabelAttributes(label, viewport) {
     height,
     rx: height / 2,
     fill: label.badgeColor,
+    ...rotation,
   };
   return { text, badge };
 }

@@ -29,6 +29,11 @@ export default function EditorScreen({ route }) {
   });
   const editor = { ...editorWithoutFraming, fitLevel };
   const isEmpty = editor.levelBounds === null && editor.mode === 'select';
+  const isUntouched =
+    isEmpty &&
+    editor.plan.levels.length === 1 &&
+    !editor.canUndo &&
+    !editor.canRedo;
   const isMeasured = size !== null && bottomInset !== null;
   useBackButton(isFocused && editor.canStepBack, editor.stepBack);
 
@@ -51,7 +56,7 @@ export default function EditorScreen({ route }) {
         {isEmpty && (
           <EmptyLevel editor={editor} bottomInset={bottomInset ?? 0} />
         )}
-        <CanvasControls editor={editor} />
+        {!isUntouched && <CanvasControls editor={editor} />}
         <BottomDock editor={editor} onHeightChange={setBottomInset} />
         <MeterOverlay bottomInset={bottomInset ?? 0} />
       </View>

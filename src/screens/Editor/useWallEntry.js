@@ -31,14 +31,21 @@ export function useWallEntry({ segment, units, applyEdit, setSelection }) {
         : { kind: 'room', roomId: segment.room.id },
     );
 
-  function applyLength(lengthMm, source) {
-    const result = applyEdit(
-      plan => setWallLength(plan, { wallId, lengthMm, source, units }),
-      { isSilent: true },
-    );
+  /** Shows a refusal at the field, or asks which measurement is right. */
+  function showResult(result, text) {
     setDisagreement(result.disagreement ?? null);
+    const hasError = result.errorCode && !result.disagreement;
+    setEntry(hasError ? { wallId, text, error: result.message } : EMPTY_ENTRY);
     return result;
   }
+
+  const applyLength = (lengthMm, source) =>
+    applyEdit(
+      plan => setWallLength(plan, { wallId, lengthMm, source, units }),
+      {
+        isSilent: true,
+      },
+    );
 
   /** Returns the edit's result, a refusal, or `{}` if nothing was typed. */
   function applyText() {
@@ -50,12 +57,7 @@ export function useWallEntry({ segment, units, applyEdit, setSelection }) {
     const result = message
       ? { errorCode: 'invalidText', message }
       : applyLength(parseLength(entry.text, options).lengthMm, 'typed');
-    if (result.errorCode && !result.disagreement) {
-      setEntry({ wallId, text: entry.text || null, error: result.message });
-    } else {
-      clear();
-    }
-    return result;
+    return showResult(result, entry.text || null);
   }
 
   return {
@@ -69,6 +71,7 @@ export function useWallEntry({ segment, units, applyEdit, setSelection }) {
     submit() {
       const { errorCode, plan } = applyText();
       if (!errorCode) {
+        clear();
         selectWallOrRoom(
           findFollowingWallId(plan ? findWall(plan, wallId) : segment),
         );
@@ -77,6 +80,7 @@ export function useWallEntry({ segment, units, applyEdit, setSelection }) {
 
     finish() {
       if (!applyText().errorCode) {
+        clear();
         selectWallOrRoom(null);
       }
     },
@@ -95,8 +99,7 @@ export function useWallEntry({ segment, units, applyEdit, setSelection }) {
     },
 
     applyReading(lengthMm, { isContinuous }) {
-      clear();
-      const result = applyLength(lengthMm, 'meter');
+      const result = showResult(applyLength(lengthMm, 'meter'), null);
       if (result.plan && isContinuous) {
         const { room } = findWall(result.plan, wallId);
         selectWallOrRoom(findNextGuessedWallId(room, wallId));

@@ -11,20 +11,24 @@ import { convertToScreenPoint } from '../../../domain/drawing/viewport';
 
 const DIAMETER = 104;
 const MAGNIFICATION = 1.6;
-const FINGER_CLEARANCE = 44;
+const FINGER_CLEARANCE = 72;
 
-/** Magnifies the plan around `point` above the finger, or beside it at the top. */
+function computePosition(finger, canvasWidth) {
+  if (finger.y >= DIAMETER + FINGER_CLEARANCE) {
+    return { top: spacing.sm, left: (canvasWidth - DIAMETER) / 2 };
+  }
+  const farSide = finger.x < canvasWidth / 2 ? 'right' : 'left';
+  return { top: finger.y + FINGER_CLEARANCE, [farSide]: spacing.lg };
+}
+
+/**
+ * Magnifies the plan around the finger's `point`. It stays at the top of the
+ * canvas, clear of the lengths that change, and steps aside for the finger.
+ */
 export default function Loupe({ drawing, point, viewport, canvasWidth }) {
   const scale = viewport.scale * MAGNIFICATION;
   const finger = convertToScreenPoint(point, viewport);
-  const top = finger.y - FINGER_CLEARANCE - DIAMETER;
-  const sideOffset =
-    (finger.x > canvasWidth / 2 ? -1 : 1) * (FINGER_CLEARANCE + DIAMETER / 2);
-  const left = finger.x - DIAMETER / 2 + (top < 0 ? sideOffset : 0);
-  const position = {
-    top: Math.max(top, spacing.xs),
-    left: Math.min(Math.max(left, 0), canvasWidth - DIAMETER),
-  };
+  const position = computePosition(finger, canvasWidth);
   return (
     <View style={[styles.frame, position]}>
       <View style={styles.lens}>

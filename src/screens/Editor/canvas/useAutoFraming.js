@@ -1,12 +1,17 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { listBoundsCorners } from '../../../domain/drawing/labelLayout';
 import { PLAN_MARGIN_PX } from '../../../domain/drawing/levelBounds';
-import { fitViewport, revealBounds } from '../../../domain/drawing/viewport';
+import {
+  convertToPlanBounds,
+  doBoundsContain,
+  fitViewport,
+  revealBounds,
+} from '../../../domain/drawing/viewport';
 import { computeBounds } from '../../../domain/geometry/bounds';
 import { chooseViewport } from '../../../domain/selection/chooseViewport';
 
 const CONTROLS_HEIGHT = 56;
-const WALL_BADGE_SPACE = { width: 112, height: 48 };
+const WALL_BADGE_MARGIN = 46;
 // On a shorter canvas the plan may pass between the controls at the top.
 const MIN_CLEAR_HEIGHT = 300;
 const OUTLINE_SCALE = 0.045;
@@ -14,18 +19,14 @@ const OUTLINE_SCALE = 0.045;
 const SKETCH_MARGIN_RATIO = 0.2;
 
 /** Returns the part of the canvas that no control or panel covers. */
-function computeScreenBounds({ width, height }, bottomInset, selectedWall) {
+function computeScreenBounds({ width, height }, bottomInset, isWallSelected) {
   const bottom = height - bottomInset;
-  const isShort = bottom < MIN_CLEAR_HEIGHT;
-  const { x, y } = selectedWall?.outwardNormal ?? { x: 0, y: 0 };
-  // The selected wall's badge needs more space on its side than a dimension.
-  const getMargin = (share, badgeSize) =>
-    Math.max(PLAN_MARGIN_PX, share * badgeSize);
+  const margin = isWallSelected ? WALL_BADGE_MARGIN : PLAN_MARGIN_PX;
   return {
-    minX: getMargin(-x, WALL_BADGE_SPACE.width),
-    minY: isShort ? CONTROLS_HEIGHT : CONTROLS_HEIGHT + PLAN_MARGIN_PX,
-    maxX: width - getMargin(x, WALL_BADGE_SPACE.width),
-    maxY: bottom - getMargin(y, WALL_BADGE_SPACE.height),
+    minX: margin,
+    minY: CONTROLS_HEIGHT + (bottom < MIN_CLEAR_HEIGHT ? 0 : margin),
+    maxX: width - margin,
+    maxY: bottom - margin,
   };
 }
 
@@ -55,7 +56,7 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
     const screenBounds = computeScreenBounds(
       size,
       bottomInset,
-      selection?.segment,
+      selection?.kind === 'wall',
     );
     const isUserPositioned = isUserPositionedRef.current && !isNewLevel;
     if (mode === 'wallByWall' && outline.points.length > 0) {
@@ -65,7 +66,20 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
         : fitViewport(bounds, screenBounds, OUTLINE_SCALE);
     }
     if (mode === 'draw') {
-      return levelBounds && !isUserPositioned && outline.points.length === 0
+      const isStarting = outline.points.length === 0 && levelBounds !== null;
+      const canvasBounds = {
+        minX: 0,
+        minY: 0,
+        maxX: size.width,
+        maxY: size.height,
+      };
+      // A user who zoomed in on part of the plan means to draw there.
+      return isStarting &&
+        (!isUserPositioned ||
+          doBoundsContain(
+            convertToPlanBounds(canvasBounds, viewport),
+            levelBounds,
+          ))
         ? frameSketch(levelBounds, screenBounds)
         : viewport;
     }
@@ -98,7 +112,7 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
       ...(outline?.points ?? []),
     ];
     if (points.length > 0) {
-      const screenBounds = computeScreenBounds(size, bottomInset);
+      const screenBounds = computeScreenBounds(size, bottomInset, false);
       moveViewport(fitViewport(computeBounds(points), screenBounds));
     }
   };

@@ -44,7 +44,7 @@ export function useCanvasDrawing({
           : null,
         selectedWallId: selection?.segment?.wall.id ?? null,
       }),
-      buildGuideMarks(guides ?? [], scale),
+      buildGuideMarks(guides ?? [], selection?.room, scale),
       buildSelectionMarks(plan, selection, scale),
       outline ? buildOutlineMarks(outline, { scale, units }) : {},
     ]);

@@ -1,23 +1,25 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Spline from 'lucide-react-native/icons/spline';
-import Split from 'lucide-react-native/icons/git-commit-horizontal';
+import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import LengthKeypad from '../../../components/LengthKeypad';
 import MeasureButton from '../../../components/meter/MeasureButton';
 import { spacing, tones } from '../../../constants/theme';
+import { formatLength } from '../../../domain/units/formatLength';
 import { ROUTES } from '../../../navigation/routes';
 import { AlcoveIcon } from '../tools/icons';
 import { findFollowingWallId } from '../useWallEntry';
 import ActionRow from './ActionRow';
-import WallLengthDisplay from './WallLengthDisplay';
+import LengthDisplay from './LengthDisplay';
+import { getWallFlag } from './roomFlags';
 
 const SHEET_ACTIONS = [
   { label: 'Door', icon: DoorOpen, sheetName: 'door' },
   { label: 'Alcove', icon: AlcoveIcon, sheetName: 'alcove' },
   { label: 'Curve', icon: Spline, sheetName: 'curve' },
-  { label: 'Split', icon: Split, sheetName: 'split' },
+  { label: 'Split', icon: GitCommitHorizontal, sheetName: 'split' },
 ];
 
 export default function WallPanel({ editor }) {
@@ -37,11 +39,13 @@ export default function WallPanel({ editor }) {
   return (
     <View style={styles.panel}>
       <View style={styles.lengthRow}>
-        <WallLengthDisplay
-          segment={segment}
+        <LengthDisplay
+          label={`Wall ${segment.index + 1} length`}
           text={wallEntry.text}
+          idleText={formatLength(segment.wall.lengthMm, units)}
+          isTentative={wallEntry.text === '' || segment.wall.source === null}
+          flag={getWallFlag(segment)}
           hasError={wallEntry.error !== null}
-          units={units}
         />
         <MeasureButton targetId={wallId} onReading={wallEntry.applyReading} />
       </View>

@@ -4,7 +4,7 @@ import Chip from '../../../components/Chip';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 import { formatLength } from '../../../domain/units/formatLength';
 import { parseLength } from '../../../domain/units/parseLength';
-import { getWallFlag } from './roomFlags';
+import { useUnits } from '../../../hooks/useUnits';
 
 function describeInterpretation(text, units) {
   const { lengthMm } = parseLength(text, { units, lengthKind: 'room' });
@@ -12,29 +12,35 @@ function describeInterpretation(text, units) {
   return formatted === text ? null : `= ${formatted}`;
 }
 
-/** Shows the wall's length, or `text` and how it will be read while typing. */
-export default function WallLengthDisplay({ segment, text, hasError, units }) {
+/**
+ * Shows the keypad's `text` and how it will be read. Before the first key it
+ * shows `idleText`, muted if `isTentative`, and the Chip whose props are `flag`.
+ */
+export default function LengthDisplay({
+  label,
+  text,
+  idleText,
+  isTentative,
+  flag = null,
+  hasError,
+}) {
+  const units = useUnits();
   const isTyping = Boolean(text);
-  const value = isTyping ? text : formatLength(segment.wall.lengthMm, units);
+  const value = isTyping ? text : idleText;
   const interpretation = isTyping && describeInterpretation(text, units);
-  const flag = getWallFlag(segment);
-  const isTentative =
-    !isTyping && (text === '' || segment.wall.source === null);
-  const note = isTyping ? interpretation : flag.label;
+  const note = isTyping ? interpretation : flag?.label;
   return (
     <View
       accessible
       role="status"
       aria-live="polite"
-      aria-label={[`Wall ${segment.index + 1} length`, value, note]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[label, value, note].filter(Boolean).join(', ')}
       style={[styles.field, hasError && styles.invalid]}
     >
       <View style={styles.valueRow}>
         <AppText
           variant="figure"
-          color={isTentative ? colors.textOnCard : colors.text}
+          color={isTentative && !isTyping ? colors.textOnCard : colors.text}
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.1}
@@ -44,7 +50,7 @@ export default function WallLengthDisplay({ segment, text, hasError, units }) {
         </AppText>
         {isTyping && <View style={styles.caret} />}
       </View>
-      {!isTyping && <Chip {...flag} style={styles.chip} />}
+      {!isTyping && flag && <Chip {...flag} style={styles.chip} />}
       {Boolean(interpretation) && (
         <AppText variant="control" color={colors.actionText} numberOfLines={1}>
           {interpretation}
