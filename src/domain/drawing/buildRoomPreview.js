@@ -1,6 +1,10 @@
 import { colors } from '../../constants/theme';
 import { computeBounds } from '../geometry/bounds';
-import { computeDistance, computeMidpoint } from '../geometry/vector';
+import {
+  computeDistance,
+  computeMidpoint,
+  offsetPoint,
+} from '../geometry/vector';
 import { listRoomDoors } from '../plan/doorGeometry';
 import { getRoomOutline } from '../plan/roomGeometry';
 import { formatLength } from '../units/formatLength';
@@ -16,22 +20,30 @@ import {
 } from './viewport';
 import { buildSegmentsPath } from './pathData';
 import { createShape, mergeDrawings } from './shapes';
+import { CENTERLINE_OFFSET_MM } from './wallCenterline';
 
-const MARGIN_PX = 24;
+const MARGIN_PX = 28;
+const NO_OFFSET = { x: 0, y: 0 };
 const BADGE_FONT_SIZE = 11;
-const BADGE_HALF_HEIGHT_PX = 12;
+const BADGE_HALF_HEIGHT_PX = 15;
 const BADGE_CHARACTER_WIDTH_PX = 7;
+
+const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
 
 /** Returns the mark's label, moved as far as needed to stay in the picture. */
 function createBadge(mark, { units, size, viewport }) {
-  const { start, end } = mark;
+  const { start, end, outwardNormal = NO_OFFSET } = mark;
   const text = mark.text ?? formatLength(computeDistance(start, end), units);
   const { x, y } = convertToScreenPoint(computeMidpoint(start, end), viewport);
   const halfWidthPx =
     (text.length * BADGE_CHARACTER_WIDTH_PX) / 2 + BADGE_HALF_HEIGHT_PX;
   const point = {
-    x: Math.max(halfWidthPx, Math.min(size.width - halfWidthPx, x)),
-    y,
+    x: clamp(
+      x + outwardNormal.x * halfWidthPx,
+      halfWidthPx,
+      size.width - halfWidthPx,
+    ),
+    y: y + outwardNormal.y * BADGE_HALF_HEIGHT_PX,
   };
   return {
     point: convertToPlanPoint(point, viewport),
@@ -44,18 +56,22 @@ function createBadge(mark, { units, size, viewport }) {
 }
 
 function buildMarkShape(mark, index) {
-  return createShape(`mark-${index}`, [buildSegmentsPath([mark])], {
+  const [start, end] = [mark.start, mark.end].map(point =>
+    offsetPoint(point, mark.outwardNormal ?? NO_OFFSET, CENTERLINE_OFFSET_MM),
+  );
+  return createShape(`mark-${index}`, [buildSegmentsPath([{ start, end }])], {
     stroke: colors.selection,
     ...(mark.isDashed
       ? { strokeWidthPx: 1.5, dashPx: [5, 4] }
-      : { strokeWidthPx: 4 }),
+      : { strokeWidthPx: 5 }),
   });
 }
 
 /**
  * Returns `{ drawing, viewport }` for one room alone in a picture of `size`.
  * Each of `marks`, `{ start, end, isDashed?, text? }`, is a highlighted line
- * labeled with `text`, or with its length by default.
+ * labeled with `text`, or with its length by default. A mark with an
+ * `outwardNormal` lies on a wall, and is labeled outside the room.
  */
 export function buildRoomPreview(plan, { room, marks, units, size }) {
   const viewport = fitViewport(computeBounds(getRoomOutline(room)), {

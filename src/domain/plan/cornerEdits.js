@@ -1,3 +1,4 @@
+import { computeIncludedAngle } from '../geometry/computeIncludedAngle';
 import { getCyclicItem } from '../geometry/polygon';
 import {
   absorbGap,
@@ -99,16 +100,16 @@ export const setCornerAngle = defineCornerEdit(
 export const setCornerDiagonal = defineCornerEdit(
   (plan, room, { vertexIndex, diagonalMm }) => {
     const segment = listWallSegments(room)[vertexIndex];
-    const aMm = getCyclicItem(room.walls, vertexIndex - 1).lengthMm;
-    const bMm = segment.wall.lengthMm;
-    const cosine = (aMm ** 2 + bMm ** 2 - diagonalMm ** 2) / (2 * aMm * bMm);
-    if (!(Math.abs(cosine) < 1)) {
+    const innerRad = computeIncludedAngle(
+      getCyclicItem(room.walls, vertexIndex - 1).lengthMm,
+      segment.wall.lengthMm,
+      diagonalMm,
+    );
+    if (innerRad === null) {
       return createRefusal('invalidDiagonal');
     }
     const isReflex = computeCornerAngle(segment) > Math.PI;
-    const angleRad = isReflex
-      ? 2 * Math.PI - Math.acos(cosine)
-      : Math.acos(cosine);
+    const angleRad = isReflex ? 2 * Math.PI - innerRad : innerRad;
     return setCornerAngle(plan, { roomId: room.id, vertexIndex, angleRad });
   },
 );

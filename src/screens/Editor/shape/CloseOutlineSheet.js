@@ -24,7 +24,7 @@ const TITLES = {
 function listAddedWallMarks({ plan, roomId }) {
   return listWallSegments(findRoom(plan, roomId))
     .filter(({ wall }) => wall.source === null)
-    .map(({ start, end }) => ({ start, end, text: '' }));
+    .map(segment => ({ ...segment, text: '' }));
 }
 
 /** Offers each way to close the outline, with a picture of the room. */

@@ -16,15 +16,14 @@ import {
 } from '../../../domain/plan/walls';
 import { createNumberSchema } from '../../../domain/units/numberSchema';
 import { usePlanEditor } from '../../../hooks/usePlanEditor';
-import { resolveAngleText, toAngleText } from './angleText';
+import {
+  ANGLE_METHOD_OPTIONS,
+  resolveAngleText,
+  toAngleText,
+} from './angleText';
 import EditSheet from './EditSheet';
 import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';
-
-const METHOD_OPTIONS = [
-  { value: 'angle', label: 'By angle' },
-  { value: 'diagonal', label: 'By diagonal' },
-];
 
 /** Returns the line between the two corners next to `vertexIndex`. */
 function getDiagonal({ vertices }, vertexIndex) {
@@ -101,7 +100,7 @@ export default function CornerSheet({
     >
       <SegmentedControl
         label="Set the corner"
-        options={METHOD_OPTIONS}
+        options={ANGLE_METHOD_OPTIONS}
         {...form.getChoiceProps('method')}
       />
       {isByAngle ? (

@@ -1,6 +1,10 @@
 import LengthField from '../../../components/LengthField';
 import SegmentedControl from '../../../components/SegmentedControl';
-import { computeMidpoint, offsetPoint } from '../../../domain/geometry/vector';
+import {
+  computeDistance,
+  computeMidpoint,
+  offsetPoint,
+} from '../../../domain/geometry/vector';
 import { setWallCurve } from '../../../domain/plan/wallEdits';
 import { findWall } from '../../../domain/plan/walls';
 import { formatLength } from '../../../domain/units/formatLength';
@@ -43,6 +47,7 @@ export default function CurveSheet({ projectId, selection, onClose }) {
   });
   const middle = computeMidpoint(start, end);
   const apex = offsetPoint(middle, outwardNormal, getSignedRise(form.values));
+  const riseText = formatLength(computeDistance(middle, apex), units);
   return (
     <EditSheet
       title="Curved wall"
@@ -52,7 +57,8 @@ export default function CurveSheet({ projectId, selection, onClose }) {
       roomId={roomId}
       marks={[
         { start, end, isDashed: true, text: '' },
-        { start: middle, end: apex },
+        { start: middle, end: apex, isDashed: true, text: '' },
+        { start: apex, end: apex, outwardNormal, text: riseText },
       ]}
       onClose={onClose}
     >

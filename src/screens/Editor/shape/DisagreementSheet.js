@@ -27,7 +27,7 @@ function describeResolution(plan, result, units) {
   );
   return {
     title: 'Change the opposite wall to match',
-    description: `From ${before} to ${after}`,
+    description: `It was ${before}`,
     outcome: `Changed the opposite wall from ${before} to ${after}`,
   };
 }
@@ -76,13 +76,11 @@ export default function DisagreementSheet({
       }
     >
       <AppText color={colors.textSecondary}>
-        With this length the walls miss each other by{' '}
-        {formatLength(gapMm, units)}.
+        The walls would miss each other by {formatLength(gapMm, units)}.
       </AppText>
       <FieldRow>
         {resolutions.map(resolution => {
           const result = resolve(plan, resolution);
-          const { start, end } = findWall(result.plan, wallId);
           const { title, description } = describeResolution(
             plan,
             result,
@@ -99,7 +97,7 @@ export default function DisagreementSheet({
               <RoomPreview
                 plan={result.plan}
                 roomId={room.id}
-                marks={[{ start, end }]}
+                marks={[{ ...findWall(result.plan, wallId), text: '' }]}
               />
             </ChoiceCard>
           );

@@ -16,7 +16,8 @@ export function resolveOffset(segment, { offsetMm, isFromRight, widthMm = 0 }) {
 export function createOffsetMark(segment, { offsetMm, isFromRight }) {
   const start = isFromRight ? segment.end : segment.start;
   const distanceMm = isFromRight ? -offsetMm : offsetMm;
-  return { start, end: offsetPoint(start, segment.direction, distanceMm) };
+  const end = offsetPoint(start, segment.direction, distanceMm);
+  return { start, end, outwardNormal: segment.outwardNormal };
 }
 
 /** The form's `offsetMm` along a wall, from the corner that `isFromRight` picks. */

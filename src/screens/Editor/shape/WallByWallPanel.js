@@ -85,6 +85,7 @@ export default function WallByWallPanel({
       {sheetName === 'angle' && (
         <TurnAngleSheet
           previousWall={draft.walls[wallIndex - 1] ?? null}
+          lengthMm={outline.lengthMm}
           angleRad={entry.angleRad}
           onSelect={outline.selectAngle}
           onClose={closeSheet}

@@ -4,6 +4,11 @@ import {
 } from '../../../domain/geometry/vector';
 import { parseNumber } from '../../../domain/units/parseNumber';
 
+export const ANGLE_METHOD_OPTIONS = [
+  { value: 'angle', label: 'By angle' },
+  { value: 'diagonal', label: 'By diagonal' },
+];
+
 /** Returns degrees to two decimals at most, without the degree sign. */
 export function toAngleText(angleRad) {
   return String(Number(convertToDegrees(angleRad).toFixed(2)));

@@ -30,6 +30,8 @@ export function useWallByWall({ projectId, levelId, onRoomAdded }) {
   );
   const [entry, setEntry] = useState(() => createEntry(draft));
   const correctedWall = draft.walls[entry.correctedIndex] ?? null;
+  const lengthOptions = { units, lengthKind: 'room' };
+  const typedLengthMm = parseLength(entry.text, lengthOptions).lengthMm;
   const updateEntry = changes =>
     setEntry(current => ({ ...current, error: null, ...changes }));
 
@@ -67,14 +69,12 @@ export function useWallByWall({ projectId, levelId, onRoomAdded }) {
     if (correctedWall && entry.text === '') {
       return saveWall({ ...correctedWall, angleRad });
     }
-    const options = { units, lengthKind: 'room' };
-    const error = validateLengthText(entry.text, options);
+    const error = validateLengthText(entry.text, lengthOptions);
     if (error) {
       updateEntry({ angleRad, error });
       return {};
     }
-    const { lengthMm } = parseLength(entry.text, options);
-    return saveWall({ lengthMm, angleRad, source: 'typed' });
+    return saveWall({ lengthMm: typedLengthMm, angleRad, source: 'typed' });
   }
 
   return {
@@ -82,6 +82,8 @@ export function useWallByWall({ projectId, levelId, onRoomAdded }) {
     draft,
     entry,
     correctedWall,
+    /** The length of the wall being entered, or null until it is known. */
+    lengthMm: typedLengthMm ?? correctedWall?.lengthMm ?? null,
     submitText,
     closeRoom,
     changeText: text => updateEntry({ text }),

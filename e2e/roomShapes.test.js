@@ -1,0 +1,57 @@
+import {
+  createProject,
+  createRectangle,
+  getPlanLabel,
+  readPlan,
+  runTool,
+  tapWall,
+} from './support/editorActions';
+import { openApp } from './support/openApp';
+import {
+  enterLengthFields,
+  enterOutlineWalls,
+  submitSheet,
+} from './support/shapeActions';
+
+async function openNewProject() {
+  const app = await openApp();
+  await createProject(app, 'Harbor View');
+  return app;
+}
+
+test('an unfinished outline survives a restart and closes with two walls', async () => {
+  const app = await openNewProject();
+  await runTool(app, 'Wall by wall');
+  await enterOutlineWalls(app, [
+    ['4', 'Right'],
+    ['3', 'Down'],
+  ]);
+  await app.waitUntil(async () => {
+    const [project] = await app.readProjects();
+    return project.outlineDraft?.walls.length === 2;
+  });
+  await app.restart();
+  await app.openProject('Harbor View');
+  await app.tapButton('Close room');
+  await submitSheet(app, 'Add two walls, 4000 mm and 3000 mm');
+  await getPlanLabel(app, '12.00 m²').waitFor();
+});
+
+test('a semicircular end on a 4 m × 3 m room shows 15.54 m²', async () => {
+  const app = await openNewProject();
+  await createRectangle(app, '4', '3');
+  await tapWall(app, (await readPlan(app)).rooms[0], 1);
+  await app.tapButton('Curve');
+  await enterLengthFields(app, { Rise: '1.5' });
+  await submitSheet(app, 'Save');
+  await getPlanLabel(app, '15.54 m²').waitFor();
+});
+
+test('a 1 m × 2 m island in a 4 m × 3 m room leaves 10.00 m²', async () => {
+  const app = await openNewProject();
+  await createRectangle(app, '4', '3');
+  await app.tapButton('Cut-out');
+  await enterLengthFields(app, { Width: '1', Depth: '2' });
+  await submitSheet(app, 'Add cut-out');
+  await app.getText('1 room · 10.00 m²').waitFor();
+});
