@@ -22,7 +22,14 @@ function Message({ message: { message, type, action } }) {
   }
 
   return (
-    <View role="alert" style={[styles.message, isError && styles.error]}>
+    <View
+      role="alert"
+      style={[
+        styles.message,
+        isError && styles.error,
+        !action && styles.passive,
+      ]}
+    >
       <Icon size={20} color={colors.onAction} />
       <AppText variant="control" color={colors.onAction} style={styles.text}>
         {message}
@@ -57,12 +64,14 @@ const styles = StyleSheet.create({
   host: {
     position: 'absolute',
     bottom: 0,
-    width: '92%',
-    maxWidth: 520,
-    alignSelf: 'center',
+    left: spacing.lg,
+    right: spacing.lg,
     pointerEvents: 'box-none',
   },
   message: {
+    width: '100%',
+    maxWidth: sizes.maxSheetWidth,
+    alignSelf: 'center',
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,6 +81,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
     ...shadows.floating,
   },
+  // Measuring goes on under a message that has nothing to press.
+  passive: { pointerEvents: 'none' },
   error: { backgroundColor: colors.danger },
   text: { flex: 1, paddingVertical: spacing.md },
   action: {

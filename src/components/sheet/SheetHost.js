@@ -58,7 +58,7 @@ export default function SheetHost({ children }) {
         <View
           key={sheet.key}
           aria-hidden={sheet !== topSheet}
-          style={[StyleSheet.absoluteFill, styles.layer]}
+          style={StyleSheet.absoluteFill}
         >
           <SheetView
             {...sheet.props}
@@ -73,5 +73,4 @@ export default function SheetHost({ children }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  layer: { overflow: 'hidden' },
 });
