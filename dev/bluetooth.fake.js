@@ -11,6 +11,7 @@ export function createFakeBluetooth() {
   let nearbyDeviceIds = DEFAULT_DEVICE_IDS;
   let link = null;
   let counter = 0;
+  let openSettingsCount = 0;
   const behavior = { isConnectFailing: false, ignoredWriteCount: 0 };
   const stateListeners = new Set();
   const scans = new Set();
@@ -61,6 +62,10 @@ export function createFakeBluetooth() {
         }
       });
       return addListener(stateListeners, listener);
+    },
+
+    async openSettings() {
+      openSettingsCount += 1;
     },
 
     startScan(scan) {
@@ -134,7 +139,7 @@ export function createFakeBluetooth() {
         scans.forEach(advertise);
       },
       failScan: reason => [...scans].forEach(scan => scan.onError(reason)),
-      getNearbyDeviceIds: () => nearbyDeviceIds,
+      getOpenSettingsCount: () => openSettingsCount,
       getAdapterState: () => adapterState,
       getConnectedDeviceId: () => link?.deviceId ?? null,
       getListenerCounts: () => ({

@@ -1,3 +1,4 @@
+import { Linking, Platform } from 'react-native';
 import {
   BleErrorCode,
   BleManager,
@@ -47,6 +48,12 @@ export function createBluetooth() {
       );
       return () => subscription.remove();
     },
+
+    /** iOS has no public link to its Bluetooth page, so it opens the app's. */
+    openSettings: () =>
+      Platform.OS === 'android'
+        ? Linking.sendIntent('android.settings.BLUETOOTH_SETTINGS')
+        : Linking.openSettings(),
 
     /** Returns a function that stops the scan. */
     startScan({ onDevice, onError }) {

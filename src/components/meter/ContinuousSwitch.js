@@ -1,6 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet } from 'react-native';
-import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
+import { colors, radii, sizes } from '../../constants/theme';
 import { useMeasuringStore, useSettingsStore } from '../../hooks/useStores';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
@@ -8,7 +8,7 @@ import Touchable from '../Touchable';
 export default function ContinuousSwitch() {
   const isOn = useSettingsStore(state => state.isContinuousMeasuring);
   const setIsContinuous = useMeasuringStore(state => state.setIsContinuous);
-  const foreground = isOn ? colors.onAction : colors.text;
+  const foreground = isOn ? colors.onAction : colors.actionText;
   return (
     <Touchable
       role="switch"
@@ -16,27 +16,23 @@ export default function ContinuousSwitch() {
       aria-checked={isOn}
       accessibilityHint="Each shot fills the selected wall and selects the next"
       onPress={() => setIsContinuous(!isOn)}
-      style={[styles.pill, isOn && styles.active]}
+      style={[styles.toggle, isOn && styles.active]}
     >
       <Repeat size={18} color={foreground} />
-      <AppText variant="control" color={foreground}>
-        {isOn ? 'Continuous on' : 'Continuous'}
+      <AppText variant="tool" color={foreground}>
+        {isOn ? 'On' : 'Off'}
       </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    minHeight: sizes.touchTarget,
-    alignSelf: 'flex-end',
-    flexDirection: 'row',
+  toggle: {
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.round,
-    backgroundColor: colors.card,
-    ...shadows.floating,
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colors.tint,
   },
   active: { backgroundColor: colors.action },
 });

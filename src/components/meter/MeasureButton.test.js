@@ -2,15 +2,19 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { advanceTime, renderComponent } from '../../../test/renderApp';
 import Button from '../Button';
+import Sheet from '../Sheet';
 import MeasureButton from './MeasureButton';
 import MeterOverlay from './MeterOverlay';
 
 function WallSelector({ onReading }) {
   const [wallId, setWallId] = useState('A');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
       <Button label="Select B" onPress={() => setWallId('B')} />
       <Button label="Deselect" onPress={() => setWallId(null)} />
+      <Button label="Door" onPress={() => setIsSheetVisible(true)} />
+      <Sheet isVisible={isSheetVisible} title="Door" />
       {wallId && (
         <MeasureButton
           targetId={wallId}
@@ -83,6 +87,12 @@ describe('with a Bosch meter', () => {
     pressButton('Measure');
     runControl('fireDistance', 3.215);
     expect(onReading.mock.calls).toMatchObject([[{ wallId: 'B' }]]);
+  });
+
+  test('a shot does not change the wall behind an open sheet', () => {
+    pressButton('Door');
+    runControl('fireDistance', 0.9);
+    expect(onReading).not.toHaveBeenCalled();
   });
 
   test('a reading with no wall selected is reported', () => {

@@ -2,13 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import {
-  useMeasuringStore,
-  useMeterStore,
-  useStores,
-} from '../../hooks/useStores';
+import { useMeasuringStore, useStores } from '../../hooks/useStores';
 import { useUnits } from '../../hooks/useUnits';
-import ContinuousSwitch from './ContinuousSwitch';
 import { describeFeedback } from './describeFeedback';
 import FeedbackCard from './FeedbackCard';
 
@@ -24,8 +19,6 @@ export default function MeterOverlay({ bottomInset = 0 }) {
   const units = useUnits();
   const { startListening, stopListening, confirmReading, dismissFeedback } =
     useStores().measuring.getState();
-  const isConnected = useMeterStore(state => state.status === 'connected');
-  const hasTarget = useMeasuringStore(state => state.target !== null);
   const feedback = useMeasuringStore(
     state => state.feedback ?? (state.isPending ? PENDING_FEEDBACK : null),
   );
@@ -53,14 +46,12 @@ export default function MeterOverlay({ bottomInset = 0 }) {
 
   return (
     <View style={[styles.overlay, { bottom: bottomInset + spacing.sm }]}>
-      {content ? (
+      {content && (
         <FeedbackCard
           content={content}
           onConfirm={confirmReading}
           onDismiss={dismissFeedback}
         />
-      ) : (
-        isConnected && hasTarget && <ContinuousSwitch />
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { formatLength } from '../../domain/units/formatLength';
 
@@ -17,6 +18,12 @@ export function describeFeedback({ kind, lengthMm }, units) {
       tone: 'blue',
       title: 'Waiting for the meter',
       message: 'Aim along this wall and press its button.',
+    },
+    continuous: {
+      icon: Repeat,
+      tone: 'blue',
+      title: 'Continuous measuring',
+      message: 'Each shot fills a wall and selects the next.',
     },
     applied: { icon: CircleCheck, tone: 'green', value },
     confirmUnit: {

@@ -45,7 +45,7 @@ function usePairingSession() {
 }
 
 export default function MeterPairingScreen({ navigation }) {
-  const { permissions } = useServices();
+  const { bluetooth, permissions } = useServices();
   const pairedMeter = useSettingsStore(state => state.meter);
   const meterState = useMeterStore(state => state);
   const { bluetoothState, scanStatus, foundMeters, pairingMeter } = meterState;
@@ -61,7 +61,11 @@ export default function MeterPairingScreen({ navigation }) {
           {...content}
           tone="amber"
           actionLabel={canOpenSettings ? 'Open Settings' : null}
-          onAction={permissions.openSettings}
+          onAction={
+            bluetoothState === 'off'
+              ? bluetooth.openSettings
+              : permissions.openSettings
+          }
         >
           {pairedMeter && (
             <Button

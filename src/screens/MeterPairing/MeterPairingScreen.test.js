@@ -49,6 +49,13 @@ test('Bluetooth switched off mid-scan is explained', async () => {
   expect(screen.getByText('Bluetooth is off')).toBeTruthy();
 });
 
+test('Bluetooth off links to the Bluetooth settings', async () => {
+  controls.setAdapterState('off');
+  await openPairing();
+  await pressText('Open Settings');
+  expect(controls.getOpenSettingsCount()).toBe(1);
+});
+
 test('a denied permission links to the system settings', async () => {
   services.permissions.controls.setStatus('bluetooth', 'denied');
   await openPairing();

@@ -5,9 +5,9 @@ import { isReadingInRange } from '../../domain/meter/readingRange';
  * Routes the meter's readings to the `target`: the selected wall's
  * `onReading(lengthMm, { isContinuous })`, which returns its edit's result.
  *
- * `feedback` describes the last shot. Its `kind` is 'applied', 'confirmUnit',
- * 'confirmTarget', 'noTarget', 'outOfRange', 'wrongMode', 'error' or
- * 'disconnected'.
+ * `feedback` is what to tell the user. Its `kind` is 'applied', 'confirmUnit',
+ * 'confirmTarget', 'noTarget', 'outOfRange', 'wrongMode', 'error',
+ * 'disconnected' or 'continuous'.
  */
 export function createMeasuringStore({ services, settings, meter }) {
   const { haptics } = services;
@@ -81,7 +81,6 @@ export function createMeasuringStore({ services, settings, meter }) {
     function stopListening() {
       unsubscribeFromMeter?.();
       unsubscribeFromMeter = null;
-      set({ feedback: null });
     }
 
     return {
@@ -90,6 +89,7 @@ export function createMeasuringStore({ services, settings, meter }) {
       feedback: null,
 
       startListening() {
+        set({ feedback: null });
         unsubscribeFromMeter ??= meter.subscribe(handleMeterChange);
       },
       stopListening,
@@ -119,8 +119,14 @@ export function createMeasuringStore({ services, settings, meter }) {
       },
       dismissFeedback: () => set({ feedback: null }),
 
-      setIsContinuous: isContinuousMeasuring =>
-        settings.getState().updateSettings({ isContinuousMeasuring }),
+      setIsContinuous(isContinuousMeasuring) {
+        settings.getState().updateSettings({ isContinuousMeasuring });
+        if (!isConfirming()) {
+          set({
+            feedback: isContinuousMeasuring ? { kind: 'continuous' } : null,
+          });
+        }
+      },
 
       dispose: stopListening,
     };

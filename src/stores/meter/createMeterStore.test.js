@@ -92,6 +92,13 @@ describe('scanning', () => {
     expect(controls.getListenerCounts().scan).toBe(0);
   });
 
+  test('stops when the transport reports an error', async () => {
+    await scan([]);
+    controls.failScan('locationOff');
+    expect(getState().scanStatus).toBe('locationOff');
+    expect(controls.getListenerCounts().scan).toBe(0);
+  });
+
   test('starts on return from granting the permission in Settings', async () => {
     const { setStatus } = stores.services.permissions.controls;
     setStatus('bluetooth', 'denied');
