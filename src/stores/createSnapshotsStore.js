@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_SNAPSHOT_COUNT } from '../constants/limits';
 import { createProjectFilePath } from '../domain/project/filePaths';
-import { encodeBmp, isImageBlank } from '../domain/scene/snapshotImage';
+import { cropToModel, encodeBmp } from '../domain/scene/snapshotImage';
 import { discardFiles, getWriteErrorCode } from '../storage/projectFiles';
 import { createId } from '../utils/createId';
 
 // Smaller than the rendered image, so that scaling it smooths the edges.
-const MAX_SNAPSHOT_SIDE_PX = 1300;
+const MAX_SNAPSHOT_SIDE_PX = 1100;
 
 /** The 3D views of the report. Its actions take the id of a loaded project. */
 export function createSnapshotsStore({ services, accountId, projects }) {
@@ -33,11 +33,12 @@ export function createSnapshotsStore({ services, accountId, projects }) {
       if (getProject(projectId).snapshots.length >= MAX_SNAPSHOT_COUNT) {
         return { errorCode: 'tooManySnapshots' };
       }
-      if (isImageBlank(image)) {
+      const croppedImage = cropToModel(image);
+      if (!croppedImage) {
         return { errorCode: 'blankImage' };
       }
       const path = createProjectFilePath(accountId, projectId, 'jpg');
-      const isWritten = await writeImageFile(image, path).then(
+      const isWritten = await writeImageFile(croppedImage, path).then(
         () => true,
         () => false,
       );

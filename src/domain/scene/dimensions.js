@@ -8,7 +8,7 @@ import {
   offsetPoint,
 } from '../geometry/vector';
 import { formatDetailLength } from '../units/formatLength';
-import { listPlacedBands } from '../wallStack/wallElevation';
+import { getWallElevation } from '../wallStack/wallElevation';
 import { listTiledSegments } from './buildWallTileMesh';
 import { parseColor } from './finishes';
 import { layOutText } from './strokeFont';
@@ -24,44 +24,63 @@ const LINE_RADIUS = 0.8;
 const HALO_RADIUS = 2;
 const TICK_HALF_LENGTH = 4;
 const MAX_LABEL_COUNT = 24;
+// A shorter wall is a worse place for a dimension.
+const AMPLE_WALL_LENGTH_MM = 1500;
 const ACCENT_COLOR = parseColor(colors.actionText);
 const CONTRAST_COLOR = parseColor(colors.onAction);
+
+function findMaximum(items, getValue) {
+  return items.reduce((best, item) =>
+    getValue(item) > getValue(best) ? item : best,
+  );
+}
+
+/** Returns the middle of the wall's longest run between openings. */
+function createAnchor(segment, { lengthMm, openings }, levelOffset) {
+  const { start, direction, outwardNormal, chordMm, wall } = segment;
+  const runStartsMm = [0, ...openings.map(({ endMm }) => endMm)];
+  const runs = runStartsMm.map((startMm, index) => ({
+    startMm,
+    lengthMm: (openings[index]?.startMm ?? lengthMm) - startMm,
+  }));
+  const run = findMaximum(runs, item => item.lengthMm);
+  const alongMm = ((run.startMm + run.lengthMm / 2) * chordMm) / lengthMm;
+  const point = offsetPoint(
+    offsetPoint(start, direction, alongMm),
+    outwardNormal,
+    wall.arcRiseMm,
+  );
+  return {
+    point: addVectors(point, levelOffset),
+    outwardNormal,
+    lengthMm: run.lengthMm,
+  };
+}
 
 /**
  * Returns one `{ bands, anchors }` for each distinct wall stack of each room.
  * An anchor, `{ point, outwardNormal, lengthMm }`, is a wall that carries it.
  */
-export function listDimensionGroups(levels, units) {
+export function listDimensionGroups(plan, levels, units) {
+  const addText = band => ({
+    ...band,
+    text: layOutText(
+      formatDetailLength(band.topMm - band.bottomMm, units),
+      TEXT_HEIGHT,
+    ),
+  });
   const groupsByKey = new Map();
   for (const { rooms, offset } of levels) {
     for (const segment of listTiledSegments(rooms)) {
-      const { room, wall, start, end, outwardNormal, chordMm } = segment;
-      const bands = listPlacedBands(segment).filter(
-        ({ bottomMm, topMm }) => topMm > bottomMm,
-      );
-      const key = [room.id, ...bands.map(band => band.topMm)].join();
+      const elevation = getWallElevation(plan, segment);
+      const bands = elevation.bands.filter(band => band.topMm > band.bottomMm);
+      const key = [segment.room.id, ...bands.map(band => band.topMm)].join();
       if (!groupsByKey.has(key)) {
-        const addText = band => ({
-          ...band,
-          text: layOutText(
-            formatDetailLength(band.topMm - band.bottomMm, units),
-            TEXT_HEIGHT,
-          ),
-        });
         groupsByKey.set(key, { bands: bands.map(addText), anchors: [] });
       }
-      const middle = offsetPoint(
-        computeMidpoint(start, end),
-        outwardNormal,
-        wall.arcRiseMm,
-      );
       groupsByKey
         .get(key)
-        .anchors.push({
-          point: addVectors(middle, offset),
-          outwardNormal,
-          lengthMm: chordMm,
-        });
+        .anchors.push(createAnchor(segment, elevation, offset));
     }
   }
   return [...groupsByKey.values()];
@@ -71,10 +90,8 @@ export function listDimensionGroups(levels, units) {
 function findFacingAnchor(anchors, [x, , y]) {
   const getScore = ({ point, outwardNormal, lengthMm }) =>
     computeDotProduct(outwardNormal, computeDirection({ x, y }, point)) *
-    Math.min(lengthMm, 1000);
-  return anchors.reduce((best, anchor) =>
-    getScore(anchor) > getScore(best) ? anchor : best,
-  );
+    Math.min(lengthMm, AMPLE_WALL_LENGTH_MM);
+  return findMaximum(anchors, getScore);
 }
 
 /** Returns `{ ticks, labels, bounds }` on screen, or null if the wall is out of view. */

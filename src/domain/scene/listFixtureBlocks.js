@@ -8,6 +8,7 @@ const COUNTER_HEIGHT_MM = 900;
 const MAX_COLUMN_SIZE_MM = 600;
 const TREAD_THICKNESS_MM = 35;
 const RISER_THICKNESS_MM = 12;
+const RISER_BRIGHTNESS = 0.7;
 const FIXTURE_FINISH = createFinish(sceneColors.fixture);
 const SECTION_FINISH = createFinish(sceneColors.wallSection);
 
@@ -27,6 +28,10 @@ function createCutoutBlock(cutout, room) {
 function listStairsBlocks(stairs, product) {
   const { steps, treadMm, riserMm, nosingMm, widthMm } = stairs;
   const covering = getFloorFinish(product);
+  const shadedCovering = {
+    ...covering,
+    color: covering.color.map(channel => channel * RISER_BRIGHTNESS),
+  };
   const landingLengthMm =
     stairs.kind === 'landing' ? stairs.landingLengthMm : 0;
   const createBlock = (
@@ -45,7 +50,7 @@ function listStairsBlocks(stairs, product) {
     ),
     bottomMm,
     topMm,
-    sideFinish: finish,
+    sideFinish: finish === covering ? shadedCovering : finish,
     topFinish: finish,
   });
   const createPlatform = (blockWidthMm, [back, front], topMm, overhangMm) => {

@@ -1,15 +1,15 @@
 // An orbit is `{ yawRad, pitchRad, zoom, target: { x, y } }`, with the target on
-// the plan. A stage is `{ size, viewport }`: the size from `arrangeLevels` and
-// the canvas's `{ width, height }` in points.
+// the plan. A stage is `{ size, viewport, initialOrbit }`: the size from
+// `arrangeLevels`, the canvas's `{ width, height }` in points, and the orbit that
+// a zoom of 1 fits.
 import { rotateVector } from '../geometry/vector';
 
 export const FIELD_OF_VIEW_DEG = 30;
-export const INITIAL_ORBIT = {
-  yawRad: 0.42,
-  pitchRad: 0.98,
-  zoom: 1,
-  target: { x: 0, y: 0 },
-};
+const CENTERED = { zoom: 1, target: { x: 0, y: 0 } };
+/** Steep enough to see the floors between the walls. */
+const HOME_ORBIT = { ...CENTERED, yawRad: 0.24, pitchRad: 1.13 };
+/** Lower, and toward a corner, to see two walls of a room. */
+const ROOM_ORBIT = { ...CENTERED, yawRad: 0.6, pitchRad: 0.85 };
 
 const HALF_VIEW_TANGENT = Math.tan((FIELD_OF_VIEW_DEG * Math.PI) / 360);
 const MIN_PITCH_RAD = 0.12;
@@ -17,9 +17,9 @@ const MAX_PITCH_RAD = 1.55;
 const MIN_ZOOM = 0.6;
 const MIN_DISTANCE_MM = 4000;
 const ROTATION_RAD_PER_POINT = 0.008;
-const TARGET_HEIGHT_RATIO = 0.35;
-const FIT_MARGIN_MM = 250;
-const FIT_RATIO = 0.94;
+const TARGET_HEIGHT_RATIO = 0.45;
+const FIT_MARGIN_MM = 300;
+const FIT_RATIO = 0.98;
 // Below this, a vertical drag would move the target without bound.
 const MIN_FORESHORTENING = 0.4;
 
@@ -37,8 +37,8 @@ function computeAxes({ yawRad, pitchRad }) {
 }
 
 /** Returns the distance from which the initial orbit shows the whole scene. */
-function computeFitDistance({ size, viewport }) {
-  const { right, up, back } = computeAxes(INITIAL_ORBIT);
+function computeFitDistance({ size, viewport, initialOrbit }) {
+  const { right, up, back } = computeAxes(initialOrbit);
   const verticalTangent = HALF_VIEW_TANGENT * FIT_RATIO;
   const horizontalTangent =
     (verticalTangent * viewport.width) / viewport.height;
@@ -96,6 +96,10 @@ export function getCameraPose(orbit, stage) {
         };
   }
   return { eye, target, nearMm, farMm: distanceMm + radiusMm, projectPoint };
+}
+
+export function getInitialOrbit(scope) {
+  return scope.kind === 'room' ? ROOM_ORBIT : HOME_ORBIT;
 }
 
 /** Turns the scene with a drag of `{ x, y }` points. The camera stays above the floor. */

@@ -3,14 +3,15 @@
 
 const SAMPLE_STRIDE_PX = 7;
 // The backdrop's gradient changes far less than this between two samples.
-const MIN_EDGE_CONTRAST = 24;
+const MIN_EDGE_CONTRAST = 12;
+const CROP_MARGIN_RATIO = 0.08;
 const BMP_HEADER_BYTES = 54;
 const BMP_INFO_HEADER_BYTES = 40;
 
-/** Returns whether the image shows nothing but one color or the backdrop. */
-export function isImageBlank({ widthPx, heightPx, pixels }) {
+/** Returns the first and last row that crosses an edge, or null if none does. */
+function findContentRows({ widthPx, heightPx, pixels }) {
   const stride = 4 * SAMPLE_STRIDE_PX;
-  for (let row = 0; row < heightPx; row += SAMPLE_STRIDE_PX) {
+  function hasEdge(row) {
     const rowEnd = 4 * widthPx * (row + 1);
     for (
       let index = 4 * widthPx * row;
@@ -20,11 +21,36 @@ export function isImageBlank({ widthPx, heightPx, pixels }) {
       if (
         Math.abs(pixels[index] - pixels[index + stride]) >= MIN_EDGE_CONTRAST
       ) {
-        return false;
+        return true;
       }
     }
+    return false;
   }
-  return true;
+  const rows = Array.from(
+    { length: Math.ceil(heightPx / SAMPLE_STRIDE_PX) },
+    (_, index) => index * SAMPLE_STRIDE_PX,
+  ).filter(hasEdge);
+  return rows.length > 0 ? [rows[0], rows[rows.length - 1]] : null;
+}
+
+/**
+ * Trims the backdrop above and below the model, which a tall phone screen has
+ * plenty of. Returns null for a blank image.
+ */
+export function cropToModel(image) {
+  const contentRows = findContentRows(image);
+  if (!contentRows) {
+    return null;
+  }
+  const { widthPx, heightPx, pixels } = image;
+  const marginPx = Math.round(widthPx * CROP_MARGIN_RATIO);
+  const startRow = Math.max(0, contentRows[0] - marginPx);
+  const endRow = Math.min(heightPx, contentRows[1] + 1 + marginPx);
+  return {
+    widthPx,
+    heightPx: endRow - startRow,
+    pixels: pixels.subarray(4 * widthPx * startRow, 4 * widthPx * endRow),
+  };
 }
 
 /**

@@ -12,7 +12,7 @@ export function computeStackHeight(wallStack) {
  * Returns the wall's bands from the floor up with `bottomMm` and `topMm`. Both
  * stop at the ceiling, which can be lowered after the bands were set.
  */
-export function listPlacedBands({ room, wall }) {
+function listPlacedBands({ room, wall }) {
   let topMm = 0;
   return wall.wallStack.map(band => {
     const bottomMm = topMm;

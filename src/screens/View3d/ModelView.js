@@ -13,7 +13,7 @@ import { spacing } from '../../constants/theme';
 import { arrangeLevels } from '../../domain/scene/arrangeLevels';
 import { listVisibleUnderlayers } from '../../domain/scene/buildFinishes';
 import { listTiledSegments } from '../../domain/scene/buildWallTileMesh';
-import { INITIAL_ORBIT } from '../../domain/scene/orbit';
+import { getInitialOrbit } from '../../domain/scene/orbit';
 import { PROJECT_SCOPE, listScopes } from '../../domain/scene/scopes';
 import useRollPlans from '../../hooks/useRollPlans';
 import { useUnits } from '../../hooks/useUnits';
@@ -61,7 +61,6 @@ export default function ModelView({
     sceneRef,
     onReview: onReviewSnapshots,
   });
-  const [orbitStore] = useState(() => createStore(() => INITIAL_ORBIT));
   const [scopeId, setScopeId] = useState(initialScopeId);
   const [switches, setSwitches] = useState({
     areWallsTransparent: isWallTileFocused,
@@ -77,7 +76,10 @@ export default function ModelView({
     [plan, scope],
   );
   const rooms = levels.flatMap(level => level.rooms);
-  const resetOrbit = () => orbitStore.setState(INITIAL_ORBIT, true);
+  const initialOrbit = getInitialOrbit(scope);
+  const [orbitStore] = useState(() => createStore(() => initialOrbit));
+  const resetOrbit = nextScope =>
+    orbitStore.setState(getInitialOrbit(nextScope), true);
 
   if (FAILURES[canvas.status]) {
     return (
@@ -123,6 +125,7 @@ export default function ModelView({
           plan={plan}
           levels={levels}
           size={size}
+          initialOrbit={initialOrbit}
           rollPlans={rollPlans}
           switches={switches}
           units={units}
@@ -132,20 +135,21 @@ export default function ModelView({
           <ScopePicker
             scopes={scopes}
             selectedScope={scope}
-            onSelect={({ id }) => {
-              setScopeId(id);
-              resetOrbit();
+            onSelect={nextScope => {
+              setScopeId(nextScope.id);
+              resetOrbit(nextScope);
             }}
           />
           <IconButton
             icon={RotateCcw}
             label="Reset view"
             variant="floating"
-            onPress={resetOrbit}
+            onPress={() => resetOrbit(scope)}
           />
         </View>
         {isReady && (
           <SceneCaption
+            initialOrbit={initialOrbit}
             underlayers={
               switches.isUnderlayerVisible
                 ? listVisibleUnderlayers(plan, rooms)

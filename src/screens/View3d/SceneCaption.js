@@ -2,13 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import AppText from '../../components/AppText';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
-import { INITIAL_ORBIT } from '../../domain/scene/orbit';
 
 const MAX_LEGEND_ENTRY_COUNT = 8;
 
 /** The legend of `underlayers`, or a gesture hint until the model is first moved. */
-export default function SceneCaption({ underlayers, orbitStore }) {
-  const isUnmoved = useStore(orbitStore, orbit => orbit === INITIAL_ORBIT);
+export default function SceneCaption({
+  underlayers,
+  orbitStore,
+  initialOrbit,
+}) {
+  const isUnmoved = useStore(orbitStore, orbit => orbit === initialOrbit);
   return (
     <View style={styles.caption}>
       {underlayers.slice(0, MAX_LEGEND_ENTRY_COUNT).map(({ name, color }) => (

@@ -35,11 +35,15 @@ const ACCESSIBILITY_ACTIONS = Object.entries(ORBIT_ACTIONS).map(
 export default function SceneViewport({
   canvas,
   size,
+  initialOrbit,
   orbitStore,
   ...contentProps
 }) {
   const [viewport, setViewport] = useState(null);
-  const stage = useMemo(() => ({ size, viewport }), [size, viewport]);
+  const stage = useMemo(
+    () => ({ size, viewport, initialOrbit }),
+    [size, viewport, initialOrbit],
+  );
   const gesture = useOrbitGesture(orbitStore, stage);
 
   function handleLayout({ nativeEvent: { layout } }) {

@@ -32,10 +32,16 @@ function createStrokeGeometry(strokes) {
 }
 
 /** The bands' heights. They are drawn in GL, so snapshots include them. */
-export default function DimensionOverlay({ levels, units, pose, viewport }) {
+export default function DimensionOverlay({
+  plan,
+  levels,
+  units,
+  pose,
+  viewport,
+}) {
   const groups = useMemo(
-    () => listDimensionGroups(levels, units),
-    [levels, units],
+    () => listDimensionGroups(plan, levels, units),
+    [plan, levels, units],
   );
   const material = useMemo(() => createStrokeMaterial(viewport), [viewport]);
   const geometry = useMemo(

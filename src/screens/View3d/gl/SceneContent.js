@@ -56,6 +56,7 @@ export default function SceneContent({
         {pose =>
           switches.areDimensionsVisible && (
             <DimensionOverlay
+              plan={plan}
               levels={levels}
               units={units}
               pose={pose}

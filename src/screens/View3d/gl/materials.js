@@ -39,7 +39,9 @@ const SURFACE = {
       vec2 pixelSizeMm = fwidth(vSurfacePoint);
       float pixelMm = max(0.4 * (pixelSizeMm.x + pixelSizeMm.y), 0.01);
       vec3 color = drawMaterial(vColor, vSurfacePoint, vPattern, pixelMm);
-      gl_FragColor = vec4(color * mix(SHADE_COLOR, vec3(1.0), light), opacity);
+      // The tops of transparent walls stay stronger, so the plan still reads.
+      float alpha = min(1.0, opacity * (normal.y > 0.9 ? 4.0 : 1.0));
+      gl_FragColor = vec4(color * mix(SHADE_COLOR, vec3(1.0), light), alpha);
     }`,
 };
 
@@ -60,12 +62,12 @@ export const SOLID_MATERIAL = createSurface(1, {
   ...RECESSED,
   side: DoubleSide,
 });
-export const TRANSPARENT_WALL_MATERIAL = createSurface(0.13, {
+export const TRANSPARENT_WALL_MATERIAL = createSurface(0.1, {
   ...RECESSED,
   ...TRANSLUCENT,
 });
 export const TILE_FRONT_MATERIAL = createSurface(1, { side: FrontSide });
-export const TILE_BACK_MATERIAL = createSurface(0.45, {
+export const TILE_BACK_MATERIAL = createSurface(0.36, {
   ...TRANSLUCENT,
   side: BackSide,
 });
