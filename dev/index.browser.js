@@ -6,6 +6,7 @@ import { createBrowserMediaServices } from './browser/createBrowserMediaServices
 import { createBrowserReportServices } from './browser/createBrowserReportServices';
 import { createPreview } from './browser/createPreview';
 import { installBackButton } from './browser/installBackButton';
+import { installLongPressFilter } from './browser/installLongPressFilter';
 import { installOfflineSwitch } from './browser/installOfflineSwitch';
 import ControlPanel from './controlPanel/ControlPanel';
 import { createEmulatorServices } from './createEmulatorServices';
@@ -27,6 +28,7 @@ async function createBrowserServices() {
 }
 
 async function startPreview() {
+  installLongPressFilter();
   const services = await createBrowserServices();
   let appRoot = null;
   function mountApp() {

@@ -54,7 +54,8 @@ function listPatternSegments(cut, { minX, maxY }, { repeatMm, scale }) {
 }
 
 /** Returns as many lines as fit the piece: its label, its room, its size. */
-function listPieceTexts(piece, isShared, { plan, units, scale }) {
+function listPieceTexts(piece, cut, { plan, units, scale }) {
+  const isShared = cut.pieces.length > 1;
   const widthPx = piece.lengthMm * scale - TEXT_PADDING_PX;
   const heightPx = piece.widthMm * scale;
   const fits = ({ text, fontSize }) =>
@@ -72,7 +73,8 @@ function listPieceTexts(piece, isShared, { plan, units, scale }) {
       fontWeight: isShared ? '500' : '700',
     },
     {
-      text: formatCutSize(piece, units),
+      // A lone piece shows the length to cut, which is in whole repeats.
+      text: formatCutSize(isShared ? piece : cut, units),
       fontSize: PIECE_FONT_SIZE - 1,
       fontWeight: '500',
     },
@@ -125,19 +127,17 @@ function buildCutDrawing(cut, startMm, context) {
     }),
   );
   const pieceLabels = cut.pieces.flatMap(piece =>
-    listPieceTexts(piece, cut.pieces.length > 1, context).map(
-      (line, index, lines) => ({
-        ...line,
-        color: style.text,
-        point: {
-          x: startMm + piece.rollAlongMm + piece.lengthMm / 2,
-          y:
-            piece.rollAcrossMm +
-            piece.widthMm / 2 +
-            ((index - (lines.length - 1) / 2) * LINE_HEIGHT_PX) / scale,
-        },
-      }),
-    ),
+    listPieceTexts(piece, cut, context).map((line, index, lines) => ({
+      ...line,
+      color: style.text,
+      point: {
+        x: startMm + piece.rollAlongMm + piece.lengthMm / 2,
+        y:
+          piece.rollAcrossMm +
+          piece.widthMm / 2 +
+          ((index - (lines.length - 1) / 2) * LINE_HEIGHT_PX) / scale,
+      },
+    })),
   );
   const cutLines = [startMm, endMm].map(x => ({
     start: { x, y: (4 - ROLL_MARGINS_PX.top) / scale },

@@ -3,12 +3,10 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
-import { describeProduct } from '../../domain/products/describeProduct';
 import { useEstimate } from '../../hooks/useEstimate';
 import { useProGate } from '../../hooks/useProGate';
 import { useProject } from '../../hooks/useProject';
 import useRollPlans from '../../hooks/useRollPlans';
-import { useUnits } from '../../hooks/useUnits';
 import { ROUTES } from '../../navigation/routes';
 import CutList from './CutList';
 import CutOptionsSheet from './CutOptionsSheet';
@@ -20,7 +18,6 @@ import RoomLayoutSheet from './RoomLayoutSheet';
 export default function CutSheetScreen({ navigation, route }) {
   const { projectId, productId, roomId } = route.params;
   const { name, plan } = useProject(projectId);
-  const units = useUnits();
   const runWithAccess = useProGate();
   const rollPlans = useRollPlans(projectId, { shouldCompareMethods: true });
   const { orders, doubts } = useEstimate(projectId);
@@ -54,7 +51,7 @@ export default function CutSheetScreen({ navigation, route }) {
   return (
     <Screen
       title="Cut sheet"
-      subtitle={`${describeProduct(product, units)} · ${product.name}`}
+      subtitle={product.name}
       isScrollable={false}
       actions={
         <>

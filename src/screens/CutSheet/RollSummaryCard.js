@@ -6,6 +6,7 @@ import {
   formatTradeQuantity,
   formatWastePct,
 } from '../../domain/estimate/formatEstimate';
+import { describeProduct } from '../../domain/products/describeProduct';
 import { formatCutLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
 import OversizeCutBanner from './OversizeCutBanner';
@@ -24,7 +25,7 @@ function Statistic({ value, label }) {
 
 /** The roll's totals, above `children`. */
 export default function RollSummaryCard({ sheet, children }) {
-  const { rollPlan, netAreaMm2 } = sheet;
+  const { product, rollPlan, netAreaMm2 } = sheet;
   const { totalLengthMm, patternAllowanceMm, cuts, seamCount } = rollPlan;
   const units = useUnits();
   const orderedAreaMm2 = totalLengthMm * rollPlan.rollWidthMm;
@@ -32,9 +33,6 @@ export default function RollSummaryCard({ sheet, children }) {
     { isRoll: true, quantity: totalLengthMm, orderedAreaMm2 },
     units,
   );
-  const patternText =
-    patternAllowanceMm >= 1 &&
-    `pattern adds ${formatCutLength(patternAllowanceMm, units)}`;
 
   return (
     <Card style={styles.card}>
@@ -64,8 +62,14 @@ export default function RollSummaryCard({ sheet, children }) {
           </View>
         </View>
         <AppText variant="caption" color={colors.textSecondary}>
-          {[orderedText, patternText].filter(Boolean).join(' · ')}
+          {orderedText} · {describeProduct(product, units)}
         </AppText>
+        {patternAllowanceMm >= 1 && (
+          <AppText variant="caption" color={colors.textSecondary}>
+            Matching the pattern adds{' '}
+            {formatCutLength(patternAllowanceMm, units)}
+          </AppText>
+        )}
       </View>
       <SavingStatus sheet={sheet} />
       <OversizeCutBanner sheet={sheet} />

@@ -1,7 +1,8 @@
 import { useMemo, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
-const MIN_ROLL_HEIGHT = 88;
+const MIN_ROLL_HEIGHT = 32;
+const MIN_FITTED_ROLL_HEIGHT = 76;
 const MAX_FITTED_ROLL_HEIGHT = 150;
 const MAX_ROLL_HEIGHT = 320;
 // Android paints each SVG into a bitmap, so one cut's width must stay bounded.
@@ -22,13 +23,17 @@ export function useRollZoom({ rollWidthMm, totalLengthMm, cuts }, width) {
     MAX_ROLL_HEIGHT / rollWidthMm,
     MAX_CUT_WIDTH / Math.max(...cuts.map(cut => cut.lengthMm)),
   );
-  const baseScale = clamp(
-    width / totalLengthMm,
-    MIN_ROLL_HEIGHT / rollWidthMm,
-    Math.min(maxScale, MAX_FITTED_ROLL_HEIGHT / rollWidthMm),
-  );
+  const fitScale = minHeight =>
+    clamp(
+      width / totalLengthMm,
+      minHeight / rollWidthMm,
+      Math.min(maxScale, MAX_FITTED_ROLL_HEIGHT / rollWidthMm),
+    );
+  const minScale = fitScale(MIN_ROLL_HEIGHT);
+  const baseScale = fitScale(MIN_FITTED_ROLL_HEIGHT);
+  const minStep = Math.floor(countSteps(minScale / baseScale));
   const maxStep = Math.floor(countSteps(maxScale / baseScale));
-  const step = clamp(requestedStep, 0, maxStep);
+  const step = clamp(requestedStep, minStep, maxStep);
 
   const stepRef = useRef(step);
   stepRef.current = step;
@@ -45,10 +50,10 @@ export function useRollZoom({ rollWidthMm, totalLengthMm, cuts }, width) {
   }, []);
 
   return {
-    scale: baseScale * STEP_FACTOR ** step,
+    scale: Math.max(minScale, baseScale * STEP_FACTOR ** step),
     pinch,
     canZoomIn: step < maxStep,
-    canZoomOut: step > 0,
+    canZoomOut: step > minStep,
     zoomIn: () => setRequestedStep(step + STEPS_PER_PRESS),
     zoomOut: () => setRequestedStep(step - STEPS_PER_PRESS),
   };
