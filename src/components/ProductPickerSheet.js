@@ -14,6 +14,7 @@ import AppText from './AppText';
 import Button from './Button';
 import ProductOption from './products/ProductOption';
 import ProductSearchField from './products/ProductSearchField';
+import SectionTitle from './SectionTitle';
 import Sheet from './Sheet';
 
 /**
@@ -49,13 +50,14 @@ export default function ProductPickerSheet({
     close();
   }
 
-  const products = listProductChoiceSections(
-    plan.products,
-    catalogProducts,
+  const isOffered = product => !type || product.type === type;
+  const rows = listProductChoiceSections(
+    plan.products.filter(isOffered),
+    catalogProducts.filter(isOffered),
     query,
-  )
-    .flatMap(section => section.data)
-    .filter(product => !type || product.type === type);
+  ).flatMap(({ title, data }) =>
+    data.map((product, index) => ({ product, heading: index === 0 && title })),
+  );
 
   return (
     <Sheet
@@ -80,16 +82,21 @@ export default function ProductPickerSheet({
         />
       )}
       <FlatList
-        data={isOptional && query === '' ? [...products, null] : products}
-        keyExtractor={product => product?.id ?? 'none'}
+        data={isOptional && query === '' ? [{ product: null }, ...rows] : rows}
+        keyExtractor={({ product }) => product?.id ?? 'none'}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.margins}
-        renderItem={({ item }) => (
-          <ProductOption
-            product={item}
-            isSelected={(item?.id ?? null) === selectedProductId}
-            onSelect={selectProduct}
-          />
+        renderItem={({ item: { product, heading } }) => (
+          <>
+            {Boolean(heading) && (
+              <SectionTitle style={styles.heading}>{heading}</SectionTitle>
+            )}
+            <ProductOption
+              product={product}
+              isSelected={(product?.id ?? null) === selectedProductId}
+              onSelect={selectProduct}
+            />
+          </>
         )}
         ListEmptyComponent={
           <AppText color={colors.textSecondary} style={styles.empty}>
@@ -103,5 +110,6 @@ export default function ProductPickerSheet({
 
 const styles = StyleSheet.create({
   margins: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  heading: { paddingTop: spacing.md, paddingHorizontal: 0 },
   empty: { paddingVertical: spacing.xl, textAlign: 'center' },
 });

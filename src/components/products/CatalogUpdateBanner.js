@@ -34,8 +34,8 @@ export default function CatalogUpdateBanner({ projectId, product }) {
   return (
     <Banner
       icon={RefreshCw}
-      title="Differs from the catalog"
-      message={`In its ${differences.join(', ')}.`}
+      title="Not as in the catalog"
+      message={`Different ${differences.join(', ')}`}
       actionLabel="Update from catalog"
       onAction={updateFromCatalog}
     />

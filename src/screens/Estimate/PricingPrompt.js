@@ -20,7 +20,7 @@ export default function PricingPrompt({ project, orders }) {
         icon={Tag}
         tone="green"
         title="Add prices"
-        subtitle="Without them, the report lists quantities only"
+        subtitle="Turn these quantities into a quote"
         hasChevron
         onPress={() =>
           navigation.navigate(ROUTES.productForm, {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
 import Breakdown from '../../components/Breakdown';
 import ListRow from '../../components/ListRow';
 import PercentSheet from '../../components/PercentSheet';
@@ -7,7 +8,6 @@ import Section from '../../components/Section';
 import { spacing } from '../../constants/theme';
 import { formatMoney } from '../../domain/pricing/money';
 import { updatePricing } from '../../domain/pricing/pricingEdits';
-import AmountRow from './AmountRow';
 import DiscountSheet from './DiscountSheet';
 import PricingPrompt from './PricingPrompt';
 import { useProjectUpdate } from './useProjectUpdate';
@@ -81,11 +81,14 @@ export default function TotalsSection({ project, estimate }) {
           hasChevron
           onPress={() => setOpenSheetName('tax')}
         />
-        <AmountRow
+        <ListRow
           title="Total"
-          figure={formatMoney(totals.totalMinor, currency)}
-          note={!totals.isComplete && 'Incomplete'}
-          isWarning
+          subtitle={!totals.isComplete && 'Incomplete'}
+          trailing={
+            <AppText variant="figure">
+              {formatMoney(totals.totalMinor, currency)}
+            </AppText>
+          }
         />
       </Section>
       {openSheetName === 'discount' && (

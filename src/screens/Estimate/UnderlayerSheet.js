@@ -41,7 +41,7 @@ export default function UnderlayerSheet({ project, accessory, onClose }) {
       <BreakdownPanel rows={rows} />
       <FieldGroup
         title="Goes under"
-        footnote="Open the product to price, change or remove what lies under it."
+        footnote="Open the product to change or price this layer."
       >
         {productIds.map(productId => (
           <ProductRow

@@ -28,7 +28,7 @@ export default function BoxFields({ formik }) {
           {...getFieldProps(formik, 'unitWidMm')}
         />
       </FieldRow>
-      <FieldRow>
+      <FieldRow minFieldWidth={130}>
         <TextField
           label={`${pieceName}s per box`}
           isNumeric

@@ -6,7 +6,7 @@ import StairsTopView from './StairsTopView';
 
 const WIDTH = 330;
 const HEIGHT = 160;
-const SIDE_VIEW_FRAME = { x: 6, y: 6, width: 216, height: 134 };
+const SIDE_VIEW_FRAME = { x: 0, y: 6, width: 226, height: 134 };
 const TOP_VIEW_FRAME = { x: 246, y: 6, width: 78, height: 134 };
 
 export default function StairsDrawing({ stairs, units }) {

@@ -7,18 +7,20 @@ import {
 } from '../../domain/units/formatLength';
 import DrawingLabel from './DrawingLabel';
 
-// A longer flight would make each step too small to read.
-const MAX_DRAWN_STEP_COUNT = 20;
-const MAX_SCALE = 0.16;
+// A few large steps show tread, riser and nosing; the top view shows them all.
+const MAX_DRAWN_STEP_COUNT = 5;
+const MAX_SCALE = 0.14;
+const LABEL_MARGIN = 84;
+const LABEL_GAP = 7;
+const LINE_HEIGHT = 15;
 
-/** Draws the profile of the flight to scale, standing on the foot of `frame`. */
+/** Draws the profile of the steps to scale, standing on the foot of `frame`. */
 export default function StairsSideView({ stairs, units, frame }) {
-  const { treadMm, riserMm, nosingMm } = stairs;
-  const stepCount = Math.min(stairs.steps, MAX_DRAWN_STEP_COUNT);
-  const landingMm = stairs.kind === 'landing' ? stairs.landingLengthMm : 0;
-  const runMm = stepCount * treadMm + landingMm;
+  const { steps, treadMm, riserMm, nosingMm } = stairs;
+  const stepCount = Math.min(steps, MAX_DRAWN_STEP_COUNT);
+  const runMm = (stepCount + (stairs.kind === 'landing' ? 1 : 0)) * treadMm;
   const scale = Math.min(
-    frame.width / (runMm + nosingMm),
+    (frame.width - LABEL_MARGIN) / (runMm + nosingMm),
     frame.height / (stepCount * riserMm),
     MAX_SCALE,
   );
@@ -28,7 +30,30 @@ export default function StairsSideView({ stairs, units, frame }) {
   const right = frame.x + frame.width;
   const bottom = frame.y + frame.height;
   const left = right - runMm * scale;
-  const profile = `M${left} ${bottom}${`v${-riser}h${-nosing}h${nosing + tread}`.repeat(stepCount)}H${right}`;
+  const stepPath = `v${-riser}h${-nosing}h${nosing + tread}`;
+  const profile = `M${left} ${bottom}${stepPath.repeat(stepCount)}H${right}`;
+
+  const getLabelX = stepIndex => left + stepIndex * tread - nosing - LABEL_GAP;
+  const treadIndex = Math.floor(stepCount / 2);
+  const riserY = bottom - riser / 2 + 4;
+  const treadY = Math.min(
+    bottom - treadIndex * riser - LABEL_GAP,
+    riserY - LINE_HEIGHT,
+  );
+  const nosingY = Math.min(
+    bottom - stepCount * riser + 4,
+    treadY - LINE_HEIGHT,
+  );
+  const labels = [
+    { name: 'Riser', lengthMm: riserMm, x: getLabelX(0), y: riserY },
+    { name: 'Tread', lengthMm: treadMm, x: getLabelX(treadIndex), y: treadY },
+    {
+      name: 'Nosing',
+      lengthMm: nosingMm,
+      x: getLabelX(stepCount - 1),
+      y: nosingY,
+    },
+  ];
 
   return (
     <G>
@@ -42,21 +67,17 @@ export default function StairsSideView({ stairs, units, frame }) {
         d={profile}
         fill="none"
         stroke={colors.action}
-        strokeWidth={2.5}
+        strokeWidth={3.5}
         strokeLinejoin="round"
         strokeLinecap="round"
       />
-      {[
-        ['Tread', treadMm],
-        ['Riser', riserMm],
-        ['Nosing', nosingMm],
-      ].map(([label, lengthMm], index) => (
-        <DrawingLabel key={label} x={frame.x} y={frame.y + 10 + index * 17}>
-          {`${label} ${formatDetailLength(lengthMm, units)}`}
+      {labels.map(({ name, lengthMm, x, y }) => (
+        <DrawingLabel key={name} x={x} y={y} textAnchor="end">
+          {`${name} ${formatDetailLength(lengthMm, units)}`}
         </DrawingLabel>
       ))}
       <DrawingLabel x={right} y={bottom + 16} textAnchor="end">
-        {`${formatCount(stairs.steps, 'step')}, rising ${formatLength(stairs.steps * riserMm, units)}`}
+        {`${formatCount(steps, 'step')}, rising ${formatLength(steps * riserMm, units)}`}
       </DrawingLabel>
     </G>
   );

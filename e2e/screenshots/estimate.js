@@ -1,0 +1,103 @@
+import { createSampleHome } from '../../dev/samples/createSampleHome';
+import { stripPrices } from '../../src/domain/pricing/projectPrices';
+import { assignProduct } from '../../src/domain/products/productEdits';
+import { runTool } from '../support/editorActions';
+
+const LONG_NAME =
+  'Hand-scraped engineered European white oak, wide plank, natural matte oil finish';
+
+function createUnfinishedHome() {
+  const project = createSampleHome({ name: 'Unfinished' });
+  const [living, kitchen, ...rooms] = project.plan.rooms;
+  const [carpet, floorTile, wood, ...products] = project.plan.products;
+  const plan = {
+    ...project.plan,
+    rooms: [{ ...living, closingGapMm: 40 }, kitchen, ...rooms],
+    products: [
+      carpet,
+      floorTile,
+      { ...wood, name: LONG_NAME, pricing: null },
+      ...products,
+    ],
+  };
+  return {
+    ...project,
+    ...assignProduct(plan, { product: null, roomIds: [kitchen.id] }),
+  };
+}
+
+function createBareHome() {
+  const project = createSampleHome({ name: 'Bare' });
+  const rooms = project.plan.rooms
+    .slice(0, 1)
+    .map(room => ({ ...room, productId: null }));
+  return {
+    ...project,
+    plan: { ...project.plan, rooms, doors: [], stairs: [] },
+  };
+}
+
+async function capturePricedHome(app, capture) {
+  await capture(app, 'by-product');
+  await app.tapText('Trellis loop carpet');
+  await capture(app, 'roll-arithmetic');
+  await app.tapButton('Close');
+  await app.tapText('Porcelain tile');
+  await capture(app, 'box-arithmetic');
+  await app.tapButton('Close');
+  await app.tapText('Carpet pad');
+  await capture(app, 'underlayer');
+  await app.tapButton('Close');
+  await app.tapText('Tack strip');
+  await app.page.getByLabel('Price (optional)').fill('0.45');
+  await capture(app, 'accessory');
+  await app.tapButton('Add to estimate');
+  await capture(app, 'accessories');
+  await app.tapText('Add a line');
+  await app.page.getByLabel('Description').fill('Move furniture');
+  await app.page.getByLabel('Quantity').fill('3');
+  await app.page.getByLabel('Price each').fill('45');
+  await capture(app, 'free-line');
+  await app.tapButton('Save');
+  await app.tapText('Discount');
+  await app.page.getByLabel('Percent off').fill('5');
+  await capture(app, 'discount');
+  await app.tapButton('Save');
+  await app.getText('Total').scrollIntoViewIfNeeded();
+  await capture(app, 'totals');
+  await app.tapText('By room');
+  await capture(app, 'by-room');
+  await app.getText('The rooms add up to').scrollIntoViewIfNeeded();
+  await capture(app, 'rounding');
+  await app.tapText('Bath');
+  await capture(app, 'room-arithmetic');
+}
+
+export default async function captureEstimate({ openApp, capture }) {
+  const app = await openApp({
+    units: 'imperial',
+    isPro: true,
+    projects: [
+      createSampleHome(),
+      createUnfinishedHome(),
+      stripPrices(createSampleHome({ name: 'Unpriced' })),
+      createBareHome(),
+    ],
+  });
+  async function openEstimate(projectName) {
+    await app.restart();
+    await app.openProject(projectName);
+    await runTool(app, 'Estimate');
+  }
+
+  await openEstimate('Maple Street');
+  await capturePricedHome(app, capture);
+  await openEstimate('Unfinished');
+  await capture(app, 'doubts');
+  await openEstimate('Unpriced');
+  await capture(app, 'quantities-only');
+  await app.getText('Add prices').scrollIntoViewIfNeeded();
+  await capture(app, 'pricing-prompt');
+  await openEstimate('Bare');
+  await capture(app, 'empty');
+}
