@@ -5,7 +5,7 @@ import { colors, radii, sizes, spacing } from '../constants/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-const MIN_TOOL_WIDTH = 53;
+const MIN_TOOL_WIDTH = 51;
 const MAX_TOOL_WIDTH = 88;
 const MORE_WIDTH = 48;
 
