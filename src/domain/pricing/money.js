@@ -2,6 +2,8 @@ import { parseNumber } from '../units/parseNumber';
 
 const MAX_AMOUNT_MINOR = 1e11;
 const COMMA_THOUSANDS = /^[1-9]\d{0,2},\d{3}$/;
+// Includes Arabic-Indic digits, their decimal separator and direction marks.
+const DIGITS_AND_SEPARATORS = /[\d\s.,\u0660-\u066b\u06f0-\u06f9\u200e\u200f]/g;
 const formattersByCurrency = new Map();
 
 function getFormatter(currency) {
@@ -29,7 +31,9 @@ export function formatMoney(amountMinor, currency) {
 }
 
 export function getCurrencySymbol(currency) {
-  return formatMoney(0, currency).replace(/[\d\s.,]/g, '') || currency;
+  return (
+    formatMoney(0, currency).replace(DIGITS_AND_SEPARATORS, '') || currency
+  );
 }
 
 /** Returns the initial text of a price field; empty for a null amount. */

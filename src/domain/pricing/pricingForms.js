@@ -1,6 +1,6 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
 
-import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { createNameSchema } from '../../utils/createNameSchema';
 import { createNumberSchema } from '../units/numberSchema';
 import { parseNumber } from '../units/parseNumber';
 import { parseMoney, toMoneyText } from './money';
@@ -19,10 +19,7 @@ export function toFreeLineValues(
 
 export function createFreeLineSchema(currency) {
   return object({
-    label: string()
-      .trim()
-      .required('Enter a description')
-      .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`),
+    label: createNameSchema('Enter a description'),
     quantity: createNumberSchema({ min: 0.01, max: 9999 }),
     price: createMoneySchema(currency),
   });

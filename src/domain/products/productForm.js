@@ -1,7 +1,8 @@
 // The product form's values are texts. `context` is `{ units, currency }`.
-import { object, string } from 'yup';
+import { object } from 'yup';
 
-import { MAX_NAME_LENGTH, MAX_WASTE_PCT } from '../../constants/limits';
+import { MAX_WASTE_PCT } from '../../constants/limits';
+import { createNameSchema } from '../../utils/createNameSchema';
 import {
   createPriceSchemas,
   toPriceValues,
@@ -48,11 +49,6 @@ const NO_SIZES = {
 };
 
 const isBlank = text => text.trim() === '';
-const createNameSchema = message =>
-  string()
-    .trim()
-    .required(message)
-    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
 
 export function toProductFormValues(product, context) {
   const { units } = context;

@@ -4,12 +4,6 @@ import { getProductRollOptions } from '../rollPlan/rollOptions';
 import { formatCutLength, formatRollWidth } from '../units/formatLength';
 import { listStairsPieces } from './listStairsPieces';
 
-const PIECE_LABELS = {
-  step: 'step piece',
-  winder: 'winder piece',
-  landing: 'landing piece',
-};
-
 /**
  * Describes what a flight takes of a roll product: its pieces grouped by size,
  * and its cuts by the Standard method.
@@ -37,7 +31,7 @@ export function describeStairsPieces(stairs, product, units) {
   return {
     pieceCount: pieces.length,
     groups: [...groupsByKey.values()].map(({ kind, size, count }) => ({
-      label: formatCount(count, PIECE_LABELS[kind]),
+      label: formatCount(count, kind),
       size,
     })),
     cutsLabel: `${formatCount(cuts.length, 'cut')} from a ${formatRollWidth(rollWidthMm, units)} roll`,

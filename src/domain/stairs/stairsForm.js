@@ -1,7 +1,8 @@
 // The stairs form's values are texts, apart from `kind` and `openSideCount`.
-import { object, string } from 'yup';
+import { object } from 'yup';
 
-import { MAX_NAME_LENGTH, MAX_STEP_COUNT } from '../../constants/limits';
+import { MAX_STEP_COUNT } from '../../constants/limits';
+import { createNameSchema } from '../../utils/createNameSchema';
 import {
   createLengthSchemas,
   resolveLengthTexts,
@@ -42,10 +43,7 @@ export function toStairsFormValues(stairs, units) {
 export function createStairsFormSchema(values, units) {
   const stepCount = parseNumber(values.steps).value ?? MAX_STEP_COUNT;
   return object({
-    name: string()
-      .trim()
-      .required('Enter a name')
-      .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`),
+    name: createNameSchema('Enter a name'),
     steps: createNumberSchema({ min: 1, max: MAX_STEP_COUNT, isInteger: true }),
     winderCount: createNumberSchema({
       max: stepCount,

@@ -17,7 +17,12 @@ function formatInches(eighthCount) {
 function formatFeetAndInches(eighthCount) {
   const footCount = Math.floor(eighthCount / EIGHTHS_PER_FOOT);
   const inches = formatInches(eighthCount % EIGHTHS_PER_FOOT);
-  return footCount > 0 ? `${footCount}' ${inches}` : inches;
+  if (footCount === 0) {
+    return inches;
+  }
+  // Without the 0, `41' 1/8"` is easily misread as 41 1/8.
+  const isFractionOnly = /^\d\//.test(inches);
+  return `${footCount}' ${isFractionOnly ? '0 ' : ''}${inches}`;
 }
 
 function formatRounded(lengthMm, units, round) {

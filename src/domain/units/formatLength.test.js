@@ -19,7 +19,7 @@ test.each([
 
 test('rounds a cut length up', () => {
   expect(formatCutLength(4075.1, 'metric')).toBe('4076 mm');
-  expect(formatCutLength(3658, 'imperial')).toBe(`12' 1/8"`);
+  expect(formatCutLength(3658, 'imperial')).toBe(`12' 0 1/8"`);
 });
 
 test('leaves an exact cut length unchanged', () => {

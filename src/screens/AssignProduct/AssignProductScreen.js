@@ -3,6 +3,7 @@ import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import DiscardSheet from '../../components/DiscardSheet';
 import EmptyState from '../../components/EmptyState';
@@ -12,7 +13,7 @@ import ProductSearchField from '../../components/products/ProductSearchField';
 import ProductSectionList from '../../components/products/ProductSectionList';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import {
   listProductChoiceSections,
   MIN_SEARCHABLE_PRODUCT_COUNT,
@@ -99,11 +100,24 @@ export default function AssignProductScreen({ navigation, route: { params } }) {
         />
       }
       footer={
-        <Button
-          label={assignment.actionLabel}
-          isDisabled={!assignment.isReady}
-          onPress={assign}
-        />
+        <>
+          {assignment.isReady && assignment.product && (
+            <AppText
+              variant="caption"
+              color={colors.textSecondary}
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={styles.summary}
+            >
+              {assignment.product.name} for {assignment.targetsLabel}
+            </AppText>
+          )}
+          <Button
+            label={assignment.actionLabel}
+            isDisabled={!assignment.isReady}
+            onPress={assign}
+          />
+        </>
       }
     >
       <ProductSectionList
@@ -158,5 +172,6 @@ export default function AssignProductScreen({ navigation, route: { params } }) {
 }
 
 const styles = StyleSheet.create({
+  summary: { textAlign: 'center' },
   block: { gap: spacing.md, paddingTop: spacing.lg },
 });

@@ -94,6 +94,7 @@ export function useAssignment(params) {
     canRemove:
       product === null || targets.some(target => target.productId !== null),
     isReady: targets.length > 0 && product !== undefined,
+    targetsLabel: describeTargets(rooms, stairs),
     actionLabel: getActionLabel(targets.length, product),
     selectTargets,
     selectProduct: selected => setChosenProductId(selected?.id ?? null),

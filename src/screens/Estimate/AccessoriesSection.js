@@ -7,7 +7,7 @@ export default function AccessoriesSection({ project, estimate }) {
     accessories.length > 0 && (
       <Section
         title="Accessories"
-        footnote="Worked out from the plan. Check those in this job."
+        footnote="Check the ones that belong in this job."
       >
         {accessories.map(accessory => (
           <AccessoryRow

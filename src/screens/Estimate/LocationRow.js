@@ -4,6 +4,7 @@ import { describeUsage } from '../../domain/estimate/explainEstimate';
 import { formatUsageQuantity } from '../../domain/estimate/formatEstimate';
 import { formatArea } from '../../domain/units/formatArea';
 import { useUnits } from '../../hooks/useUnits';
+import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
 import AmountRow from './AmountRow';
 import LocationSheet from './LocationSheet';
 
@@ -28,7 +29,7 @@ export default function LocationRow({ project, location }) {
           key={`${usage.kind} ${usage.product.id}`}
           leading={<ProductSwatch product={usage.product} />}
           title={usage.name}
-          subtitle={`${usage.product.name}\n${describeUsage(usage, units)}`}
+          subtitle={`${usage.product.name}\n${keepPhrasesTogether(describeUsage(usage, units))}`}
           figure={formatUsageQuantity(usage, units)}
           accessibilityHint="Shows how it adds up"
           onPress={openSheet}

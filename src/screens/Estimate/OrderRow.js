@@ -6,6 +6,7 @@ import {
   formatTradeQuantity,
 } from '../../domain/estimate/formatEstimate';
 import { useUnits } from '../../hooks/useUnits';
+import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
 import AmountRow from './AmountRow';
 import { describeCharges } from './describeCharges';
 import OrderSheet from './OrderSheet';
@@ -14,7 +15,9 @@ export default function OrderRow({ project, order, totals }) {
   const units = useUnits();
   const [isOpen, setIsOpen] = useState(false);
   const { product, netAreaMm2, wastePct, isOptimizing, charges } = order;
-  const summary = describeUsage({ areaMm2: netAreaMm2, wastePct }, units);
+  const summary = keepPhrasesTogether(
+    describeUsage({ areaMm2: netAreaMm2, wastePct }, units),
+  );
   return (
     <>
       <AmountRow

@@ -15,6 +15,7 @@ import {
 import { formatMoney } from '../../domain/pricing/money';
 import { formatArea } from '../../domain/units/formatArea';
 import { useUnits } from '../../hooks/useUnits';
+import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
 
 function describeTotal(estimate, units) {
   const { totals, currency } = estimate;
@@ -28,7 +29,7 @@ function describeTotal(estimate, units) {
   return {
     label: formatTotalLabel(totals),
     figure: formatMoney(totals.totalMinor, currency),
-    detail: formatEstimateScope(estimate, units),
+    detail: keepPhrasesTogether(formatEstimateScope(estimate, units)),
   };
 }
 
