@@ -1,5 +1,7 @@
 import { createLargeProject } from '../../dev/samples/createLargeProject';
 import { createSampleHome } from '../../dev/samples/createSampleHome';
+import { computeMidpoint } from '../../src/domain/geometry/vector';
+import { getDoorGeometry } from '../../src/domain/plan/doorGeometry';
 import { getRoomLabelPoint } from '../../src/domain/plan/roomGeometry';
 import {
   createProject,
@@ -38,6 +40,12 @@ async function captureSampleHome({ openApp, capture }) {
   await capture(app, 'rooms-list');
   await app.tapText(project.plan.stairs[0].name);
   await capture(app, 'stairs');
+  await app.tapButton('Deselect');
+  const doorway = getDoorGeometry(project.plan, project.plan.doors[0]);
+  await tapPlanPoint(app, computeMidpoint(doorway.start, doorway.end));
+  await capture(app, 'door');
+  await tapPlanPoint(app, doorway.room.vertices[0]);
+  await capture(app, 'corner');
   await app.tapButton('More');
   await capture(app, 'more');
 }

@@ -15,6 +15,7 @@ import {
   getLabelBounds,
   listLabelCorners,
 } from './labelLayout';
+import { isRoomAnnotated } from './levelOfDetail';
 import {
   buildCutNumbers,
   buildSeamShapes,
@@ -57,13 +58,18 @@ function createFloorPredicates(rooms, flights, scale) {
   };
 }
 
+const listAnnotated = (rooms, scale) =>
+  rooms.filter(room => isRoomAnnotated(room, scale));
+
 function buildStructure(rooms, flights, context) {
   const { plan, scale, areSeamsVisible } = context;
   const doors = new Set(rooms.flatMap(room => listRoomDoors(plan, room)));
   return {
     shapes: [
       ...buildFloorShapes(plan, rooms, scale),
-      ...(areSeamsVisible ? buildSeamShapes(rooms, context) : []),
+      ...(areSeamsVisible
+        ? buildSeamShapes(listAnnotated(rooms, scale), context)
+        : []),
       ...buildStairsShapes(plan, flights, scale),
       buildStairsHighlight(flights, context),
       ...buildWallShapes(rooms, scale),
@@ -73,7 +79,8 @@ function buildStructure(rooms, flights, context) {
 }
 
 /** Labels claim their space in this order, so the most important always show. */
-function buildAnnotations(rooms, flights, context) {
+function buildAnnotations(allRooms, flights, context) {
+  const rooms = listAnnotated(allRooms, context.scale);
   return mergeDrawings([
     buildRoomLabels(rooms, context),
     { labels: buildStairsLabels(flights, context) },

@@ -12,6 +12,7 @@ import { memoizeByIdentity } from '../plan/memoize';
 import { isRollProduct } from '../products/isRollProduct';
 import { findProduct } from '../products/productEdits';
 import { getFloorTexturePath } from './floorTexture';
+import { isOverviewScale } from './levelOfDetail';
 import { buildArcPath, buildPolygonPath, buildPolylinePath } from './pathData';
 import { createShape, mergeDrawings } from './shapes';
 import {
@@ -22,15 +23,13 @@ import {
 
 const WALL_WIDTH_PX = 4;
 const OVERVIEW_WALL_WIDTH_PX = 1.5;
-// Below this scale a small room is narrower than 30 points.
-const MIN_DETAIL_SCALE = 0.015;
 const ROLL_TEXTURE_STYLES = {
-  carpet: { strokeWidthPx: 1.25, dashPx: [1.25, 6] },
+  carpet: { strokeWidthPx: 1.5, dashPx: [1.5, 6] },
   vinyl: { strokeWidthPx: 0.5 },
 };
 
 function getWallWidthPx(scale) {
-  return scale < MIN_DETAIL_SCALE ? OVERVIEW_WALL_WIDTH_PX : WALL_WIDTH_PX;
+  return isOverviewScale(scale) ? OVERVIEW_WALL_WIDTH_PX : WALL_WIDTH_PX;
 }
 
 const getRoomPaths = memoizeByIdentity(room => {
@@ -51,7 +50,7 @@ export function buildFloorShapes(plan, rooms, scale) {
     room,
     product: findProduct(plan, room.productId),
   }));
-  const hasTextures = scale >= MIN_DETAIL_SCALE;
+  const hasTextures = !isOverviewScale(scale);
   const floorShapes = Object.entries(floorColors).flatMap(([type, color]) => {
     const entriesOfType = entries.filter(
       ({ product }) => (product?.type ?? 'none') === type,
@@ -167,7 +166,7 @@ export function buildDoorShapes(plan, doors, scale) {
     ),
     createShape(
       'door-swings',
-      scale < MIN_DETAIL_SCALE
+      isOverviewScale(scale)
         ? []
         : doors.map(door => buildSwingPath(plan, door)),
       { stroke: planColors.dimension, strokeWidthPx: 1 },

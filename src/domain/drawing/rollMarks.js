@@ -17,8 +17,6 @@ const BADGE_OFFSETS_PX = [
   [-54, 0],
   [54, 0],
 ];
-// Below this scale a badge would cover most of a small room.
-const MIN_BADGE_SCALE = 0.015;
 const HIGHLIGHT_STYLE = { fill: colors.selection, opacity: 0.35 };
 
 /** Maps each room's id to its seams, pieces and pile direction. */
@@ -112,9 +110,6 @@ function placeBadge(piece, roomId, context) {
 
 /** Returns a badge with the cut number on each piece; the first cut has a star. */
 export function buildCutNumbers(rooms, context) {
-  if (context.scale < MIN_BADGE_SCALE) {
-    return [];
-  }
   return listLayouts(rooms, context).flatMap(({ roomId, pieces }) =>
     pieces.flatMap(piece => placeBadge(piece, roomId, context)),
   );

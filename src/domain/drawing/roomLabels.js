@@ -12,7 +12,7 @@ import { createShape } from './shapes';
 const FONT_SIZES = [13, 11, 9.5];
 const MIN_FONT_SIZE = FONT_SIZES[FONT_SIZES.length - 1];
 const LINE_HEIGHT_EM = 1.25;
-const PADDING_PX = 2;
+const PADDING_PX = 5;
 const ARROW_LENGTH_PX = 20;
 const VERTICAL_RAD = -Math.PI / 2;
 

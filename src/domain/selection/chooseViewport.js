@@ -1,3 +1,4 @@
+import { isOverviewScale } from '../drawing/levelOfDetail';
 import {
   convertToPlanBounds,
   convertToScreenPoint,
@@ -66,11 +67,17 @@ function frameWall(viewport, selection, screenBounds) {
       );
 }
 
-function frameLevel(viewport, { selection, levelBounds, screenBounds }) {
+function frameLevel(
+  viewport,
+  { selection, levelBounds, screenBounds, isNewLevel },
+) {
   const fitted = fitUnlessClose(viewport, levelBounds, screenBounds);
-  const bounds = selection && getSelectionBounds(selection);
-  return !bounds ||
-    getLongerSideMm(bounds) * fitted.scale >= MIN_SELECTION_SIZE_PX
+  if (selection === null) {
+    // Deselecting in a large building keeps the user where they were working.
+    return isOverviewScale(fitted.scale) && !isNewLevel ? viewport : fitted;
+  }
+  const bounds = getSelectionBounds(selection);
+  return getLongerSideMm(bounds) * fitted.scale >= MIN_SELECTION_SIZE_PX
     ? fitted
     : zoomToSize(bounds, CLOSE_UP_SELECTION_SIZE_PX, screenBounds);
 }

@@ -77,6 +77,16 @@ describe('a selected room', () => {
     expect(getPlan()).toEqual(plan);
   });
 
+  test('a double tap on Duplicate makes one copy', async () => {
+    const { getPlan } = await openRoom(createRectanglePlan());
+    const button = screen.getByRole('button', { name: 'Duplicate' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    expect(getPlan().rooms).toHaveLength(2);
+  });
+
   test('an 81-character name gets a message and changes nothing', async () => {
     const plan = createRectanglePlan();
     const { getPlan } = await openRoom(plan);

@@ -10,6 +10,7 @@ import { useProGate } from '../../hooks/useProGate';
 import { useProject } from '../../hooks/useProject';
 import { useSettingsStore, useStores } from '../../hooks/useStores';
 import { useUnits } from '../../hooks/useUnits';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useEditorState } from './useEditorState';
 import { useSketch } from './useSketch';
 import { useWallEntry } from './useWallEntry';
@@ -43,6 +44,7 @@ export function useEditor({ projectId, selection: routeSelection }) {
     settings => settings.areSeamsVisible,
   );
   const runWithAccess = useProGate();
+  const runOnce = useDoubleTapGuard();
   const history = usePlanEditor(projectId);
   const { applyEdit } = history;
   const state = useEditorState(project, routeSelection);
@@ -83,6 +85,14 @@ export function useEditor({ projectId, selection: routeSelection }) {
     if (wallId) {
       setSelection({ kind: 'wall', wallId });
     }
+  }
+
+  function addTemplate(template) {
+    selectFirstWall(
+      applyEdit(current =>
+        addTemplateRoom(current, { levelId, template, units }),
+      ),
+    );
   }
 
   function setMode(nextMode) {
@@ -133,12 +143,8 @@ export function useEditor({ projectId, selection: routeSelection }) {
     openScreen: (routeName, params) =>
       wallEntry.leave() &&
       navigation.navigate(routeName, { projectId, ...params }),
-    addTemplate: template =>
-      selectFirstWall(
-        applyEdit(current =>
-          addTemplateRoom(current, { levelId, template, units }),
-        ),
-      ),
+    addTemplate: template => runOnce(() => addTemplate(template)),
+    runOnce,
     startContinuousMeasuring: () =>
       stores.measuring.getState().setIsContinuous(true),
   };

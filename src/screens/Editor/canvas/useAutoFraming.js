@@ -50,7 +50,7 @@ function frameSketch(levelBounds, screenBounds) {
 export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
   const { levelId, levelBounds, selection, mode, outline } = editor;
   const { viewport, moveViewport, isUserPositionedRef } = viewportState;
-  const framedLevelIdRef = useRef(null);
+  const previousRef = useRef({});
 
   function chooseNextViewport(isNewLevel) {
     const screenBounds = computeScreenBounds(
@@ -58,7 +58,7 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
       bottomInset,
       selection?.kind === 'wall',
     );
-    const isUserPositioned = isUserPositionedRef.current && !isNewLevel;
+    const isUserPositioned = isUserPositionedRef.current;
     if (mode === 'wallByWall' && outline.points.length > 0) {
       const bounds = computeBounds(outline.points);
       return isUserPositioned
@@ -88,13 +88,22 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
       levelBounds,
       screenBounds,
       isUserPositioned,
+      isNewLevel,
     });
   }
 
   const updateViewport = useEffectEvent(() => {
-    const isNewLevel = framedLevelIdRef.current !== levelId;
+    const isNewLevel = previousRef.current.levelId !== levelId;
+    const measuredRoomId = selection?.kind === 'wall' ? selection.roomId : null;
+    // Starting to measure a room always shows the whole of it.
+    if (
+      isNewLevel ||
+      (measuredRoomId && measuredRoomId !== previousRef.current.measuredRoomId)
+    ) {
+      isUserPositionedRef.current = false;
+    }
     const nextViewport = chooseNextViewport(isNewLevel);
-    framedLevelIdRef.current = levelId;
+    previousRef.current = { levelId, measuredRoomId };
     if (nextViewport !== viewport) {
       moveViewport(nextViewport, { isAnimated: !isNewLevel });
     }

@@ -5,6 +5,7 @@ import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import LengthKeypad from '../../../components/LengthKeypad';
+import { showError } from '../../../components/messages';
 import MeasureButton from '../../../components/meter/MeasureButton';
 import { spacing, tones } from '../../../constants/theme';
 import { formatLength } from '../../../domain/units/formatLength';
@@ -21,6 +22,13 @@ const SHEET_ACTIONS = [
   { label: 'Curve', icon: Spline, sheetName: 'curve' },
   { label: 'Split', icon: GitCommitHorizontal, sheetName: 'split' },
 ];
+
+/** A shot must not change or deselect the wall that an open sheet is editing. */
+function refuseReading() {
+  const message = 'Close this sheet to measure the wall';
+  showError(message);
+  return { errorCode: 'sheetOpen', message };
+}
 
 export default function WallPanel({ editor }) {
   const { selection, wallEntry, units } = editor;
@@ -47,7 +55,12 @@ export default function WallPanel({ editor }) {
           flag={getWallFlag(segment)}
           hasError={wallEntry.error !== null}
         />
-        <MeasureButton targetId={wallId} onReading={wallEntry.applyReading} />
+        <MeasureButton
+          targetId={wallId}
+          onReading={
+            editor.sheetName === null ? wallEntry.applyReading : refuseReading
+          }
+        />
       </View>
       {wallEntry.error !== null && (
         <AppText role="alert" variant="caption" color={tones.red.foreground}>

@@ -17,6 +17,13 @@ import { requireBoxedProduct, requireTargetRoom } from './availability';
 const editTargetRoom = (editor, edit) =>
   editor.applyEdit(plan => edit(plan, { roomId: editor.targetRoom.id }));
 
+function duplicateTargetRoom(editor) {
+  const { roomId } = editTargetRoom(editor, duplicateRoom);
+  if (roomId) {
+    editor.select({ kind: 'room', roomId });
+  }
+}
+
 function openRoomSheet(editor, sheetName) {
   editor.select({ kind: 'room', roomId: editor.targetRoom.id });
   editor.openSheet(sheetName);
@@ -64,12 +71,7 @@ export const EDIT_TOOLS = [
     description: 'Copy the selected room with its flooring',
     icon: Copy,
     getUnavailableReason: requireTargetRoom,
-    run(editor) {
-      const { roomId } = editTargetRoom(editor, duplicateRoom);
-      if (roomId) {
-        editor.select({ kind: 'room', roomId });
-      }
-    },
+    run: editor => editor.runOnce(() => duplicateTargetRoom(editor)),
   },
   {
     id: 'cutout',
