@@ -11,6 +11,7 @@ export function createFakePhotoLibrary({ files }) {
     },
     controls: {
       listPhotos: () => photos,
+      countPhotos: () => photos.length,
       setFailing(value) {
         isFailing = value;
       },
