@@ -1,6 +1,8 @@
 const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
+  '@sentry',
+  '@?firebase',
   'expo[^/]*',
   'lucide-react-native',
   'clipper2-ts',

@@ -47,14 +47,15 @@ function buildBundle(platform) {
     ...['--entry-file', 'index.js'],
     ...['--bundle-output', bundlePath],
     ...['--sourcemap-output', `${bundlePath}.map`],
-    ...['--sourcemap-sources-root', PROJECT_ROOT],
   ]);
   return bundlePath;
 }
 
 function assertNoDevCode(bundlePath) {
   const { sources } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
-  const modulePaths = sources.map(source => source.replaceAll('\\', '/'));
+  const modulePaths = sources.map(source =>
+    path.relative(PROJECT_ROOT, source).replaceAll('\\', '/'),
+  );
   if (!modulePaths.includes('src/App.js')) {
     throw new Error(`${bundlePath}.map does not list src/App.js.`);
   }

@@ -3,8 +3,9 @@ import { colors } from '../constants/theme';
 
 // The same paths as the app icon: two walls and a dashed seam that form an S.
 const WALLS_PATH =
-  'M38 34H74V42H42V57H34V38Q34 34 38 34ZM70 74H34V66H66V51H74V70Q74 74 70 74Z';
-const SEAM_PATH = 'M44.5 51H52.75V57H44.5ZM55.25 51H63.5V57H55.25Z';
+  'M39 34H74V41H41V56.5H34V39Q34 34 39 34ZM69 74H34V67H67V51.5H74V69Q74 74 69 74Z';
+const SEAM_PATH =
+  'M43 51.5H49V56.5H43ZM51 51.5H57V56.5H51ZM59 51.5H65V56.5H59Z';
 
 /** The Seamline mark on a white tile, for use on the header gradient. */
 export default function Logo({ size }) {

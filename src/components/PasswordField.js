@@ -11,6 +11,7 @@ export default function PasswordField({ isNew = false, ...fieldProps }) {
   return (
     <TextField
       label="Password"
+      placeholder={isNew ? 'Choose a password' : 'Your password'}
       secureTextEntry={!isRevealed}
       autoCapitalize="none"
       autoCorrect={false}

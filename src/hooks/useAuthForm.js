@@ -1,6 +1,6 @@
 import { useFormik } from 'formik';
-import { useRef } from 'react';
 import { getFieldProps } from '../utils/getFieldProps';
+import { useAsyncAction } from './useAsyncAction';
 
 /**
  * A form whose `submitValues` is a session action. The server's refusal shows at
@@ -12,7 +12,6 @@ export function useAuthForm({
   submitValues,
   onSuccess,
 }) {
-  const isPendingRef = useRef(false);
   const formik = useFormik({
     initialValues,
     validationSchema: schema,
@@ -27,14 +26,7 @@ export function useAuthForm({
     },
   });
   const refusal = formik.status;
-
-  async function submit() {
-    if (!isPendingRef.current) {
-      isPendingRef.current = true;
-      await formik.submitForm();
-      isPendingRef.current = false;
-    }
-  }
+  const [submit, isSubmitting] = useAsyncAction(formik.submitForm);
 
   function getInputProps(name) {
     const { value, error, onChangeText } = getFieldProps(formik, name);
@@ -50,7 +42,7 @@ export function useAuthForm({
 
   return {
     values: formik.values,
-    isSubmitting: formik.isSubmitting,
+    isSubmitting,
     formError: refusal?.field === null ? refusal.message : undefined,
     getInputProps,
     submit,

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { showError, showNotice } from '../components/messages';
+import { useAsyncAction } from './useAsyncAction';
 import { useStores } from './useStores';
 
 /**
@@ -7,30 +8,21 @@ import { useStores } from './useStores';
  * is 'purchase', 'restore' or null.
  */
 export function useBillingActions() {
-  const { entitlement } = useStores();
-  const [runningAction, setRunningAction] = useState(null);
-  const isRunningRef = useRef(false);
-
-  async function runAction(name, request) {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
-    setRunningAction(name);
-    const { errorCode, message } = await request();
-    isRunningRef.current = false;
-    setRunningAction(null);
+  const { purchase, restore } = useStores().entitlement.getState();
+  const [lastAction, setLastAction] = useState(null);
+  const [runAction, isRunning] = useAsyncAction(async (name, sendRequest) => {
+    setLastAction(name);
+    const { errorCode, message } = await sendRequest();
     if (!errorCode) {
       showNotice('Seamline Pro is active.');
     } else if (message) {
       showError(message);
     }
-  }
+  });
 
   return {
-    runningAction,
-    purchase: planId =>
-      runAction('purchase', () => entitlement.getState().purchase(planId)),
-    restore: () => runAction('restore', entitlement.getState().restore),
+    runningAction: isRunning ? lastAction : null,
+    purchase: planId => runAction('purchase', () => purchase(planId)),
+    restore: () => runAction('restore', restore),
   };
 }

@@ -1,5 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { describeAuthError } from '../domain/account/authErrors';
+import {
+  describeAuthError,
+  describeReauthenticationError,
+} from '../domain/account/authErrors';
 import {
   finishAccountPurges,
   purgeAccount,
@@ -9,8 +12,8 @@ import {
 import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 
 /** Resolves to `{}`, or to `{ errorCode, message, field }` on a refusal. */
-function toResult(request) {
-  return rejectAfterTimeout(request).then(() => ({}), describeAuthError);
+function toResult(request, describeError = describeAuthError) {
+  return rejectAfterTimeout(request).then(() => ({}), describeError);
 }
 
 /** Who is signed in. It outlives the per-account stores. */
@@ -70,7 +73,10 @@ export function createSessionStore({ services }) {
       signOut: () => toResult(auth.signOut()),
 
       deleteAccount: ({ password }) =>
-        toResult(deleteAccount(get().account.id, password)),
+        toResult(
+          deleteAccount(get().account.id, password),
+          describeReauthenticationError,
+        ),
     };
   });
 }

@@ -3,14 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, getApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { createEmulatorServices } from '../../dev/createEmulatorServices';
-import { EMULATOR_PORTS } from '../../dev/emulatorPorts';
 import { describeAuthError } from '../../src/domain/account/authErrors';
 import { createBilling } from '../../src/services/billing';
 
 const PASSWORD = 'long-enough';
 const { auth, backend, billing } = createEmulatorServices({
-  host: '127.0.0.1',
-  ports: EMULATOR_PORTS,
   persistence: inMemoryPersistence,
 });
 const releaseBilling = createBilling({ backend });

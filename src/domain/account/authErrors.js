@@ -51,3 +51,11 @@ export function describeAuthError(error) {
   const errorCode = error.code ?? 'unknown';
   return { errorCode, ...(REFUSALS_BY_CODE[errorCode] ?? UNKNOWN) };
 }
+
+/** Like `describeAuthError`, for a form that asks only for the password. */
+export function describeReauthenticationError(error) {
+  const refusal = describeAuthError(error);
+  return REFUSALS_BY_CODE[error.code] === WRONG_CREDENTIAL
+    ? { ...refusal, message: 'Wrong password.' }
+    : refusal;
+}

@@ -1,10 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import HeaderGradient from '../../components/HeaderGradient';
 import IconButton from '../../components/IconButton';
@@ -13,27 +8,27 @@ import Touchable from '../../components/Touchable';
 import { MAX_FREE_PROJECT_COUNT } from '../../constants/limits';
 import { colors, sizes, spacing } from '../../constants/theme';
 
-const MIN_TALL_WINDOW_HEIGHT = 800;
-const DEFAULT_TAGLINE = 'Hand over the quote before you leave the house.';
+const DEFAULT_TAGLINE = 'Hand over the quote before you leave.';
 const TAGLINES_BY_FEATURE = {
-  newProject: `The free plan keeps ${MAX_FREE_PROJECT_COUNT} projects. Pro keeps every job.`,
+  newProject: `Free keeps ${MAX_FREE_PROJECT_COUNT} projects. Pro keeps them all.`,
   snapshot: 'Show customers their new floor in 3D.',
 };
 
 /** `feature` is the locked feature that led here, if any. */
 export default function PaywallHeader({
   feature,
+  isCompact,
   isRestoring,
   onRestore,
   onClose,
 }) {
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const tagline = TAGLINES_BY_FEATURE[feature] ?? DEFAULT_TAGLINE;
   const title = (
     <AppText
       role="heading"
-      variant={isTall ? 'title' : 'heading'}
+      variant={isCompact ? 'heading' : 'title'}
       color={colors.onHeader}
-      style={!isTall && styles.inlineTitle}
+      style={isCompact && styles.inlineTitle}
     >
       Seamline Pro
     </AppText>
@@ -43,7 +38,7 @@ export default function PaywallHeader({
     <HeaderGradient style={styles.header}>
       <View style={styles.controls}>
         <IconButton icon={X} label="Close" variant="header" onPress={onClose} />
-        {!isTall && title}
+        {isCompact && title}
         <Touchable
           aria-label="Restore"
           aria-busy={isRestoring}
@@ -59,21 +54,18 @@ export default function PaywallHeader({
           )}
         </Touchable>
       </View>
-      {isTall && (
+      {isCompact ? (
+        <AppText variant="control" color={colors.onHeaderMuted}>
+          {tagline}
+        </AppText>
+      ) : (
         <View style={styles.hero}>
           <Logo size={60} />
           <View style={styles.texts}>
             {title}
-            <AppText color={colors.onHeaderMuted}>
-              {TAGLINES_BY_FEATURE[feature] ?? DEFAULT_TAGLINE}
-            </AppText>
+            <AppText color={colors.onHeaderMuted}>{tagline}</AppText>
           </View>
         </View>
-      )}
-      {!isTall && (
-        <AppText variant="caption" color={colors.onHeaderMuted}>
-          {TAGLINES_BY_FEATURE[feature] ?? DEFAULT_TAGLINE}
-        </AppText>
       )}
     </HeaderGradient>
   );

@@ -1,6 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -18,7 +18,10 @@ import ProBenefits from './ProBenefits';
 import { useContinueWhenPro } from './useContinueWhenPro';
 import { usePlans } from './usePlans';
 
+const MIN_TALL_WINDOW_HEIGHT = 780;
+
 export default function PaywallScreen({ navigation, route }) {
+  const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const entitlement = useEntitlement();
   const isAlreadyPro = useContinueWhenPro();
   const { status, plans, retry } = usePlans();
@@ -94,6 +97,7 @@ export default function PaywallScreen({ navigation, route }) {
       header={
         <PaywallHeader
           feature={route.params?.feature}
+          isCompact={isCompact}
           isRestoring={runningAction === 'restore'}
           onRestore={restore}
           onClose={close}
@@ -101,8 +105,10 @@ export default function PaywallScreen({ navigation, route }) {
       }
       footer={renderFooter()}
     >
-      <ProBenefits />
+      {/* On a short screen the prices come first, so both show unscrolled. */}
+      {!isCompact && <ProBenefits />}
       {renderOffer()}
+      {isCompact && <ProBenefits />}
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export default function BrandHero({ isCompact }) {
             </AppText>
             {!isCompact && (
               <AppText variant="control" color={colors.onHeaderMuted}>
-                Measure, estimate and quote on site.
+                Measure and quote on site.
               </AppText>
             )}
           </View>

@@ -4,6 +4,7 @@ export default function EmailField(fieldProps) {
   return (
     <TextField
       label="E-mail"
+      placeholder="name@company.com"
       inputMode="email"
       autoCapitalize="none"
       autoCorrect={false}

@@ -72,7 +72,7 @@ export default function SignInScreen() {
         <PasswordField
           ref={passwordRef}
           isNew={isSignUp}
-          hint={isSignUp && `At least ${MIN_PASSWORD_LENGTH} characters.`}
+          hint={isSignUp ? `At least ${MIN_PASSWORD_LENGTH} characters.` : null}
           onSubmitEditing={form.submit}
           {...form.getInputProps('password')}
         />

@@ -3,6 +3,6 @@
     android:height="108dp"
     android:viewportWidth="108"
     android:viewportHeight="108">
-    <path android:fillColor="#FFFFFF" android:pathData="M38 34H74V42H42V57H34V38Q34 34 38 34ZM70 74H34V66H66V51H74V70Q74 74 70 74Z" />
-    <path android:fillColor="#FBBF24" android:pathData="M44.5 51H52.75V57H44.5ZM55.25 51H63.5V57H55.25Z" />
+    <path android:fillColor="#FFFFFF" android:pathData="M39 34H74V41H41V56.5H34V39Q34 34 39 34ZM69 74H34V67H67V51.5H74V69Q74 74 69 74Z" />
+    <path android:fillColor="#FBBF24" android:pathData="M43 51.5H49V56.5H43ZM51 51.5H57V56.5H51ZM59 51.5H65V56.5H59Z" />
 </vector>
