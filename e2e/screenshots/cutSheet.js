@@ -3,7 +3,8 @@ import { createSampleHome } from '../../dev/samples/createSampleHome';
 import { createCarpetProject } from '../../test/rollPlanFixtures';
 import { getCutRow, openCutSheet } from '../support/openCutSheet';
 
-const LONG_NAME = 'Living and dining room '.repeat(4).slice(0, 80);
+const LONG_NAME =
+  'Living and dining room with the bay window, the old hearth and the reading nooks';
 
 const scrollTo = (locator, block) =>
   locator.evaluate(

@@ -1,4 +1,4 @@
-const SLICE_BUDGET_MS = 8;
+export const SLICE_BUDGET_MS = 8;
 
 const waitForNextTask = () => new Promise(resolve => setTimeout(resolve, 0));
 

@@ -1,6 +1,6 @@
 import { formatCount } from '../estimate/formatEstimate';
 import { memoizeLatest } from '../plan/memoize';
-import { formatCutLength } from '../units/formatLength';
+import { formatCutLength, formatLength } from '../units/formatLength';
 import { EPSILON_MM } from './rollRules';
 
 /** Returns a Map from the id of each room and flight to its name. */
@@ -83,5 +83,5 @@ export function describeCutPattern({ repeatCount, patternAllowanceMm }, units) {
   const repeats = formatCount(repeatCount, 'repeat');
   return patternAllowanceMm < 1
     ? repeats
-    : `${repeats} · pattern adds ${formatCutLength(patternAllowanceMm, units)}`;
+    : `${repeats} · pattern adds ${formatLength(patternAllowanceMm, units)}`;
 }

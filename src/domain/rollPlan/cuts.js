@@ -6,9 +6,13 @@ export function getPieceKey({ roomId, stairsId, stripIndex, partIndex }) {
   return partIndex > 0 ? `${stripKey}/${partIndex}` : stripKey;
 }
 
-export function comparePiecesBySize(a, b) {
+export function comparePieceAreas(a, b) {
+  return Math.round(b.lengthMm * b.widthMm - a.lengthMm * a.widthMm);
+}
+
+function comparePieces(a, b) {
   return (
-    Math.round(b.lengthMm * b.widthMm - a.lengthMm * a.widthMm) ||
+    comparePieceAreas(a, b) ||
     a.stripIndex - b.stripIndex ||
     a.partIndex - b.partIndex
   );
@@ -21,7 +25,7 @@ export function createCut(pieces, rules) {
   let minAcrossMm = Infinity;
   let maxAcrossMm = 0;
   for (const piece of pieces) {
-    largest = comparePiecesBySize(piece, largest) < 0 ? piece : largest;
+    largest = comparePieces(piece, largest) < 0 ? piece : largest;
     endMm = Math.max(endMm, piece.rollAlongMm + piece.lengthMm);
     minAcrossMm = Math.min(minAcrossMm, piece.rollAcrossMm);
     maxAcrossMm = Math.max(maxAcrossMm, piece.rollAcrossMm + piece.widthMm);

@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from '../plan/memoize';
+import { comparePieceAreas } from './cuts';
 import { EPSILON_MM } from './rollRules';
 
 const LETTER_COUNT = 26;
@@ -56,8 +57,8 @@ function addToRoll(rolls, cut, { maxRollLengthMm }) {
 }
 
 /**
- * Numbers `cuts` largest first, labels their pieces, moves `firstCut` to the
- * front and divides the cuts among rolls.
+ * Numbers `cuts` largest first, letters their pieces largest first, moves
+ * `firstCut` to the front and divides the cuts among rolls.
  */
 export function sequenceCuts(cuts, firstCut, rules) {
   const entries = [...cuts]
@@ -78,10 +79,13 @@ export function sequenceCuts(cuts, firstCut, rules) {
     widthMm: cut.widthMm,
     repeatCount: hasPattern ? Math.round(cut.lengthMm / rules.repeatMm) : null,
     patternAllowanceMm: hasPattern ? computePatternAllowance(cut) : 0,
-    pieces: cut.pieces.map((piece, pieceIndex) => ({
-      ...piece,
-      label: number + (cut.pieces.length > 1 ? formatLetters(pieceIndex) : ''),
-    })),
+    pieces: [...cut.pieces]
+      .sort(comparePieceAreas)
+      .map((piece, pieceIndex) => ({
+        ...piece,
+        label:
+          number + (cut.pieces.length > 1 ? formatLetters(pieceIndex) : ''),
+      })),
   }));
   return { cuts: sequencedCuts, rolls };
 }

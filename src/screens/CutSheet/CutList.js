@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import CardListItem from '../../components/CardListItem';
@@ -65,7 +66,6 @@ export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
           >
             Hold a cut to make it the first cut.
           </AppText>
-          <LayoutNotices sheet={sheet} onOpenOptions={onOpenOptions} />
           {rollPlan.rooms.length > 0 && (
             <SectionTitle>Seams and pile</SectionTitle>
           )}
@@ -98,7 +98,8 @@ export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
 
   return (
     <>
-      <FlatList
+      <Animated.FlatList
+        itemLayoutAnimation={LinearTransition}
         data={[
           ...listCardItems('cut', rollPlan.cuts, cut => cut.id),
           { key: 'divider', kind: 'divider' },
@@ -124,6 +125,11 @@ export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
               {renderDetails('roll')}
             </RollSummaryCard>
             <EstimateDoubts projectId={projectId} doubts={doubts} />
+            <LayoutNotices
+              sheet={sheet}
+              onOpenOptions={onOpenOptions}
+              onOpenRoom={onOpenRoom}
+            />
             <SectionTitle>Cutting order</SectionTitle>
           </View>
         }

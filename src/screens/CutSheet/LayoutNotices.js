@@ -8,7 +8,7 @@ import { formatDetailLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
 
 /** Points out differing pile directions and fills that are hard to lay. */
-export default function LayoutNotices({ sheet, onOpenOptions }) {
+export default function LayoutNotices({ sheet, onOpenOptions, onOpenRoom }) {
   const { plan, rollPlan } = sheet;
   const units = useUnits();
   const turnedLayouts = listTurnedRooms(rollPlan.rooms);
@@ -34,7 +34,9 @@ export default function LayoutNotices({ sheet, onOpenOptions }) {
           tone="amber"
           icon={Scissors}
           title={`Fill under ${formatDetailLength(MIN_PIECE_WIDTH_MM, units)} wide`}
-          message={`${formatRoomNames(narrowLayouts)}. Open the room below and move its seam.`}
+          message={`Hard to seam and stretch in ${formatRoomNames(narrowLayouts)}.`}
+          actionLabel="Widen"
+          onAction={() => onOpenRoom(narrowLayouts[0].roomId)}
         />
       )}
     </>

@@ -7,7 +7,7 @@ import {
   formatWastePct,
 } from '../../domain/estimate/formatEstimate';
 import { describeProduct } from '../../domain/products/describeProduct';
-import { formatCutLength } from '../../domain/units/formatLength';
+import { formatCutLength, formatLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
 import OversizeCutBanner from './OversizeCutBanner';
 import SavingStatus from './SavingStatus';
@@ -66,8 +66,7 @@ export default function RollSummaryCard({ sheet, children }) {
         </AppText>
         {patternAllowanceMm >= 1 && (
           <AppText variant="caption" color={colors.textSecondary}>
-            Matching the pattern adds{' '}
-            {formatCutLength(patternAllowanceMm, units)}
+            Matching the pattern adds {formatLength(patternAllowanceMm, units)}
           </AppText>
         )}
       </View>

@@ -24,7 +24,10 @@ export function useFirstCut(projectId, productId) {
       applyEdit(plan =>
         cut.isFirstCut
           ? clearFirstCut(plan)
-          : setFirstCut(plan, { productId, cutId: cut.id }),
+          : {
+              ...setFirstCut(plan, { productId, cutId: cut.id }),
+              notice: `Cut ${cut.number} moved to the start of the roll.`,
+            },
       );
     },
   };
