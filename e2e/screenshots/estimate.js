@@ -38,8 +38,9 @@ function createBareHome() {
 }
 
 async function capturePricedHome(app, capture) {
+  await app.page.getByText(/^Least waste saves/).waitFor();
   await capture(app, 'by-product');
-  await app.tapText('Trellis loop carpet');
+  await app.page.getByRole('button', { name: /^Trellis loop carpet/ }).tap();
   await capture(app, 'roll-arithmetic');
   await app.tapButton('Close');
   await app.tapText('Porcelain tile');

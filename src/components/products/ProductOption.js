@@ -1,10 +1,11 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
 import { colors, sizes } from '../../constants/theme';
 import ProductRow from './ProductRow';
 
 /** One choice of a product list; a null `product` stands for no product. */
-export default function ProductOption({ product, isSelected, onSelect }) {
+function ProductOption({ product, isSelected, onSelect }) {
   const Icon = isSelected ? CircleCheck : Circle;
   return (
     <ProductRow
@@ -21,3 +22,5 @@ export default function ProductOption({ product, isSelected, onSelect }) {
     />
   );
 }
+
+export default memo(ProductOption);

@@ -3,13 +3,16 @@ import { sizes, spacing } from '../../constants/theme';
 import CardListItem from '../CardListItem';
 import SectionTitle from '../SectionTitle';
 
+// A section's header and footer each count as a cell.
+const INITIAL_CELL_COUNT = 20;
+
 /** The body of a screen that lists products in titled cards. */
 export default function ProductSectionList({ renderProduct, ...listProps }) {
   return (
     <SectionList
       keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}
-      initialNumToRender={24}
+      initialNumToRender={INITIAL_CELL_COUNT}
       contentContainerStyle={styles.content}
       renderSectionHeader={({ section }) => (
         <SectionTitle style={styles.title}>{section.title}</SectionTitle>

@@ -1,4 +1,5 @@
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../constants/theme';
@@ -34,7 +35,7 @@ function getTexturePath(product) {
 }
 
 /** A sample of the product in its color and texture; an outline for null. */
-export default function ProductSwatch({ product, size = 40 }) {
+function ProductSwatch({ product, size = 40 }) {
   if (!product) {
     return <IconTile icon={SquareDashed} tone="grey" size={size} />;
   }
@@ -65,6 +66,8 @@ export default function ProductSwatch({ product, size = 40 }) {
     </View>
   );
 }
+
+export default memo(ProductSwatch);
 
 const styles = StyleSheet.create({
   swatch: { overflow: 'hidden' },

@@ -3,6 +3,7 @@ import {
   listGuessedWallIds,
   needsMeasurementCheck,
 } from '../plan/measurementStatus';
+import { findProduct } from '../products/productEdits';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -48,7 +49,7 @@ export function formatNames(items) {
  * its user-facing texts and the affected `rooms` and `stairs`.
  */
 export function listEstimateDoubts(plan, rollPlansByProductId) {
-  const hasNoProduct = item => item.productId === null;
+  const hasNoProduct = item => !findProduct(plan, item.productId);
   const filterRoomsById = ids => {
     const idSet = new Set(ids);
     return plan.rooms.filter(room => idSet.has(room.id));

@@ -23,6 +23,7 @@ test('a measured room with a product raises no doubt', () => {
 test.each([
   ['noProduct', { rooms: [createRectangle(null)] }],
   ['noProduct', { stairs: [createFlight(null)] }],
+  ['noProduct', { rooms: [createRectangle({ id: 'not-in-the-plan' })] }],
   ['guessedWalls', { rooms: [createRectangle(tile, { source: null })] }],
   [
     'checkMeasurements',

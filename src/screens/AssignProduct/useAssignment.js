@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { showNotice } from '../../components/messages';
 import { formatCount } from '../../domain/estimate/formatEstimate';
 import {
@@ -50,6 +50,10 @@ export function useAssignment(params) {
   // Each is undefined while it follows what the selected rooms have.
   const [chosenProductId, setChosenProductId] = useState(undefined);
   const [typedWastePct, setWastePct] = useState(undefined);
+  const selectProduct = useCallback(
+    selected => setChosenProductId(selected?.id ?? null),
+    [],
+  );
 
   const isSelected = ({ id }) => targetIds.includes(id);
   const rooms = plan.rooms.filter(isSelected);
@@ -97,7 +101,7 @@ export function useAssignment(params) {
     targetsLabel: describeTargets(rooms, stairs),
     actionLabel: getActionLabel(targets.length, product),
     selectTargets,
-    selectProduct: selected => setChosenProductId(selected?.id ?? null),
+    selectProduct,
     setWastePct,
     apply,
   };

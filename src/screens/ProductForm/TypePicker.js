@@ -4,16 +4,22 @@ import ProductSwatch from '../../components/products/ProductSwatch';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { DEFAULT_PRODUCT_COLORS } from '../../domain/products/createProduct';
+import { DEFAULT_ROLL_WIDTHS_MM } from '../../domain/products/createStarterProducts';
 import {
   PRODUCT_TYPE_LABELS,
   PRODUCT_TYPES,
 } from '../../domain/products/productTypes';
 
-const toSampleProduct = type => ({
-  type,
-  color: DEFAULT_PRODUCT_COLORS[type],
-  rollWidthMm: 1,
-});
+const SAMPLE_PRODUCTS = Object.fromEntries(
+  PRODUCT_TYPES.map(type => [
+    type,
+    {
+      type,
+      color: DEFAULT_PRODUCT_COLORS[type],
+      rollWidthMm: DEFAULT_ROLL_WIDTHS_MM.metric,
+    },
+  ]),
+);
 
 export default function TypePicker({ value, onChange }) {
   return (
@@ -26,7 +32,7 @@ export default function TypePicker({ value, onChange }) {
           onPress={() => onChange(type)}
           style={[styles.option, type === value && styles.selected]}
         >
-          <ProductSwatch product={toSampleProduct(type)} size={34} />
+          <ProductSwatch product={SAMPLE_PRODUCTS[type]} size={34} />
           <AppText
             variant="tool"
             color={type === value ? colors.actionText : colors.textSecondary}
