@@ -58,8 +58,10 @@ function createFloorPredicates(rooms, flights, scale) {
   };
 }
 
-const listAnnotated = (rooms, scale) =>
-  rooms.filter(room => isRoomAnnotated(room, scale));
+const listAnnotated = (rooms, { scale, focusedRoomId }) =>
+  rooms.filter(
+    room => room.id === focusedRoomId || isRoomAnnotated(room, scale),
+  );
 
 function buildStructure(rooms, flights, context) {
   const { plan, scale, areSeamsVisible } = context;
@@ -68,7 +70,7 @@ function buildStructure(rooms, flights, context) {
     shapes: [
       ...buildFloorShapes(plan, rooms, scale),
       ...(areSeamsVisible
-        ? buildSeamShapes(listAnnotated(rooms, scale), context)
+        ? buildSeamShapes(listAnnotated(rooms, context), context)
         : []),
       ...buildStairsShapes(plan, flights, scale),
       buildStairsHighlight(flights, context),
@@ -80,7 +82,7 @@ function buildStructure(rooms, flights, context) {
 
 /** Labels claim their space in this order, so the most important always show. */
 function buildAnnotations(allRooms, flights, context) {
-  const rooms = listAnnotated(allRooms, context.scale);
+  const rooms = listAnnotated(allRooms, context);
   return mergeDrawings([
     buildRoomLabels(rooms, context),
     { labels: buildStairsLabels(flights, context) },

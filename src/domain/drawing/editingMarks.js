@@ -12,7 +12,12 @@ import { getCutoutOutline } from '../plan/cutoutGeometry';
 import { getStairsFootprint } from '../stairs/getStairsFootprint';
 import { formatLength } from '../units/formatLength';
 import { buildSwingPath, getDoorwayOutline } from './floorShapes';
-import { createLabelSpace, getLabelBounds, measureLabel } from './labelLayout';
+import {
+  computeUprightAngle,
+  createLabelSpace,
+  getLabelBounds,
+  measureLabel,
+} from './labelLayout';
 import {
   buildCirclePath,
   buildPolygonPath,
@@ -164,6 +169,7 @@ function createLengthBadge({ start, end }, text, tone) {
   return {
     text,
     point: computeMidpoint(start, end),
+    angleRad: computeUprightAngle(computeDirection(start, end)),
     fontSize: 11,
     fontWeight: '700',
     color: tone.foreground,
@@ -187,7 +193,7 @@ export function buildOutlineMarks({ points, isGapLabeled }, { scale, units }) {
   const formatSegment = ({ start, end }) =>
     formatLength(computeDistance(start, end), units);
   const isLongEnough = ({ start, end }, label) =>
-    computeDistance(start, end) * scale > 1.5 * measureLabel(label).height;
+    computeDistance(start, end) * scale > measureLabel(label).width;
   const gapLabels = gaps
     .filter(
       ({ start, end }) => isGapLabeled && computeDistance(start, end) >= 1,

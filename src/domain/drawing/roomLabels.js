@@ -3,16 +3,27 @@ import { computeBounds } from '../geometry/bounds';
 import { createUnitVector, offsetPoint } from '../geometry/vector';
 import { findOverlappingRoomIds } from '../plan/findOverlappingRoomIds';
 import { needsMeasurementCheck } from '../plan/measurementStatus';
-import { computeRoomArea, getRoomLabelPoint } from '../plan/roomGeometry';
+import {
+  computeRoomArea,
+  getRoomLabelPoint,
+  getRoomOutline,
+} from '../plan/roomGeometry';
 import { formatArea } from '../units/formatArea';
 import { estimateTextWidth, getLabelBounds, shortenText } from './labelLayout';
 import { buildArrowPath } from './pathData';
 import { createShape } from './shapes';
 
-const FONT_SIZES = [13, 11, 9.5];
-const MIN_FONT_SIZE = FONT_SIZES[FONT_SIZES.length - 1];
+const MIN_FONT_SIZE = 9.5;
+// In order of preference: a smaller name reads better than a broken one.
+const NAME_STYLES = [
+  { fontSize: 13, canWrap: false },
+  { fontSize: 11, canWrap: false },
+  { fontSize: 11, canWrap: true },
+  { fontSize: MIN_FONT_SIZE, canWrap: true },
+];
 const LINE_HEIGHT_EM = 1.25;
 const PADDING_PX = 5;
+const BLOCK_HEIGHT_PX = 48;
 const ARROW_LENGTH_PX = 20;
 const VERTICAL_RAD = -Math.PI / 2;
 
@@ -43,10 +54,10 @@ const computeHeight = lines =>
 /** Returns the first block of lines that fits `box`, from fullest to shortest. */
 function fitLines({ name, details }, box) {
   const turnedBox = { width: box.height, height: box.width };
-  const tryBlock = (nameLines, fontSize, blockDetails, angleRad) => {
+  const tryBlock = (getNameLines, fontSize, blockDetails, angleRad) => {
     const { width, height } = angleRad === 0 ? box : turnedBox;
     const lines = [
-      ...nameLines(width).map(text => createNameLine(text, fontSize)),
+      ...getNameLines(width).map(text => createNameLine(text, fontSize)),
       ...blockDetails.map(detail => ({ ...detail, fontSize: fontSize - 1 })),
     ];
     const doesFit =
@@ -56,9 +67,10 @@ function fitLines({ name, details }, box) {
   };
   for (const blockDetails of [details, details.slice(0, 1), []]) {
     for (const angleRad of [0, VERTICAL_RAD]) {
-      for (const fontSize of FONT_SIZES) {
-        const wrapName = width => wrapText(name, fontSize, width);
-        const block = tryBlock(wrapName, fontSize, blockDetails, angleRad);
+      for (const { fontSize, canWrap } of NAME_STYLES) {
+        const getNameLines = width =>
+          canWrap ? wrapText(name, fontSize, width) : [name];
+        const block = tryBlock(getNameLines, fontSize, blockDetails, angleRad);
         if (block) {
           return block;
         }
@@ -128,6 +140,17 @@ function placeLabelBlock(content, space, { scale, labelSpace }) {
     : { labels: [], arrowPath: '' };
 }
 
+/** Returns the room's free space, narrowed to clear any wall that juts into it. */
+function findLabelSpace(room, scale) {
+  const space = getRoomLabelPoint(room);
+  const halfHeightMm =
+    Math.min(space.heightMm, BLOCK_HEIGHT_PX / scale) / 2 - 1;
+  const clearWidthsMm = getRoomOutline(room)
+    .filter(({ y }) => Math.abs(y - space.y) < halfHeightMm)
+    .map(({ x }) => 2 * Math.abs(x - space.x));
+  return { ...space, widthMm: Math.min(space.widthMm, ...clearWidthsMm) };
+}
+
 function listRoomDetails(plan, room, units) {
   const details = [
     {
@@ -156,7 +179,7 @@ export function buildRoomLabels(rooms, context) {
         details: listRoomDetails(plan, room, units),
         pileAngleRad: rollLayoutsByRoomId.get(room.id)?.pileAngleRad,
       },
-      getRoomLabelPoint(room),
+      findLabelSpace(room, context.scale),
       context,
     ),
   );

@@ -2,11 +2,13 @@ import { addVectors } from '../geometry/vector';
 import { moveCorner } from '../plan/cornerEdits';
 import { moveCutout } from '../plan/cutoutEdits';
 import { moveDoor } from '../plan/doorEdits';
+import { createRefusal } from '../plan/refusals';
 import { moveRoom } from '../plan/roomEdits';
 import { snapCorner, snapRoom, snapStairs, snapWall } from '../plan/snapping';
 import { moveWall } from '../plan/wallEdits';
 import { findRoom } from '../plan/walls';
 import { moveStairs } from '../stairs/stairsEdits';
+import { resolveSelection } from './resolveSelection';
 
 function snapDraggedCorner(plan, { offset, ...args }) {
   const vertex = findRoom(plan, args.roomId).vertices[args.vertexIndex];
@@ -48,6 +50,9 @@ export function findDragTarget(selection, hit) {
  * a grid of `gridMm` (null for none). The edit's result also has `guides`.
  */
 export function dragTarget(plan, { target, ...options }) {
+  if (!resolveSelection(plan, target)) {
+    return createRefusal('notFound');
+  }
   const { snap, move } = DRAG_EDITS[target.kind];
   const args = { ...target, ...options };
   const { guides, ...snapped } = snap(plan, args);

@@ -45,3 +45,14 @@ test('a corner dragged across a wall is refused', () => {
 
   expect(result.message).toBe('Walls cross');
 });
+
+test('dragging a room that was removed meanwhile is refused', () => {
+  const result = dragTarget(createRectanglePlan(), {
+    target: ROOM,
+    offset: { x: 100, y: 0 },
+    toleranceMm: 100,
+    gridMm: null,
+  });
+
+  expect(result.errorCode).toBe('notFound');
+});

@@ -10,21 +10,23 @@ import {
 import { computeBounds } from '../../../domain/geometry/bounds';
 import { chooseViewport } from '../../../domain/selection/chooseViewport';
 
-const CONTROLS_HEIGHT = 56;
-const WALL_BADGE_MARGIN = 46;
-// On a shorter canvas the plan may pass between the controls at the top.
-const MIN_CLEAR_HEIGHT = 300;
-const OUTLINE_SCALE = 0.045;
+const CONTROLS_HEIGHT = 52;
+const WALL_BADGE_MARGIN = 43;
+// On a shorter canvas the room being measured passes between the controls at the top.
+const MIN_CLEAR_HEIGHT = 260;
+const MAX_OUTLINE_SCALE = 0.06;
 // Sketching starts zoomed out by this share of the screen, to leave free space.
 const SKETCH_MARGIN_RATIO = 0.2;
 
 /** Returns the part of the canvas that no control or panel covers. */
 function computeScreenBounds({ width, height }, bottomInset, isWallSelected) {
   const bottom = height - bottomInset;
+  const isShort = bottom < MIN_CLEAR_HEIGHT;
   const margin = isWallSelected ? WALL_BADGE_MARGIN : PLAN_MARGIN_PX;
+  const isBetweenControls = isShort && isWallSelected;
   return {
     minX: margin,
-    minY: CONTROLS_HEIGHT + (bottom < MIN_CLEAR_HEIGHT ? 0 : margin),
+    minY: isBetweenControls ? margin : CONTROLS_HEIGHT + margin,
     maxX: width - margin,
     maxY: bottom - margin,
   };
@@ -39,7 +41,7 @@ function frameSketch(levelBounds, screenBounds) {
       maxX: screenBounds.maxX - 2 * margin,
       maxY: screenBounds.maxY - 2 * margin,
     },
-    OUTLINE_SCALE,
+    MAX_OUTLINE_SCALE,
   );
 }
 
@@ -63,7 +65,7 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
       const bounds = computeBounds(outline.points);
       return isUserPositioned
         ? revealBounds(viewport, bounds, screenBounds)
-        : fitViewport(bounds, screenBounds, OUTLINE_SCALE);
+        : fitViewport(bounds, screenBounds, MAX_OUTLINE_SCALE);
     }
     if (mode === 'draw') {
       const isStarting = outline.points.length === 0 && levelBounds !== null;
