@@ -32,6 +32,6 @@ export async function submitSheet(app, buttonName) {
     .last()
     .tap();
   await app.waitUntil(
-    async () => (await app.page.getByRole('dialog').count()) === 0,
+    async () => (await app.page.locator('[role=dialog]').count()) === 0,
   );
 }

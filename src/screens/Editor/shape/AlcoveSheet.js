@@ -1,12 +1,13 @@
 import LengthField from '../../../components/LengthField';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { pushWallSection } from '../../../domain/plan/divideWall';
+import { resolveWallSpan } from '../../../domain/plan/resolveWallSpan';
 import { findWall } from '../../../domain/plan/walls';
 import { useUnits } from '../../../hooks/useUnits';
 import { describeWall } from './describeWall';
 import EditSheet from './EditSheet';
 import FieldRow from './FieldRow';
-import OffsetField, { createOffsetMark, resolveOffset } from './OffsetField';
+import OffsetField, { createOffsetMark } from './OffsetField';
 import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';
 
@@ -32,21 +33,19 @@ export default function AlcoveSheet({
     projectId,
     plan,
     lengths: {
-      offsetMm: { initialMm: segment.chordMm / 4, minMm: 0 },
+      offsetMm: { initialMm: null, minMm: 0, isOptional: true },
       widthMm: { initialMm: segment.chordMm / 2 },
       depthMm: { initialMm: DEFAULT_DEPTH_MM[units] },
       frontWidthMm: { initialMm: segment.chordMm / 4 },
     },
-    initialValues: { kind: 'alcove', isFromRight: false },
+    initialValues: { kind: 'alcove', isFromEnd: false },
     listHiddenFields: ({ kind }) => (kind === 'bay' ? [] : ['frontWidthMm']),
     edit: (current, values) =>
       pushWallSection(current, {
         wallId,
-        offsetMm: resolveOffset(segment, values),
-        widthMm: values.widthMm,
+        ...resolveWallSpan(segment, values),
         depthMm: values.kind === 'chimney' ? -values.depthMm : values.depthMm,
-        frontWidthMm:
-          values.kind === 'bay' ? values.frontWidthMm : values.widthMm,
+        ...(values.kind === 'bay' && { frontWidthMm: values.frontWidthMm }),
       }),
     onSaved() {
       onClose();
@@ -61,7 +60,13 @@ export default function AlcoveSheet({
       form={form}
       plan={plan}
       roomId={roomId}
-      marks={[createOffsetMark(segment, form.values)]}
+      marks={[
+        createOffsetMark(
+          segment,
+          resolveWallSpan(segment, form.values),
+          form.values.isFromEnd,
+        ),
+      ]}
       onClose={onClose}
     >
       <SegmentedControl

@@ -7,13 +7,14 @@ import {
   saveDoor,
 } from '../../../domain/plan/doorEdits';
 import { findDoor } from '../../../domain/plan/doorGeometry';
+import { resolveWallSpan } from '../../../domain/plan/resolveWallSpan';
 import { findWall } from '../../../domain/plan/walls';
 import { usePlanEditor } from '../../../hooks/usePlanEditor';
 import { useUnits } from '../../../hooks/useUnits';
 import { describeWall } from './describeWall';
 import EditSheet from './EditSheet';
 import FieldRow from './FieldRow';
-import OffsetField, { createOffsetMark, resolveOffset } from './OffsetField';
+import OffsetField, { createOffsetMark } from './OffsetField';
 import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';
 
@@ -43,11 +44,18 @@ export default function DoorSheet({ projectId, selection, onSelect, onClose }) {
       : findDoor(plan, selection.doorId),
   );
   const segment = findWall(plan, door.wallId);
+  const centerMm = door.offsetMm + door.widthMm / 2;
+  const resolveSpan = values =>
+    resolveWallSpan(segment, { ...values, centerMm });
   const form = useEditForm({
     projectId,
     plan,
     lengths: {
-      offsetMm: { initialMm: door.offsetMm, minMm: 0 },
+      offsetMm: {
+        initialMm: isNew ? null : door.offsetMm,
+        minMm: 0,
+        isOptional: true,
+      },
       widthMm: { initialMm: door.widthMm, lengthKind: 'detail' },
       heightMm: { initialMm: door.heightMm, lengthKind: 'detail' },
       depthMm: {
@@ -61,12 +69,13 @@ export default function DoorSheet({ projectId, selection, onSelect, onClose }) {
       kind: door.kind,
       hinge: door.hinge,
       swing: door.swing,
-      isFromRight: false,
+      isFromEnd: false,
     },
     edit(current, values) {
-      const { isFromRight, ...changes } = values;
-      const offsetMm = resolveOffset(segment, values);
-      return saveDoor(current, { door: { ...door, ...changes, offsetMm } });
+      const { isFromEnd, ...changes } = values;
+      return saveDoor(current, {
+        door: { ...door, ...changes, ...resolveSpan(values) },
+      });
     },
     onSaved: onClose,
   });
@@ -94,7 +103,13 @@ export default function DoorSheet({ projectId, selection, onSelect, onClose }) {
       form={form}
       plan={plan}
       roomId={segment.room.id}
-      marks={[createOffsetMark(segment, form.values)]}
+      marks={[
+        createOffsetMark(
+          segment,
+          resolveSpan(form.values),
+          form.values.isFromEnd,
+        ),
+      ]}
       onClose={onClose}
     >
       <SegmentedControl

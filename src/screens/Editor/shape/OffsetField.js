@@ -7,26 +7,24 @@ import { offsetPoint } from '../../../domain/geometry/vector';
 
 // Seen from inside the room, a wall starts at its left corner.
 
-/** Returns the distance from the wall's start to something `widthMm` wide. */
-export function resolveOffset(segment, { offsetMm, isFromRight, widthMm = 0 }) {
-  return isFromRight ? segment.chordMm - offsetMm - widthMm : offsetMm;
+/** Returns the preview mark from the chosen corner to a resolved wall span. */
+export function createOffsetMark(segment, { offsetMm, widthMm }, isFromEnd) {
+  const { start, end, direction, outwardNormal } = segment;
+  return {
+    start: isFromEnd ? end : start,
+    end: offsetPoint(start, direction, offsetMm + (isFromEnd ? widthMm : 0)),
+    outwardNormal,
+  };
 }
 
-/** Returns the preview mark from the chosen corner to the offset. */
-export function createOffsetMark(segment, { offsetMm, isFromRight }) {
-  const start = isFromRight ? segment.end : segment.start;
-  const distanceMm = isFromRight ? -offsetMm : offsetMm;
-  const end = offsetPoint(start, segment.direction, distanceMm);
-  return { start, end, outwardNormal: segment.outwardNormal };
-}
-
-/** The form's `offsetMm` along a wall, from the corner that `isFromRight` picks. */
+/** The form's `offsetMm` along a wall, from the corner that `isFromEnd` picks. */
 export default function OffsetField({ form }) {
-  const { isFromRight } = form.values;
+  const { isFromEnd } = form.values;
   return (
     <View style={styles.row}>
       <LengthField
-        label={isFromRight ? 'From right corner' : 'From left corner'}
+        label={isFromEnd ? 'From right corner' : 'From left corner'}
+        placeholder="Centered"
         hint="As you face the wall from inside the room"
         {...form.getLengthProps('offsetMm')}
         style={styles.field}
@@ -35,7 +33,7 @@ export default function OffsetField({ form }) {
         icon={ArrowLeftRight}
         label="Measure from the other corner"
         variant="tinted"
-        onPress={() => form.formik.setFieldValue('isFromRight', !isFromRight)}
+        onPress={() => form.formik.setFieldValue('isFromEnd', !isFromEnd)}
         style={styles.button}
       />
     </View>

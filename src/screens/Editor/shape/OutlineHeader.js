@@ -25,7 +25,9 @@ function describeStatus(draft, isCorrecting, units) {
     return { text, color: tones.red.foreground };
   }
   return {
-    text: gap ? `Gap ${formatLength(gap.gapMm, units)}` : 'Walk round the room',
+    text: gap
+      ? `Gap ${formatLength(gap.gapMm, units)}`
+      : 'Type a length, tap an arrow',
     color: gap?.canSpread ? tones.green.foreground : colors.textOnCard,
   };
 }

@@ -1,9 +1,10 @@
 import { splitWall } from '../../../domain/plan/divideWall';
+import { resolveWallSpan } from '../../../domain/plan/resolveWallSpan';
 import { findWall } from '../../../domain/plan/walls';
 import { useUnits } from '../../../hooks/useUnits';
 import { describeWall } from './describeWall';
 import EditSheet from './EditSheet';
-import OffsetField, { createOffsetMark, resolveOffset } from './OffsetField';
+import OffsetField, { createOffsetMark } from './OffsetField';
 import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';
 
@@ -15,10 +16,10 @@ export default function SplitSheet({ projectId, selection, onClose }) {
   const form = useEditForm({
     projectId,
     plan,
-    lengths: { offsetMm: { initialMm: segment.chordMm / 2 } },
-    initialValues: { isFromRight: false },
+    lengths: { offsetMm: { initialMm: null, isOptional: true } },
+    initialValues: { isFromEnd: false },
     edit: (current, values) =>
-      splitWall(current, { wallId, offsetMm: resolveOffset(segment, values) }),
+      splitWall(current, { wallId, ...resolveWallSpan(segment, values) }),
     onSaved: onClose,
   });
   return (
@@ -29,7 +30,13 @@ export default function SplitSheet({ projectId, selection, onClose }) {
       form={form}
       plan={plan}
       roomId={roomId}
-      marks={[createOffsetMark(segment, form.values)]}
+      marks={[
+        createOffsetMark(
+          segment,
+          resolveWallSpan(segment, form.values),
+          form.values.isFromEnd,
+        ),
+      ]}
       onClose={onClose}
     >
       <OffsetField form={form} />

@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
 import LengthKeypad from '../../../components/LengthKeypad';
 import MeasureButton from '../../../components/meter/MeasureButton';
-import { spacing } from '../../../constants/theme';
+import { spacing, tones } from '../../../constants/theme';
 import { findSpreadableGap } from '../../../domain/plan/closeOutline';
 import { formatLength } from '../../../domain/units/formatLength';
 import { useUnits } from '../../../hooks/useUnits';
+import LengthDisplay from '../panels/LengthDisplay';
 import CloseOutlineSheet from './CloseOutlineSheet';
 import DirectionPicker from './DirectionPicker';
 import DraftWallsSheet from './DraftWallsSheet';
-import LengthReadout from './LengthReadout';
 import OutlineHeader from './OutlineHeader';
 import TurnAngleSheet from './TurnAngleSheet';
 import { useWallByWall } from './useWallByWall';
@@ -56,21 +57,27 @@ export default function WallByWallPanel({
         onLeave={() => onClose()}
       />
       <View style={styles.lengthRow}>
-        <LengthReadout
+        <LengthDisplay
+          label={`Wall ${wallIndex + 1} length`}
           text={entry.text}
-          placeholder={
+          idleText={
             correctedWall
               ? formatLength(correctedWall.lengthMm, units)
               : 'Length'
           }
-          hint={correctedWall ? 'Type the new length' : 'Then tap an arrow'}
-          error={entry.error}
+          isTentative
+          hasError={entry.error !== null}
         />
         <MeasureButton
           targetId={`outline:${wallIndex}`}
           onReading={outline.saveReading}
         />
       </View>
+      {entry.error !== null && (
+        <AppText role="alert" variant="caption" color={tones.red.foreground}>
+          {entry.error}
+        </AppText>
+      )}
       <DirectionPicker
         angleRad={entry.angleRad}
         onSelect={outline.selectAngle}
@@ -122,6 +129,6 @@ export default function WallByWallPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.sm },
+  panel: { gap: spacing.xs + 2 },
   lengthRow: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -1,0 +1,201 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createPlan,
+  createRectanglePlan,
+  createTwoRoomPlan,
+  getWallId,
+  LEVEL_ID,
+  listDrawnLengths,
+} from '../../../../test/planFixtures';
+import { advanceTime, renderComponent } from '../../../../test/renderApp';
+import { createProduct } from '../../../domain/products/createProduct';
+import { assignProduct } from '../../../domain/products/productEdits';
+import { createProject } from '../../../domain/project/createProject';
+import { setWallLength } from '../../../domain/plan/setWallLength';
+import AlcoveSheet from './AlcoveSheet';
+import DisagreementSheet from './DisagreementSheet';
+import DoorSheet from './DoorSheet';
+import LayoutSheet from './LayoutSheet';
+import LevelsSheet from './LevelsSheet';
+import RoomDetailsSheet from './RoomDetailsSheet';
+import WallByWallPanel from './WallByWallPanel';
+
+const SETTINGS = { units: 'metric' };
+
+/** Renders a shape component and returns a getter for the stored project. */
+async function renderShape(Component, plan, props = {}) {
+  const project = { ...createProject({ name: 'Home' }, SETTINGS), plan };
+  const stores = await renderComponent(
+    <Component
+      projectId={project.id}
+      levelId={LEVEL_ID}
+      onSelect={jest.fn()}
+      onLevelChange={jest.fn()}
+      onClose={jest.fn()}
+      {...props}
+    />,
+    { projects: [project], settings: SETTINGS },
+  );
+  return () => stores.projects.getState().projectsById[project.id];
+}
+
+const selectWall = (plan, wallIndex) => ({
+  selection: {
+    kind: 'wall',
+    roomId: plan.rooms[0].id,
+    wallId: getWallId(plan, wallIndex),
+  },
+});
+const selectRoom = plan => ({
+  selection: { kind: 'room', roomId: plan.rooms[0].id },
+});
+
+async function press(...names) {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole(/^(button|radio)$/, { name }));
+    await advanceTime();
+  }
+}
+
+async function changeField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+test('a chimney breast goes into the room, measured from the right', async () => {
+  const plan = createRectanglePlan();
+  const getProject = await renderShape(AlcoveSheet, plan, selectWall(plan, 0));
+  await changeField('From left corner', '0.5');
+  await press('Chimney breast', 'Measure from the other corner', 'Add to wall');
+  expect(getProject().plan.rooms[0].vertices).toContainEqual({
+    x: 3500,
+    y: 600,
+  });
+});
+
+test('an impossible edit shows its reason before it is saved', async () => {
+  const plan = createRectanglePlan();
+  await renderShape(AlcoveSheet, plan, selectWall(plan, 0));
+  await changeField('Width', '5');
+  expect(screen.getByText('That doesn’t fit on this wall')).toBeOnTheScreen();
+});
+
+test('the door sheet names the two rooms that the door joins', async () => {
+  const plan = createTwoRoomPlan();
+  await renderShape(DoorSheet, plan, selectWall(plan, 1));
+  expect(screen.getByText('Joins Room 1 and Room 2')).toBeOnTheScreen();
+});
+
+test('an 81-character room name is refused at its field', async () => {
+  const plan = createRectanglePlan();
+  await renderShape(RoomDetailsSheet, plan, selectRoom(plan));
+  await changeField('Name', 'x'.repeat(81));
+  await press('Save');
+  expect(
+    screen.getByText('A name can have at most 80 characters'),
+  ).toBeOnTheScreen();
+});
+
+test('a quick-pick name that is taken gets a number', async () => {
+  const { rooms, ...rest } = createTwoRoomPlan();
+  const plan = { ...rest, rooms: [rooms[0], { ...rooms[1], name: 'Bedroom' }] };
+  const getProject = await renderShape(
+    RoomDetailsSheet,
+    plan,
+    selectRoom(plan),
+  );
+  await press('Bedroom', 'Save');
+  expect(getProject().plan.rooms[0].name).toBe('Bedroom 2');
+});
+
+test('herringbone gives the room 20% waste', async () => {
+  const bare = createRectanglePlan();
+  const product = createProduct({
+    name: 'Oak',
+    type: 'wood',
+    unitLenMm: 600,
+    unitWidMm: 100,
+    unitsPerBox: 20,
+    wastePct: 10,
+  });
+  const { plan } = assignProduct(bare, {
+    product,
+    roomIds: [bare.rooms[0].id],
+    stairsIds: [],
+  });
+  const getProject = await renderShape(LayoutSheet, plan, selectRoom(plan));
+  await press('Herringbone', 'Save');
+  expect(getProject().plan.rooms[0].wastePct).toBe(20);
+});
+
+test('a new level is shown at once', async () => {
+  const onLevelChange = jest.fn();
+  const getProject = await renderShape(LevelsSheet, createRectanglePlan(), {
+    onLevelChange,
+  });
+  await press('Add level', 'Save');
+  expect(onLevelChange).toHaveBeenCalledWith(getProject().plan.levels[1].id);
+});
+
+test.each([
+  ['Close', [5000, 3000, 5000, 3000]],
+  ['Measure it again', [4000, 3000, 4000, 3000]],
+])('"%s" on a disagreement leaves the lengths %j', async (name, expected) => {
+  const plan = createRectanglePlan({ source: 'typed' });
+  const { disagreement } = setWallLength(plan, {
+    wallId: getWallId(plan, 0),
+    lengthMm: 5000,
+  });
+  const getProject = await renderShape(DisagreementSheet, plan, {
+    disagreement,
+  });
+  await press(name);
+  expect(listDrawnLengths(getProject().plan)).toEqual(expected);
+});
+
+describe('wall by wall', () => {
+  async function enterTwoWalls() {
+    const getProject = await renderShape(WallByWallPanel, createPlan([]));
+    await press('4', 'Add', '3', 'Add');
+    return getProject;
+  }
+
+  test('the room closes by itself at its start', async () => {
+    const getProject = await enterTwoWalls();
+    await press('4', 'Add', '3', 'Add');
+    expect(listDrawnLengths(getProject().plan)).toEqual([
+      4000, 3000, 4000, 3000,
+    ]);
+  });
+
+  test('stepping back removes the last wall', async () => {
+    const getProject = await enterTwoWalls();
+    await press('Step back a wall');
+    expect(getProject().outlineDraft.walls).toHaveLength(1);
+  });
+
+  test('an earlier wall can be corrected', async () => {
+    const getProject = await enterTwoWalls();
+    await press(/Correct a wall/, 'Wall 1, 4000 mm', '5', 'Save');
+    expect(getProject().outlineDraft.walls.map(wall => wall.lengthMm)).toEqual([
+      5000, 3000,
+    ]);
+  });
+
+  test('a diagonal gives the turn', async () => {
+    const getProject = await enterTwoWalls();
+    await press('3', 'Other angle', 'By diagonal');
+    await changeField('Diagonal', '3');
+    await press('Use this direction');
+    // An equilateral triangle turns 120° from pointing down.
+    expect(getProject().outlineDraft.walls[2].angleRad).toBeCloseTo(
+      (210 * Math.PI) / 180,
+    );
+  });
+
+  test('a blank length is refused', async () => {
+    await renderShape(WallByWallPanel, createPlan([]));
+    await press('Add');
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+  });
+});
