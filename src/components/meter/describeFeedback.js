@@ -16,14 +16,13 @@ export function describeFeedback({ kind, lengthMm }, units) {
     pending: {
       icon: Crosshair,
       tone: 'blue',
-      title: 'Waiting for the meter',
-      message: 'Aim along this wall and press its button.',
+      title: 'Press the meter’s button',
     },
     continuous: {
       icon: Repeat,
       tone: 'blue',
       title: 'Continuous measuring',
-      message: 'Each shot fills a wall and selects the next.',
+      message: 'Each shot moves to the next wall.',
     },
     applied: { icon: CircleCheck, tone: 'green', value },
     confirmUnit: {
@@ -41,7 +40,7 @@ export function describeFeedback({ kind, lengthMm }, units) {
     noTarget: {
       ...WARNING,
       title: `${value} was not used`,
-      message: 'Select a wall first, then measure again.',
+      message: 'Select a wall first.',
     },
     outOfRange: {
       ...REFUSAL,
@@ -62,7 +61,7 @@ export function describeFeedback({ kind, lengthMm }, units) {
       icon: BluetoothOff,
       tone: 'amber',
       title: 'The meter disconnected',
-      message: 'Type the length, or wait for it to reconnect.',
+      message: 'You can type the length meanwhile.',
     },
   }[kind];
 }

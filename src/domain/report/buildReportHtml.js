@@ -1,5 +1,5 @@
 import { computeEstimate } from '../estimate/computeEstimate';
-import { formatEstimateScope } from '../estimate/formatEstimate';
+import { formatCount, formatEstimateScope } from '../estimate/formatEstimate';
 import { formatArea } from '../units/formatArea';
 import { getPageMetrics } from './layout/pageMetrics';
 import { renderDocument } from './layout/renderDocument';
@@ -8,12 +8,8 @@ import { formatReportDate, getQuoteDetails } from './quoteDetails';
 import { createAcceptanceSection } from './sections/acceptance';
 import { createCutsSection } from './sections/cuts';
 import { createDiagramsSection } from './sections/diagrams';
-import {
-  createNotesSection,
-  createStairsSection,
-  createWallStacksSection,
-} from './sections/installation';
 import { createJobSummary, createMasthead } from './sections/masthead';
+import { createNotesSection } from './sections/notes';
 import {
   createPhotosSection,
   createSnapshotsSection,
@@ -23,6 +19,8 @@ import {
   createAccessoriesSection,
   createQuantitiesSection,
 } from './sections/quantities';
+import { createStairsSection } from './sections/stairs';
+import { createWallStacksSection } from './sections/wallStacks';
 
 export const REPORT_TITLES = { quote: 'Quote', installer: 'Installer copy' };
 const NO_IMAGES = { logo: null, snapshots: [], photos: [] };
@@ -30,7 +28,10 @@ const NO_IMAGES = { logo: null, snapshots: [], photos: [] };
 const summarizeArea = ({ estimate, units }) => ({
   label: 'Net area',
   value: formatArea(estimate.netAreaMm2, units),
-  detail: formatEstimateScope(estimate, units).replace(/ · [^·]*$/, ''),
+  detail: joinDetails([
+    estimate.roomCount > 0 && formatCount(estimate.roomCount, 'room'),
+    estimate.stairsCount > 0 && formatCount(estimate.stairsCount, 'flight'),
+  ]),
 });
 
 function listQuoteBlocks(context) {

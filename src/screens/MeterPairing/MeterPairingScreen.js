@@ -107,7 +107,12 @@ export default function MeterPairingScreen({ navigation }) {
     );
 
   return (
-    <Screen title="Laser meter" footer={footer}>
+    // A new key scrolls back to the top, where the outcome is shown.
+    <Screen
+      key={`${isChoosing}:${problem?.title}`}
+      title="Laser meter"
+      footer={footer}
+    >
       {isChoosing ? (
         <>
           {problem ? (

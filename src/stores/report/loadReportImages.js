@@ -3,7 +3,7 @@ import { LOGO_IMAGE_OPTIONS } from '../../domain/report/reportForms';
 const MIME_TYPES = { jpg: 'image/jpeg', png: 'image/png' };
 // About 300 dpi at the printed sizes. Many photos get fewer pixels each, since
 // the whole document crosses to the native printer as one string.
-const SNAPSHOT_OPTIONS = { maxSidePx: 1400, format: 'jpg' };
+const SNAPSHOT_OPTIONS = { maxSidePx: 1300, format: 'jpg' };
 const PHOTO_SIDES_PX = [
   { maxCount: 30, maxSidePx: 900 },
   { maxCount: 120, maxSidePx: 560 },

@@ -7,10 +7,12 @@ import { splitLevel } from './splitLevel';
 
 const PADDING_PX = 12;
 const INSET_PX = 2 * (PADDING_PX + PLAN_MARGIN_PX);
-// Paper is sharper than a screen, so labels print smaller and more of them fit.
-const SVG_UNITS_PER_PX = 1.3;
-// Below this, in pixels per millimeter, rooms lose dimensions and cut numbers.
+// Scales are in pixels per millimeter. Labels fit at full size from the first;
+// they shrink by up to MAX_LABEL_REDUCTION, and below the second some are lost.
+const FULL_LABEL_SCALE = 0.06;
 const MIN_LEGIBLE_SCALE = 0.036;
+const MAX_SCALE = 0.08;
+const MAX_LABEL_REDUCTION = 1.3;
 // A diagram shrinks this far, while it stays legible, to share a page.
 const MIN_SHRINK_FACTOR = 0.7;
 
@@ -20,6 +22,7 @@ function createDiagram(context, { title, detail, ...options }) {
   const heading = createHeading(title, detail, page.contentWidthPx);
   const framePx = INSET_PX + LEGEND_HEIGHT_PX;
   const maxScale = Math.min(
+    MAX_SCALE,
     (page.contentWidthPx - INSET_PX) / (maxX - minX),
     (page.contentHeightPx - heading.heightPx - framePx) / (maxY - minY),
   );
@@ -31,8 +34,12 @@ function createDiagram(context, { title, detail, ...options }) {
 
   function render(maxHeightPx) {
     const heightPx = Math.min(maxHeightPx, getHeightPx(maxScale));
-    const toSvgUnits = px =>
-      Math.floor((px - 2 * PADDING_PX) * SVG_UNITS_PER_PX);
+    const scale = (heightPx - framePx) / (maxY - minY);
+    const svgUnitsPerPx = Math.min(
+      MAX_LABEL_REDUCTION,
+      Math.max(1, FULL_LABEL_SCALE / scale),
+    );
+    const toSvgUnits = px => Math.floor((px - 2 * PADDING_PX) * svgUnitsPerPx);
     const svg = renderPlanSvg(project.plan, {
       ...options,
       units,
