@@ -10,7 +10,7 @@ import { colors, sizes, spacing } from '../../constants/theme';
 
 const DEFAULT_TAGLINE = 'Hand over the quote before you leave.';
 const TAGLINES_BY_FEATURE = {
-  newProject: `Free keeps ${MAX_FREE_PROJECT_COUNT} projects. Pro keeps them all.`,
+  newProject: `Free has ${MAX_FREE_PROJECT_COUNT} projects. Pro has no limit.`,
   snapshot: 'Show customers their new floor in 3D.',
 };
 
