@@ -2,7 +2,7 @@ import { useContext, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { typography } from '../constants/theme';
-import { formatLength } from '../domain/units/formatLength';
+import { toLengthText } from '../domain/units/lengthText';
 import { parseLength } from '../domain/units/parseLength';
 import { useUnits } from '../hooks/useUnits';
 import FieldFrame from './form/FieldFrame';
@@ -13,7 +13,9 @@ import { FormContext } from './form/formContext';
 function describeInterpretation(text, units, lengthKind) {
   const { lengthMm } = parseLength(text, { units, lengthKind });
   const formatted =
-    lengthMm === undefined ? text : formatLength(lengthMm, units);
+    lengthMm === undefined
+      ? text
+      : toLengthText(lengthMm, { units, lengthKind });
   return formatted === text ? undefined : `= ${formatted}`;
 }
 

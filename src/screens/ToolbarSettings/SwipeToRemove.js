@@ -13,7 +13,7 @@ import Touchable from '../../components/Touchable';
 import { colors, spacing } from '../../constants/theme';
 
 const ACTION_WIDTH = 112;
-const FULL_SWIPE_RATIO = 0.5;
+const FULL_SWIPE_RATIO = 0.45;
 const ACTIVATION_DISTANCE = 12;
 const ANIMATION = { duration: 160 };
 
