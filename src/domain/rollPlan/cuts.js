@@ -1,8 +1,14 @@
 import { EPSILON_MM, roundUpToRepeat } from './rollRules';
 
-/** Returns `owner/strip`, or `owner/strip/part` for a strip's smaller parts. */
-export function getPieceKey({ roomId, stairsId, stripIndex, partIndex }) {
-  const stripKey = `${roomId ?? stairsId}/${stripIndex}`;
+/**
+ * Returns `room/strip`, `room/strip/part` for the smaller parts of a split
+ * fill, or a stairs key such as `flight/step-3`.
+ */
+export function getPieceKey({ roomId, stairsId, kind, stripIndex, partIndex }) {
+  if (stairsId) {
+    return `${stairsId}/${kind}-${stripIndex}`;
+  }
+  const stripKey = `${roomId}/${stripIndex}`;
   return partIndex > 0 ? `${stripKey}/${partIndex}` : stripKey;
 }
 

@@ -1,4 +1,5 @@
 import { createCarpetProject } from '../../../test/rollPlanFixtures';
+import { createStairs, DEFAULT_STAIRS_SIZES } from '../stairs/createStairs';
 import { buildRollPlanInput } from './buildRollPlanInput';
 import { clearFirstCut, isFirstCutMissing, setFirstCut } from './firstCut';
 import { getRollPlans } from './getRollPlans';
@@ -100,6 +101,25 @@ describe('the star', () => {
   test('goes to the whole fill when the fill is no longer split', () => {
     const plan = starCut(createPlan(HOME), 'Lounge/1/2');
     expect(getRollPlan(plan).cuts[0].id).toBe('Lounge/1');
+  });
+
+  test('stays on its row of steps when a landing is added', () => {
+    const flight = createStairs({
+      ...DEFAULT_STAIRS_SIZES.metric,
+      productId: 'carpet',
+    });
+    const straight = { ...createPlan({}), stairs: [flight] };
+    const starred = starCut(straight, getRollPlan(straight).cuts[0].id);
+    const landing = {
+      kind: 'landing',
+      landingLengthMm: 1800,
+      landingWidthMm: 900,
+    };
+    const [cut] = getRollPlan({
+      ...starred,
+      stairs: [{ ...flight, ...landing }],
+    }).cuts;
+    expect(cut).toMatchObject({ isFirstCut: true, number: 2 });
   });
 
   test('is missing when its room no longer needs the strip', () => {

@@ -124,19 +124,27 @@ export function createRoomPieces(orientedRoom, regions, phaseMm, rules) {
   });
 }
 
-/** Returns the pieces of a flight, longest and then widest first. */
+/**
+ * Returns the pieces of a flight, longest and then widest first. Each kind is
+ * indexed on its own, so that adding a landing leaves the steps' keys alone.
+ */
 export function createStairsPieces(stairs, rules) {
+  const countsByKind = {};
   return [...listStairsPieces(stairs, rules)]
     .sort((a, b) => b.lengthMm - a.lengthMm || b.widthMm - a.widthMm)
-    .map(({ kind, lengthMm, widthMm }, stripIndex) => ({
-      stairsId: stairs.id,
-      kind,
-      stripIndex,
-      partIndex: 0,
-      lengthMm,
-      widthMm,
-      patternLeadMm: 0,
-      rollAlongMm: 0,
-      rollAcrossMm: 0,
-    }));
+    .map(({ kind, lengthMm, widthMm }) => {
+      const stripIndex = countsByKind[kind] ?? 0;
+      countsByKind[kind] = stripIndex + 1;
+      return {
+        stairsId: stairs.id,
+        kind,
+        stripIndex,
+        partIndex: 0,
+        lengthMm,
+        widthMm,
+        patternLeadMm: 0,
+        rollAlongMm: 0,
+        rollAcrossMm: 0,
+      };
+    });
 }

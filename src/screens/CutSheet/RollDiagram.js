@@ -52,14 +52,14 @@ function layOutCuts(cuts, scale) {
 function describeRolls({ rolls, repeatMm }, units) {
   if (rolls.length === 1) {
     return repeatMm
-      ? 'Hatched: offcuts · Dotted: pattern lines'
+      ? 'Hatched: offcuts\nDotted: pattern lines'
       : 'Hatched: offcuts';
   }
   return rolls
     .map(
       roll => `Roll ${roll.number}: ${formatCutLength(roll.lengthMm, units)}`,
     )
-    .join(' · ');
+    .join(rolls.length === 2 ? '\n' : ' · ');
 }
 
 /** The roll to scale, in cutting order. It scrolls, pinches and zooms. */

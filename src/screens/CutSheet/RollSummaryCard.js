@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { colors, spacing } from '../../constants/theme';
 import {
+  formatCount,
   formatTradeQuantity,
   formatWastePct,
 } from '../../domain/estimate/formatEstimate';
@@ -11,17 +12,6 @@ import { formatCutLength, formatLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
 import OversizeCutBanner from './OversizeCutBanner';
 import SavingStatus from './SavingStatus';
-
-function Statistic({ value, label }) {
-  return (
-    <View accessible style={styles.statistic}>
-      <AppText variant="measurement">{value}</AppText>
-      <AppText variant="caption" color={colors.textOnCard}>
-        {label}
-      </AppText>
-    </View>
-  );
-}
 
 /** The roll's totals, above `children`. */
 export default function RollSummaryCard({ sheet, children }) {
@@ -46,19 +36,14 @@ export default function RollSummaryCard({ sheet, children }) {
               {formatCutLength(totalLengthMm, units)}
             </AppText>
           </View>
-          <View style={styles.statistics}>
-            <Statistic
-              value={formatWastePct((orderedAreaMm2 / netAreaMm2 - 1) * 100)}
-              label="waste"
-            />
-            <Statistic
-              value={cuts.length}
-              label={cuts.length === 1 ? 'cut' : 'cuts'}
-            />
-            <Statistic
-              value={seamCount}
-              label={seamCount === 1 ? 'seam' : 'seams'}
-            />
+          <View accessible style={styles.statistics}>
+            <AppText variant="strong">
+              {formatWastePct((orderedAreaMm2 / netAreaMm2 - 1) * 100)} waste
+            </AppText>
+            <AppText variant="caption" color={colors.textSecondary}>
+              {formatCount(cuts.length, 'cut')} ·{' '}
+              {formatCount(seamCount, 'seam')}
+            </AppText>
           </View>
         </View>
         <AppText variant="caption" color={colors.textSecondary}>
@@ -84,9 +69,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
   },
   total: { fontSize: 30 },
-  statistics: { flexDirection: 'row', gap: spacing.md },
-  statistic: { alignItems: 'center' },
+  statistics: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -14,8 +14,8 @@ const SEPARATE_PILE_REASON =
 function describeSaving({ rollPlan, isOptimizing, savingMm }, units) {
   if (savingMm === null) {
     const text = isOptimizing
-      ? 'Optimizing… showing Standard until then'
-      : 'Checking what Least waste saves…';
+      ? 'Optimizing… Standard shown'
+      : 'Comparing the methods…';
     return { text, tone: tones.blue };
   }
   const difference = formatLength(Math.abs(savingMm), units);
