@@ -6,7 +6,7 @@ import { createBrowserMediaServices } from './browser/createBrowserMediaServices
 import { createBrowserReportServices } from './browser/createBrowserReportServices';
 import { createPreview } from './browser/createPreview';
 import { installBackButton } from './browser/installBackButton';
-import { installLongPressFilter } from './browser/installLongPressFilter';
+import { installGhostClickGuard } from './browser/installGhostClickGuard';
 import { installOfflineSwitch } from './browser/installOfflineSwitch';
 import ControlPanel from './controlPanel/ControlPanel';
 import { createEmulatorServices } from './createEmulatorServices';
@@ -28,7 +28,6 @@ async function createBrowserServices() {
 }
 
 async function startPreview() {
-  installLongPressFilter();
   const services = await createBrowserServices();
   let appRoot = null;
   function mountApp() {
@@ -52,4 +51,5 @@ async function startPreview() {
   return preview;
 }
 
+installGhostClickGuard();
 window.previewReady = startPreview();

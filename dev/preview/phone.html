@@ -20,6 +20,8 @@
       #root {
         display: flex;
         flex-direction: column;
+        /* Unlike `hidden`, this cannot be scrolled to a field that takes focus. */
+        overflow: clip;
       }
       * {
         scrollbar-width: none;

@@ -1,4 +1,4 @@
-import { tapWall } from './editorActions';
+import { tapWall, typeOnKeypad } from './editorActions';
 
 /** From the editor, opens the wall tile screen of `room`'s wall `wallIndex`. */
 export async function openWallStack(app, room, wallIndex) {
@@ -15,11 +15,9 @@ export async function chooseTile(app, productName) {
     .waitFor({ state: 'detached' });
 }
 
-/** Types `keys` into the open band sheet's height on the app's keypad. */
-export async function typeBandHeight(app, keys) {
+/** Types `text` into the open band sheet's height on the app's keypad. */
+export async function typeBandHeight(app, text) {
   await app.page.getByRole('textbox', { name: 'Band height' }).tap();
-  for (const key of keys) {
-    await app.tapButton(key);
-  }
+  await typeOnKeypad(app, text);
   await app.tapButton('Done');
 }

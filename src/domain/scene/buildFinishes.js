@@ -5,8 +5,8 @@ import { buildWallTileMesh, listTiledSegments } from './buildWallTileMesh';
 import { describeUnderlayer } from './finishes';
 
 /**
- * Returns the meshes of a level that the switches change: `{ floors, seams,
- * wallTiles }`. `rollPlans` is the result of `getRollPlans`.
+ * Returns a level's `{ floors, seams, wallTiles }` meshes.
+ * `rollPlans` is the result of `getRollPlans`.
  */
 export function buildFinishes(
   plan,

@@ -66,9 +66,9 @@ function buildEdgeLines(solids) {
   return { attributes: { position: createAttribute(positions, 3) } };
 }
 
-/** Returns the meshes of a level that no switch changes: `{ walls, fixtures, edges, shadows }`. */
-export function buildStructure(plan, { rooms, stairs }) {
-  const solids = listWallSolids(plan, rooms);
+/** Returns a level's `{ walls, fixtures, edges, shadows }` meshes. */
+export function buildStructure(plan, { rooms, stairs }, standingWallMask) {
+  const solids = listWallSolids(plan, rooms, standingWallMask);
   const piers = solids.flatMap(solid => solid.piers);
   return {
     walls: buildWallMesh(solids),

@@ -87,16 +87,16 @@ export function listDimensionGroups(plan, levels, units) {
 }
 
 /** Returns the anchor whose tiled face is most nearly turned to the camera. */
-function findFacingAnchor(anchors, [x, , y]) {
+function findFacingAnchor(anchors, eye) {
   const getScore = ({ point, outwardNormal, lengthMm }) =>
-    computeDotProduct(outwardNormal, computeDirection({ x, y }, point)) *
+    computeDotProduct(outwardNormal, computeDirection(eye, point)) *
     Math.min(lengthMm, AMPLE_WALL_LENGTH_MM);
   return findMaximum(anchors, getScore);
 }
 
 /** Returns `{ ticks, labels, bounds }` on screen, or null if the wall is out of view. */
 function placeGroup({ bands, anchors }, pose, viewport) {
-  const { point } = findFacingAnchor(anchors, pose.eye);
+  const { point } = findFacingAnchor(anchors, pose.eyeOnPlan);
   const ticks = [0, ...bands.map(band => band.topMm)].map(heightMm =>
     pose.projectPoint([point.x, heightMm, point.y]),
   );

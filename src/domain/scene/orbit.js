@@ -9,7 +9,7 @@ const CENTERED = { zoom: 1, target: { x: 0, y: 0 } };
 /** Steep enough to see the floors between the walls. */
 const HOME_ORBIT = { ...CENTERED, yawRad: 0.24, pitchRad: 1.13 };
 /** Lower, and toward a corner, to see two walls of a room. */
-const ROOM_ORBIT = { ...CENTERED, yawRad: 0.6, pitchRad: 0.85 };
+const ROOM_ORBIT = { ...CENTERED, yawRad: 0.6, pitchRad: 0.62 };
 
 const HALF_VIEW_TANGENT = Math.tan((FIELD_OF_VIEW_DEG * Math.PI) / 360);
 const MIN_PITCH_RAD = 0.12;
@@ -19,7 +19,7 @@ const MIN_DISTANCE_MM = 4000;
 const ROTATION_RAD_PER_POINT = 0.008;
 const TARGET_HEIGHT_RATIO = 0.45;
 const FIT_MARGIN_MM = 300;
-const FIT_RATIO = 0.98;
+const FIT_RATIO = 0.96;
 // Below this, a vertical drag would move the target without bound.
 const MIN_FORESHORTENING = 0.4;
 
@@ -65,7 +65,7 @@ function computeFitDistance({ size, viewport, initialOrbit }) {
   );
 }
 
-/** Returns `{ eye, target, nearMm, farMm, projectPoint }`; points are `[x, y, z]`. */
+/** Returns the camera's position and planes. Scene points are `[x, y, z]`. */
 export function getCameraPose(orbit, stage) {
   const { size, viewport } = stage;
   const { right, up, back } = computeAxes(orbit);
@@ -95,7 +95,14 @@ export function getCameraPose(orbit, stage) {
           y: viewport.height / 2 - computeDot(relative, up) * pointsPerMm,
         };
   }
-  return { eye, target, nearMm, farMm: distanceMm + radiusMm, projectPoint };
+  return {
+    eye,
+    eyeOnPlan: { x: eye[0], y: eye[2] },
+    target,
+    nearMm,
+    farMm: distanceMm + radiusMm,
+    projectPoint,
+  };
 }
 
 export function getInitialOrbit(scope) {

@@ -11,7 +11,7 @@ const LENGTH_LABEL_WIDTH = 120;
 const DIMENSION_OFFSET = 12;
 const TICK_HALF_LENGTH = 4;
 const LABEL_PITCH = 16;
-const MIN_WALL_HEIGHT = 120;
+const MIN_WALL_HEIGHT = 96;
 const MIN_TILE_SIZE = 3;
 
 const toLine = (x, y, endX, endY) =>
@@ -66,7 +66,11 @@ export function buildElevationDrawing(
     x: fitScale,
     y: Math.max(fitScale, MIN_WALL_HEIGHT / heightMm),
   };
-  const left = MARGIN_LEFT + (maxWallWidth - lengthMm * scale.x) / 2;
+  const wallWidth = lengthMm * scale.x;
+  const left = Math.min(
+    (width - wallWidth) / 2,
+    width - LABEL_COLUMN_WIDTH - wallWidth,
+  );
   const floorY = MARGIN_TOP + heightMm * scale.y;
   const toY = levelMm => floorY - levelMm * scale.y;
   const toFrame = ({ startMm = 0, endMm = lengthMm, bottomMm = 0, topMm }) => ({

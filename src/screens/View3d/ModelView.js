@@ -47,7 +47,7 @@ function showWallTileHint() {
 export default function ModelView({
   project,
   initialScopeId,
-  isWallTileFocused,
+  areDimensionsInitiallyVisible,
   onReviewSnapshots,
   ...headerProps
 }) {
@@ -63,9 +63,9 @@ export default function ModelView({
   });
   const [scopeId, setScopeId] = useState(initialScopeId);
   const [switches, setSwitches] = useState({
-    areWallsTransparent: isWallTileFocused,
+    areWallsTransparent: false,
     areTilesVisible: true,
-    areDimensionsVisible: isWallTileFocused,
+    areDimensionsVisible: areDimensionsInitiallyVisible,
     isUnderlayerVisible: false,
   });
 

@@ -28,7 +28,7 @@ export default function View3dScreen({ navigation, route }) {
           {...headerProps}
           project={project}
           initialScopeId={tiledRoomId ?? levelId}
-          isWallTileFocused={Boolean(tiledRoomId)}
+          areDimensionsInitiallyVisible={Boolean(tiledRoomId)}
           onReviewSnapshots={startReview}
         />
       ) : (

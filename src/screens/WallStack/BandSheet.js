@@ -67,20 +67,27 @@ export default function BandSheet({
         onClose={onClose}
         footer={<Button label="Save band" onPress={formik.submitForm} />}
       >
-        <ListRow
-          aria-label={product ? `Tile: ${product.name}` : 'Choose a tile'}
-          title={product?.name ?? 'Choose a tile'}
-          subtitle={product && describeProduct(product, units)}
-          leading={<ProductSwatch product={product} />}
-          hasChevron
-          onPress={() => setIsPicking(true)}
-          style={[styles.product, productError && styles.invalid]}
-        />
-        {Boolean(productError) && (
-          <AppText role="alert" variant="caption" color={colors.danger}>
-            {productError}
-          </AppText>
-        )}
+        <View style={styles.productField}>
+          <ListRow
+            aria-label={product ? `Tile: ${product.name}` : 'Choose a tile'}
+            title={product?.name ?? 'Choose a tile'}
+            subtitle={product && describeProduct(product, units)}
+            leading={<ProductSwatch product={product} />}
+            hasChevron
+            onPress={() => setIsPicking(true)}
+            style={[styles.product, productError && styles.invalid]}
+          />
+          {Boolean(productError) && (
+            <AppText
+              role="alert"
+              variant="caption"
+              color={colors.danger}
+              style={styles.error}
+            >
+              {productError}
+            </AppText>
+          )}
+        </View>
         <LengthField
           label="Band height"
           lengthKind="detail"
@@ -129,6 +136,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  productField: { gap: 2 },
+  error: { paddingHorizontal: spacing.xs },
   invalid: { borderColor: colors.danger },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   suggestion: { flexGrow: 1 },

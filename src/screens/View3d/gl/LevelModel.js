@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
+import { subtractVectors } from '../../../domain/geometry/vector';
 import { buildFinishes } from '../../../domain/scene/buildFinishes';
 import { buildStructure } from '../../../domain/scene/buildStructure';
+import { getStandingWallMask } from '../../../domain/scene/cutaway';
 import {
   EDGE_MATERIAL,
   SEAM_MATERIAL,
@@ -13,12 +15,16 @@ import {
 import SceneMesh from './SceneMesh';
 
 /** One level in at most eight draw calls, whatever its number of rooms. */
-export default function LevelModel({ plan, level, rollPlans, switches }) {
+export default function LevelModel({ plan, level, rollPlans, switches, eye }) {
   const { areWallsTransparent, areTilesVisible, isUnderlayerVisible } =
     switches;
+  const standingWallMask =
+    level.rooms.length === 1 && !areWallsTransparent
+      ? getStandingWallMask(level.rooms[0], subtractVectors(eye, level.offset))
+      : null;
   const { walls, fixtures, edges, shadows } = useMemo(
-    () => buildStructure(plan, level),
-    [plan, level],
+    () => buildStructure(plan, level, standingWallMask),
+    [plan, level, standingWallMask],
   );
   const { floors, seams, wallTiles } = useMemo(
     () =>

@@ -43,27 +43,30 @@ export default function SceneContent({
         <planeGeometry args={[2, 2]} />
         <shaderMaterial args={[BACKDROP_MATERIAL]} />
       </mesh>
-      {levels.map(level => (
-        <LevelModel
-          key={level.id}
-          plan={plan}
-          level={level}
-          rollPlans={rollPlans}
-          switches={switches}
-        />
-      ))}
       <OrbitCamera orbitStore={orbitStore} stage={stage}>
-        {pose =>
-          switches.areDimensionsVisible && (
-            <DimensionOverlay
-              plan={plan}
-              levels={levels}
-              units={units}
-              pose={pose}
-              viewport={stage.viewport}
-            />
-          )
-        }
+        {pose => (
+          <>
+            {levels.map(level => (
+              <LevelModel
+                key={level.id}
+                plan={plan}
+                level={level}
+                rollPlans={rollPlans}
+                switches={switches}
+                eye={pose.eyeOnPlan}
+              />
+            ))}
+            {switches.areDimensionsVisible && (
+              <DimensionOverlay
+                plan={plan}
+                levels={levels}
+                units={units}
+                pose={pose}
+                viewport={stage.viewport}
+              />
+            )}
+          </>
+        )}
       </OrbitCamera>
     </>
   );
