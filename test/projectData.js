@@ -47,3 +47,11 @@ export async function readDeviceState({ services, storage }) {
     paths: files.controls.listDocumentPaths(),
   };
 }
+
+export function setPlanningMethod(plan, planningMethod) {
+  const products = plan.products.map(product => ({
+    ...product,
+    rollOptions: { planningMethod },
+  }));
+  return { ...plan, products };
+}

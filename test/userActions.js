@@ -16,3 +16,9 @@ export function enterText(label, text) {
   fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
   return advanceTime();
 }
+
+/** Presses the checkbox, radio or switch named `name`. */
+export function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  return advanceTime();
+}

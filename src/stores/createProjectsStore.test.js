@@ -5,7 +5,9 @@ import {
   listProjectNames,
   readDeviceState,
   readPhotoBytes,
+  setPlanningMethod,
 } from '../../test/projectData';
+import { setFirstCut } from '../domain/rollPlan/firstCut';
 import { createId } from '../utils/createId';
 
 const waitForBackgroundWork = () => new Promise(setImmediate);
@@ -133,6 +135,30 @@ describe('duplicateProject', () => {
       await (await restart()).projects.getState().loadProject(project.id),
     ).toMatchObject({ project });
   });
+
+  test('keeps the star on the same cut of a Least waste cut sheet', async () => {
+    const { id } = await addSampleHome(stores);
+    const listCuts = async projectId => {
+      await getActions().loadProject(projectId);
+      const rollPlans = await stores.rollPlans
+        .getState()
+        .resolveRollPlans(projectId);
+      return Object.values(rollPlans)[0].rollPlan.cuts;
+    };
+    const describeCut = cut => [cut.number, cut.lengthMm, cut.isFirstCut];
+    const { applyEdit } = stores.editor.getState();
+    applyEdit(id, plan => ({ plan: setPlanningMethod(plan, 'leastWaste') }));
+    const cutId = (await listCuts(id))[2].id;
+    applyEdit(id, plan =>
+      setFirstCut(plan, { productId: plan.products[0].id, cutId }),
+    );
+
+    const { project } = await getActions().duplicateProject(id);
+
+    expect((await listCuts(project.id)).map(describeCut)).toEqual(
+      (await listCuts(id)).map(describeCut),
+    );
+  }, 60000);
 
   test('does not reuse the quote number', async () => {
     const original = await addSampleHome(stores);

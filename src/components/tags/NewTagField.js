@@ -7,7 +7,7 @@ export default function NewTagField({ form, style }) {
   return (
     <TextField
       label="New tag"
-      placeholder="Retail, Quote sent, Booked…"
+      placeholder="Type a name"
       submitBehavior="submit"
       {...form.labelFieldProps}
       trailing={

@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import Banner from '../Banner';
 import Checkbox from '../Checkbox';
 import ListRow from '../ListRow';
@@ -28,7 +29,7 @@ export default function ConflictChoice({
 }) {
   return (
     <View role="radiogroup" aria-label={title}>
-      <SectionTitle>{title}</SectionTitle>
+      <SectionTitle style={styles.title}>{title}</SectionTitle>
       <RowGroup>
         {OPTIONS.map(({ value, ...texts }) => (
           <ListRow
@@ -51,3 +52,7 @@ export default function ConflictChoice({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingTop: spacing.md, paddingHorizontal: 0 },
+});

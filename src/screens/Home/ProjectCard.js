@@ -15,6 +15,7 @@ import { selectTags } from '../../domain/tags/tags';
 import { useProjectsStore, useTagsStore } from '../../hooks/useStores';
 import { useUnits } from '../../hooks/useUnits';
 import { formatRecentDate } from '../../utils/formatRecentDate';
+import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
 
 const NARROW_CARD_WIDTH_PX = 320;
 
@@ -67,7 +68,9 @@ function ProjectCard({ summary, widthPx, onOpen, onOpenMenu }) {
                 {summary.customerName ?? 'No customer'}
               </AppText>
               <AppText variant="caption" color={colors.textOnCard}>
-                {`${describeProjectSize(summary, units)} · ${formatRecentDate(summary.updatedAt)}`}
+                {keepPhrasesTogether(
+                  `${describeProjectSize(summary, units)} · ${formatRecentDate(summary.updatedAt)}`,
+                )}
               </AppText>
             </>
           )}

@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
+import Tag from 'lucide-react-native/icons/tag';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
+import IconTile from '../../components/IconTile';
 import Sheet from '../../components/Sheet';
 import { useTagForm } from '../../components/tags/useTagForm';
 import TextField from '../../components/TextField';
@@ -36,18 +38,18 @@ export default function EditTagSheet({ tag, onClose }) {
             aria-label={tone}
             aria-checked={tone === formik.values.tone}
             onPress={() => formik.setFieldValue('tone', tone)}
-            style={styles.target}
+            style={[
+              styles.target,
+              tone === formik.values.tone && {
+                borderColor: tones[tone].foreground,
+              },
+            ]}
           >
-            <View
-              style={[
-                styles.swatch,
-                { backgroundColor: tones[tone].foreground },
-              ]}
-            >
-              {tone === formik.values.tone && (
-                <Check size={18} strokeWidth={3} color={colors.onAction} />
-              )}
-            </View>
+            <IconTile
+              icon={tone === formik.values.tone ? Check : Tag}
+              tone={tone}
+              size={34}
+            />
           </Touchable>
         ))}
       </View>
@@ -58,7 +60,8 @@ export default function EditTagSheet({ tag, onClose }) {
 const styles = StyleSheet.create({
   tones: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
     marginHorizontal: -10,
   },
   target: {
@@ -66,12 +69,8 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  swatch: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+    borderRadius: radii.button,
   },
 });

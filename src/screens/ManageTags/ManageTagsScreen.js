@@ -2,6 +2,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CardListItem from '../../components/CardListItem';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import DiscardSheet from '../../components/DiscardSheet';
 import EmptyState from '../../components/EmptyState';
@@ -51,14 +52,14 @@ export default function ManageTagsScreen() {
       <FlatList
         data={tags}
         renderItem={({ item, index }) => (
-          <TagRow
-            tag={item}
-            usage={describeUsage(item)}
-            isFirst={index === 0}
-            isLast={index === tags.length - 1}
-            onEdit={() => setEditedTag(item)}
-            onDelete={() => setTagToDelete(item)}
-          />
+          <CardListItem index={index} rowCount={tags.length}>
+            <TagRow
+              tag={item}
+              usage={describeUsage(item)}
+              onEdit={() => setEditedTag(item)}
+              onDelete={() => setTagToDelete(item)}
+            />
+          </CardListItem>
         )}
         ListEmptyComponent={
           <EmptyState

@@ -4,18 +4,11 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 
-export default function TagRow({
-  tag,
-  usage,
-  isFirst,
-  isLast,
-  onEdit,
-  onDelete,
-}) {
+export default function TagRow({ tag, usage, onEdit, onDelete }) {
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+    <View style={styles.row}>
       <ListRow
         aria-label={`Edit ${tag.label}, ${usage}`}
         icon={Tag}
@@ -29,7 +22,6 @@ export default function TagRow({
       <IconButton
         icon={Trash2}
         label={`Delete ${tag.label}`}
-        color={colors.danger}
         onPress={onDelete}
       />
     </View>
@@ -37,23 +29,6 @@ export default function TagRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.card,
-  },
-  first: {
-    borderTopWidth: 0,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   main: { flex: 1, paddingRight: spacing.md },
 });

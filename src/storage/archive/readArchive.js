@@ -1,4 +1,5 @@
 import { listProjectFilePaths } from '../../domain/project/filePaths';
+import { isPlanConsistent } from '../../domain/transfer/isPlanConsistent';
 import { parseRecord } from '../records';
 import { manifestSchema, projectEntrySchema } from '../schemas/archiveSchema';
 import { catalogSchema } from '../schemas/catalogSchema';
@@ -63,6 +64,9 @@ async function readItem(zip, projectId) {
   const project = requireRecord(entry.project, projectSchema, entryName);
   if (project.id !== projectId) {
     throw new ArchiveError('invalid', `${entryName} has id ${project.id}`);
+  }
+  if (!isPlanConsistent(project.plan)) {
+    throw new ArchiveError('invalid', `${entryName} has an inconsistent plan`);
   }
   // Cut plans are a cache: one that fails validation is planned again.
   const cutPlans = Object.entries(entry.cutPlansByProductId)

@@ -156,6 +156,16 @@ test.each([
     'damaged',
     () => editProject(project => (project.photos[0].path = '../a.jpg')),
   ],
+  [
+    'a door in a missing wall',
+    'invalid',
+    () => editProject(project => (project.plan.doors[0].wallId = 'missing')),
+  ],
+  [
+    'a stairway a million km wide',
+    'invalid',
+    () => editProject(project => (project.plan.stairs[0].widthMm = 1e12)),
+  ],
   ['a wrong checksum', 'damaged', () => patchImageHeader('crc', 1)],
   [
     'an offset past the end',

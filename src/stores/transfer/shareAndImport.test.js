@@ -15,6 +15,7 @@ import {
   listProjectNames,
   readDeviceState,
   readPhotoBytes,
+  setPlanningMethod,
 } from '../../../test/projectData';
 import { computeEstimate } from '../../domain/estimate/computeEstimate';
 import { setFirstCut } from '../../domain/rollPlan/firstCut';
@@ -57,12 +58,9 @@ async function starCut(stores, projectId, cutIndex) {
     .applyEdit(projectId, plan => setFirstCut(plan, { productId, cutId }));
 }
 
-function setPlanningMethod(project, planningMethod) {
-  const products = project.plan.products.map(product => ({
-    ...product,
-    rollOptions: { planningMethod },
-  }));
-  return { ...project, plan: { ...project.plan, products } };
+function createCarpetJob(roomCount, planningMethod, details) {
+  const project = createLargeProject(roomCount, details);
+  return { ...project, plan: setPlanningMethod(project.plan, planningMethod) };
 }
 
 beforeEach(createAccounts);
@@ -80,10 +78,7 @@ test('a round trip gives the same plan, estimate, cut sheet, star and photos', a
       jobs,
       async ({ roomCount, planningMethod, cutIndex, notes, images }) => {
         await createAccounts();
-        const project = setPlanningMethod(
-          createLargeProject(roomCount, { notes }),
-          planningMethod,
-        );
+        const project = createCarpetJob(roomCount, planningMethod, { notes });
         estimator.projects.getState().addProjects([project]);
         await addPhotos(estimator, project.id, images);
         await starCut(estimator, project.id, cutIndex);
@@ -103,7 +98,7 @@ test('a round trip gives the same plan, estimate, cut sheet, star and photos', a
 }, 120000);
 
 test('a Least waste cut plan travels with the project', async () => {
-  const project = setPlanningMethod(createLargeProject(1), 'leastWaste');
+  const project = createCarpetJob(1, 'leastWaste');
   estimator.projects.getState().addProjects([project]);
 
   await importArchive(installer, await shareProject(estimator, project.id));
