@@ -6,7 +6,7 @@ import {
   offsetPoint,
 } from '../geometry/vector';
 import { listRoomDoors } from '../plan/doorGeometry';
-import { getRoomOutline } from '../plan/roomGeometry';
+import { getRoomBounds, getRoomLabelPoint } from '../plan/roomGeometry';
 import { formatLength } from '../units/formatLength';
 import {
   buildDoorShapes,
@@ -55,6 +55,24 @@ function createBadge(mark, { units, size, viewport }) {
   };
 }
 
+/** Fits the room, or shows its middle if that would be below `minScale`. */
+function frameRoom(room, { width, height }, minScale = 0) {
+  const screenBounds = {
+    minX: MARGIN_PX,
+    minY: MARGIN_PX,
+    maxX: width - MARGIN_PX,
+    maxY: height - MARGIN_PX,
+  };
+  const fitted = fitViewport(getRoomBounds(room), screenBounds);
+  return fitted.scale >= minScale
+    ? fitted
+    : fitViewport(
+        computeBounds([getRoomLabelPoint(room)]),
+        screenBounds,
+        minScale,
+      );
+}
+
 function buildMarkShape(mark, index) {
   const [start, end] = [mark.start, mark.end].map(point =>
     offsetPoint(point, mark.outwardNormal ?? NO_OFFSET, CENTERLINE_OFFSET_MM),
@@ -73,13 +91,8 @@ function buildMarkShape(mark, index) {
  * labeled with `text`, or with its length by default. A mark with an
  * `outwardNormal` lies on a wall, and is labeled outside the room.
  */
-export function buildRoomPreview(plan, { room, marks, units, size }) {
-  const viewport = fitViewport(computeBounds(getRoomOutline(room)), {
-    minX: MARGIN_PX,
-    minY: MARGIN_PX,
-    maxX: size.width - MARGIN_PX,
-    maxY: size.height - MARGIN_PX,
-  });
+export function buildRoomPreview(plan, { room, marks, minScale, units, size }) {
+  const viewport = frameRoom(room, size, minScale);
   const { scale } = viewport;
   const drawing = mergeDrawings([
     {

@@ -62,3 +62,9 @@ test('a narrow L-shape is labeled inside, away from its center', () => {
   );
   expect(isPointInPolygon(findLabelPoint(vertices), vertices)).toBe(true);
 });
+
+test('a label avoids a hole in the middle of the polygon', () => {
+  const hole = createRectanglePoints(1000, 2000, 1500, 500);
+  const point = findLabelPoint(createRectanglePoints(4000, 3000), [hole]);
+  expect(isPointInPolygon(point, hole)).toBe(false);
+});

@@ -11,7 +11,7 @@ import {
   removeRedundantVertices,
 } from '../geometry/polygon';
 import { offsetPoint } from '../geometry/vector';
-import { computeCutoutArea } from './cutoutGeometry';
+import { computeCutoutArea, getCutoutOutline } from './cutoutGeometry';
 import { listRoomDoors, listWallDoorways } from './doorGeometry';
 import { memoizeByIdentity } from './memoize';
 import { findWall, listWallSegments } from './walls';
@@ -29,7 +29,7 @@ export const getRoomBounds = memoizeByIdentity(room =>
 );
 
 export const getRoomLabelPoint = memoizeByIdentity(room =>
-  findLabelPoint(getRoomOutline(room)),
+  findLabelPoint(getRoomOutline(room), room.cutouts.map(getCutoutOutline)),
 );
 
 /** Returns the exact area within the walls, before cut-outs and doorways. */

@@ -91,7 +91,7 @@ export default function CutoutSheet({
   return (
     <EditSheet
       title="Cut-out"
-      subtitle="An island, column or hearth that takes no flooring"
+      subtitle="For an island, a column or a hearth"
       submitLabel={isNew ? 'Add cut-out' : 'Save'}
       deleteLabel="Delete cut-out"
       onDelete={isNew ? null : removeCutout}

@@ -76,7 +76,7 @@ export default function DisagreementSheet({
       }
     >
       <AppText color={colors.textSecondary}>
-        The walls would miss each other by {formatLength(gapMm, units)}.
+        The walls would miss by {formatLength(gapMm, units)}.
       </AppText>
       <FieldRow>
         {resolutions.map(resolution => {

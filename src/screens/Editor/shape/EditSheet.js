@@ -17,6 +17,7 @@ export default function EditSheet({
   plan,
   roomId,
   marks = [],
+  minPreviewScale,
   submitLabel = 'Save',
   deleteLabel,
   onDelete,
@@ -53,6 +54,7 @@ export default function EditSheet({
           plan={previewPlan ?? plan}
           roomId={roomId}
           marks={previewPlan ? marks : []}
+          minScale={minPreviewScale}
         />
         {refusalMessage !== null && (
           <Banner

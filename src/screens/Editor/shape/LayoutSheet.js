@@ -7,6 +7,7 @@ import Sheet from '../../../components/Sheet';
 import TextField from '../../../components/TextField';
 import { MAX_WASTE_PCT } from '../../../constants/limits';
 import { colors } from '../../../constants/theme';
+import { MAX_SCALE } from '../../../domain/drawing/viewport';
 import {
   getRoomLayout,
   setRoomLayout,
@@ -26,6 +27,8 @@ import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';
 
 const TITLE = 'Tile and plank layout';
+// The preview zooms in until a tile or plank is this wide.
+const MIN_UNIT_WIDTH_PX = 8;
 const RULES = {
   angle: createNumberSchema({ max: 360 }),
   waste: createNumberSchema({ max: MAX_WASTE_PCT }),
@@ -53,6 +56,7 @@ function LayoutForm({ projectId, plan, room, product, onClose }) {
     onSaved: onClose,
   });
   const { formik, values } = form;
+  const unitWidthMm = Math.min(product.unitLenMm, product.unitWidMm);
 
   function selectPattern(pattern) {
     const waste = String(USUAL_WASTE_PCT[pattern]);
@@ -72,12 +76,13 @@ function LayoutForm({ projectId, plan, room, product, onClose }) {
       form={form}
       plan={plan}
       roomId={room.id}
+      minPreviewScale={Math.min(MAX_SCALE, MIN_UNIT_WIDTH_PX / unitWidthMm)}
       onClose={onClose}
     >
       <PatternPicker value={values.pattern} onChange={selectPattern} />
       <FieldRow>
         <TextField
-          label="Direction (°)"
+          label="Angle (°)"
           isNumeric
           trailing={
             <IconButton

@@ -25,7 +25,7 @@ export default function OffsetField({ form }) {
       <LengthField
         label={isFromEnd ? 'From right corner' : 'From left corner'}
         placeholder="Centered"
-        hint="As you face the wall from inside the room"
+        hint="Facing the wall from inside"
         {...form.getLengthProps('offsetMm')}
         style={styles.field}
       />

@@ -11,8 +11,8 @@ import { useUnits } from '../../../hooks/useUnits';
 
 const WINDOW_HEIGHT_RATIO = 0.21;
 
-/** One room with its net area. See `buildRoomPreview` for `marks`. */
-export default function RoomPreview({ plan, roomId, marks = [], style }) {
+/** One room with its net area. See `buildRoomPreview` for the other props. */
+export default function RoomPreview({ plan, roomId, marks = [], minScale }) {
   const units = useUnits();
   const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
   const [size, setSize] = useState(null);
@@ -24,12 +24,12 @@ export default function RoomPreview({ plan, roomId, marks = [], style }) {
       role="img"
       aria-label={`Preview, ${areaText}`}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      style={[styles.frame, { height }, style]}
+      style={[styles.frame, { height }]}
     >
       <View style={StyleSheet.absoluteFill}>
         {size && (
           <PlanDrawing
-            {...buildRoomPreview(plan, { room, marks, units, size })}
+            {...buildRoomPreview(plan, { room, marks, minScale, units, size })}
             width={size.width}
             height={size.height}
           />
@@ -50,5 +50,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: planColors.canvas,
   },
-  area: { position: 'absolute', top: spacing.xs, right: spacing.sm },
+  area: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderBottomLeftRadius: radii.chip,
+    backgroundColor: planColors.canvas,
+  },
 });
