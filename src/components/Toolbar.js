@@ -1,6 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { colors, radii, sizes, spacing } from '../constants/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -55,10 +60,12 @@ function ToolButton({ tool, width, onPress }) {
  * `isActive` and `isAvailable` where they apply.
  */
 export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
-  const [width, setWidth] = useState(0);
+  // The window's width is right in the editor, so the first frame needs no layout.
+  const windowWidth = useWindowDimensions().width;
+  const [width, setWidth] = useState(windowWidth);
   const rowWidth = Math.max(MIN_TOOL_WIDTH, width - MORE_WIDTH);
   const toolWidth = computeToolWidth(rowWidth, tools.length);
-  const doesScroll = width > 0 && toolWidth * tools.length > rowWidth + 1;
+  const doesScroll = toolWidth * tools.length > rowWidth + 1;
   const spareWidth = width - toolWidth * tools.length;
   return (
     <View

@@ -4,6 +4,7 @@ import {
   computeMidpoint,
   offsetPoint,
 } from '../geometry/vector';
+import { listWallDoorways } from '../plan/doorGeometry';
 import { getWallStatus } from '../plan/measurementStatus';
 import { getRoomOutline } from '../plan/roomGeometry';
 import { listWallSegments } from '../plan/walls';
@@ -103,10 +104,20 @@ function placeOutside(segment, context) {
   return { segment, label, lines: isBlocked ? [] : lines };
 }
 
+function isAtDoorway(segment, label, { plan, scale }) {
+  const widthMm = measureLabel(label).width / scale;
+  return listWallDoorways(plan, segment).some(
+    ({ door, offsetMm }) =>
+      Math.abs(2 * offsetMm + door.widthMm - segment.chordMm) <
+      door.widthMm + widthMm,
+  );
+}
+
 function placeInside(segment, context) {
   const label = createDimensionLabel(segment, INSIDE_OFFSET_PX, context);
   const { scale, labelSpace } = context;
-  return isLabelInside(label, getRoomOutline(segment.room), scale) &&
+  return !isAtDoorway(segment, label, context) &&
+    isLabelInside(label, getRoomOutline(segment.room), scale) &&
     labelSpace.tryReserve(getLabelBounds(label, scale))
     ? { segment, label, lines: [] }
     : null;

@@ -1,6 +1,10 @@
 import { colors, planColors, tones } from '../../constants/theme';
 import { computeBounds } from '../geometry/bounds';
-import { createUnitVector, offsetPoint } from '../geometry/vector';
+import {
+  computeOutwardNormal,
+  createUnitVector,
+  offsetPoint,
+} from '../geometry/vector';
 import { findOverlappingRoomIds } from '../plan/findOverlappingRoomIds';
 import { needsMeasurementCheck } from '../plan/measurementStatus';
 import {
@@ -133,7 +137,14 @@ function placeLabelBlock(content, space, { scale, labelSpace }) {
     const ends = [-0.5, 0.5].map(ratio =>
       offsetPoint(arrow.center, pileDirection, ratio * arrow.lengthMm),
     );
-    boundsList.push(computeBounds(ends));
+    const barbs = [-1, 1].map(side =>
+      offsetPoint(
+        arrow.center,
+        computeOutwardNormal(pileDirection),
+        (side * arrow.headMm) / 2,
+      ),
+    );
+    boundsList.push(computeBounds([...ends, ...barbs]));
   }
   return labelSpace.tryReserve(...boundsList)
     ? { labels, arrowPath: arrow ? buildArrowPath(arrow) : '' }

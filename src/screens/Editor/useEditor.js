@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { GRID_SPACING_MM } from '../../domain/drawing/buildGridShape';
 import { getLevelBounds } from '../../domain/drawing/levelBounds';
 import { addTemplateRoom } from '../../domain/plan/addRoom';
@@ -45,6 +45,7 @@ export function useEditor({ projectId, selection: routeSelection }) {
   );
   const runWithAccess = useProGate();
   const runOnce = useDoubleTapGuard();
+  const [fitRequestCount, setFitRequestCount] = useState(0);
   const history = usePlanEditor(projectId);
   const { applyEdit } = history;
   const state = useEditorState(project, routeSelection);
@@ -123,6 +124,8 @@ export function useEditor({ projectId, selection: routeSelection }) {
     areSeamsVisible,
     levelId,
     levelBounds,
+    isLevelEmpty: levelBounds === null && mode === 'select',
+    fitRequestCount,
     selection,
     targetRoom: findTargetRoom(plan, levelId, selection),
     mode,
@@ -139,6 +142,7 @@ export function useEditor({ projectId, selection: routeSelection }) {
     updateSettings: stores.settings.getState().updateSettings,
     select: nextSelection => wallEntry.leave() && setSelection(nextSelection),
     openSheet: sheetName => wallEntry.leave() && setSheetName(sheetName),
+    fitLevel: () => setFitRequestCount(count => count + 1),
     closeSheet: () => setSheetName(null),
     openScreen: (routeName, params) =>
       wallEntry.leave() &&

@@ -52,6 +52,10 @@ export default function CanvasControls({ editor }) {
   const { plan, mode, selection } = editor;
   const isWallSelected = selection?.kind === 'wall';
   const isBrowsing = mode === 'select' && !isWallSelected;
+  const hasHistory = editor.canUndo || editor.canRedo;
+  if (editor.isLevelEmpty && plan.levels.length === 1 && !hasHistory) {
+    return null;
+  }
   return (
     <View style={styles.controls}>
       {mode === 'select' ? (

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { listBoundsCorners } from '../../../domain/drawing/labelLayout';
 import { PLAN_MARGIN_PX } from '../../../domain/drawing/levelBounds';
 import {
@@ -11,23 +11,31 @@ import { computeBounds } from '../../../domain/geometry/bounds';
 import { chooseViewport } from '../../../domain/selection/chooseViewport';
 
 const CONTROLS_HEIGHT = 52;
-const WALL_BADGE_MARGIN = 43;
-// On a shorter canvas the room being measured passes between the controls at the top.
+// Space around the plan for its dimensions, a wall's badge or an outline's handles.
+const MARGINS = { plan: PLAN_MARGIN_PX, wall: 43, outline: 20 };
+// On a shorter canvas the room being entered passes between the controls.
 const MIN_CLEAR_HEIGHT = 260;
 const MAX_OUTLINE_SCALE = 0.06;
 // Sketching starts zoomed out by this share of the screen, to leave free space.
 const SKETCH_MARGIN_RATIO = 0.2;
 
+function getSubject({ mode, selection }) {
+  if (mode === 'wallByWall') {
+    return 'outline';
+  }
+  return selection?.kind === 'wall' ? 'wall' : 'plan';
+}
+
 /** Returns the part of the canvas that no control or panel covers. */
-function computeScreenBounds({ width, height }, bottomInset, isWallSelected) {
+function computeScreenBounds({ width, height }, bottomInset, subject) {
   const bottom = height - bottomInset;
-  const isShort = bottom < MIN_CLEAR_HEIGHT;
-  const margin = isWallSelected ? WALL_BADGE_MARGIN : PLAN_MARGIN_PX;
-  const isBetweenControls = isShort && isWallSelected;
+  const margin = MARGINS[subject];
+  const isBetweenControls = bottom < MIN_CLEAR_HEIGHT && subject !== 'plan';
+  const sideMargin = isBetweenControls ? CONTROLS_HEIGHT + margin : margin;
   return {
-    minX: margin,
+    minX: sideMargin,
     minY: isBetweenControls ? margin : CONTROLS_HEIGHT + margin,
-    maxX: width - margin,
+    maxX: width - sideMargin,
     maxY: bottom - margin,
   };
 }
@@ -47,19 +55,18 @@ function frameSketch(levelBounds, screenBounds) {
 
 /**
  * Moves the plan so that the selection or the outline stays visible above the
- * panel. Returns the function that fits the whole level.
+ * panel, and fits the whole level when the Fit tool asks for it.
  */
 export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
   const { levelId, levelBounds, selection, mode, outline } = editor;
   const { viewport, moveViewport, isUserPositionedRef } = viewportState;
   const previousRef = useRef({});
 
+  const getScreenBounds = () =>
+    computeScreenBounds(size, bottomInset, getSubject(editor));
+
   function chooseNextViewport(isNewLevel) {
-    const screenBounds = computeScreenBounds(
-      size,
-      bottomInset,
-      selection?.kind === 'wall',
-    );
+    const screenBounds = getScreenBounds();
     const isUserPositioned = isUserPositionedRef.current;
     if (mode === 'wallByWall' && outline.points.length > 0) {
       const bounds = computeBounds(outline.points);
@@ -95,36 +102,46 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
   }
 
   const updateViewport = useEffectEvent(() => {
-    const isNewLevel = previousRef.current.levelId !== levelId;
-    const measuredRoomId = selection?.kind === 'wall' ? selection.roomId : null;
-    // Starting to measure a room always shows the whole of it.
-    if (
-      isNewLevel ||
-      (measuredRoomId && measuredRoomId !== previousRef.current.measuredRoomId)
-    ) {
+    const previous = previousRef.current;
+    const current = {
+      levelId,
+      measuredRoomId: selection?.segment?.room.id,
+      stairsCount: editor.plan.stairs.length,
+    };
+    previousRef.current = current;
+    const isNewLevel = current.levelId !== previous.levelId;
+    const hasNewSubject =
+      current.stairsCount > previous.stairsCount ||
+      (current.measuredRoomId &&
+        current.measuredRoomId !== previous.measuredRoomId);
+    if (isNewLevel || hasNewSubject) {
       isUserPositionedRef.current = false;
     }
     const nextViewport = chooseNextViewport(isNewLevel);
-    previousRef.current = { levelId, measuredRoomId };
     if (nextViewport !== viewport) {
       moveViewport(nextViewport, { isAnimated: !isNewLevel });
     }
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (size && bottomInset !== null) {
       updateViewport();
     }
   }, [bottomInset, levelBounds, levelId, mode, outline, selection, size]);
 
-  return function fitLevel() {
+  const fitLevel = useEffectEvent(() => {
     const points = [
       ...(levelBounds ? listBoundsCorners(levelBounds) : []),
       ...(outline?.points ?? []),
     ];
     if (points.length > 0) {
-      const screenBounds = computeScreenBounds(size, bottomInset, false);
-      moveViewport(fitViewport(computeBounds(points), screenBounds));
+      moveViewport(fitViewport(computeBounds(points), getScreenBounds()));
     }
-  };
+  });
+
+  useEffect(() => {
+    if (editor.fitRequestCount > 0) {
+      fitLevel();
+    }
+  }, [editor.fitRequestCount]);
 }

@@ -41,7 +41,7 @@ function FloatingCard({ editor }) {
 }
 
 /** The bottom of the editor: a keypad panel, or a card above the toolbar. */
-export default function BottomDock({ editor, onHeightChange }) {
+export default function BottomDock({ editor }) {
   const insets = useSafeAreaInsets();
   const { favoriteTools } = useFavoriteTools();
   const hasKeypad =
@@ -50,30 +50,25 @@ export default function BottomDock({ editor, onHeightChange }) {
     insets.bottom,
     hasKeypad ? spacing.md : spacing.xs,
   );
+  if (hasKeypad) {
+    return (
+      <View style={[styles.surface, styles.keypadPanel, { paddingBottom }]}>
+        <KeypadPanel editor={editor} />
+      </View>
+    );
+  }
   return (
-    <View
-      testID="editor-dock"
-      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
-      style={styles.dock}
-    >
-      {hasKeypad ? (
-        <View style={[styles.surface, styles.keypadPanel, { paddingBottom }]}>
-          <KeypadPanel editor={editor} />
-        </View>
-      ) : (
-        <>
-          <View style={styles.card}>
-            <FloatingCard editor={editor} />
-          </View>
-          <Toolbar
-            tools={favoriteTools.map(tool => getToolState(tool, editor))}
-            onPressTool={tool => runTool(tool, editor)}
-            onPressMore={() => editor.openSheet('more')}
-            style={[styles.surface, styles.toolbar, { paddingBottom }]}
-          />
-        </>
-      )}
-    </View>
+    <>
+      <View style={styles.card}>
+        <FloatingCard editor={editor} />
+      </View>
+      <Toolbar
+        tools={favoriteTools.map(tool => getToolState(tool, editor))}
+        onPressTool={tool => runTool(tool, editor)}
+        onPressMore={() => editor.openSheet('more')}
+        style={[styles.surface, styles.toolbar, { paddingBottom }]}
+      />
+    </>
   );
 }
 
@@ -84,13 +79,6 @@ const centeredColumn = {
 };
 
 const styles = StyleSheet.create({
-  dock: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    pointerEvents: 'box-none',
-  },
   surface: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MeterOverlay from '../../components/meter/MeterOverlay';
+import { planColors } from '../../constants/theme';
+import PlanCanvas from './canvas/PlanCanvas';
+import { useAutoFraming } from './canvas/useAutoFraming';
+import { useViewport } from './canvas/useViewport';
+import EmptyLevel from './EmptyLevel';
+
+/**
+ * The canvas and what floats over it. `controls` and `dock` arrive as elements,
+ * so that a change of layout or viewport does not render them again.
+ */
+export default function EditorBody({ editor, controls, dock }) {
+  const [size, setSize] = useState(null);
+  const [bottomInset, setBottomInset] = useState(null);
+  const viewportState = useViewport();
+  useAutoFraming({ editor, viewportState, size, bottomInset });
+
+  return (
+    <View
+      testID="editor-body"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
+      style={styles.body}
+    >
+      {size !== null && bottomInset !== null && (
+        <PlanCanvas editor={editor} viewportState={viewportState} size={size} />
+      )}
+      {editor.isLevelEmpty && (
+        <EmptyLevel editor={editor} bottomInset={bottomInset ?? 0} />
+      )}
+      {controls}
+      <View
+        testID="editor-dock"
+        onLayout={({ nativeEvent }) =>
+          setBottomInset(nativeEvent.layout.height)
+        }
+        style={styles.dock}
+      >
+        {dock}
+      </View>
+      <MeterOverlay bottomInset={bottomInset ?? 0} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, overflow: 'hidden', backgroundColor: planColors.canvas },
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+});
