@@ -94,7 +94,7 @@ export function describeUsage({ areaMm2, wastePct }, units) {
 }
 
 /** Lists the allowance and rounding lines of an order, then the order. */
-export function explainOrderTotal(order, units) {
+function explainOrderTotal(order, units) {
   return [
     ...listOrderAdjustments(order, units).map(({ label, text }) => ({
       label,

@@ -19,7 +19,7 @@ export function formatCount(count, label, pluralLabel = `${label}s`) {
 }
 
 /** Formats a quantity in one of `PRICE_UNITS`: `70.67 yd²`, `14 boxes`. */
-export function formatUnitQuantity(quantity, unit) {
+function formatUnitQuantity(quantity, unit) {
   const { measure, label, pluralLabel } = PRICE_UNITS[unit];
   return measure === 'count'
     ? formatCount(quantity, label, pluralLabel)
