@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
+import { pressButton, pressText } from '../../../test/userActions';
 import { ROUTES } from '../../navigation/routes';
 
 let services, controls;
@@ -9,11 +10,6 @@ const openPairing = () =>
     services,
     settings: { units: 'metric' },
   });
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime(500);
-}
 
 beforeEach(() => {
   services = createFakeServices();
@@ -79,7 +75,6 @@ test('an unsupported model is named', async () => {
 
 test('leaving the screen stops the scan', async () => {
   await openPairing();
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  await advanceTime();
+  await pressButton('Back');
   expect(controls.getListenerCounts().scan).toBe(0);
 });

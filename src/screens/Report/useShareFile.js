@@ -21,7 +21,7 @@ export function useShareFile() {
       const mimeType = MIME_TYPES[extension];
       const isShared = await share.shareFile({ uri, mimeType, title });
       if (!isShared) {
-        showNotice('Sharing canceled. Nothing was sent.');
+        showNotice('Sharing canceled');
       }
       return isShared;
     } catch {

@@ -7,6 +7,7 @@ export const SECTION_GAP_PX = 22;
 export const CELL_PADDING_PX = 8;
 export const ROW_PADDING_PX = 5;
 const HEADING_PADDING_PX = 6;
+const MIN_ROW_COUNT_AT_BREAK = 3;
 const MAX_PARAGRAPH_LENGTH = 1000;
 
 export function createHeading(title, detail, widthPx) {
@@ -45,6 +46,15 @@ export function createParagraphs(text, styleName, widthPx) {
       ...stackLines([createLine(paragraph, styleName)], widthPx),
       gapPx: 3,
     }));
+}
+
+/** Returns whether a break after row `index` would strand too few of `rowCount`. */
+export function isPoorBreak(index, rowCount) {
+  const followingCount = rowCount - index - 1;
+  return (
+    followingCount > 0 &&
+    Math.min(index + 1, followingCount) < MIN_ROW_COUNT_AT_BREAK
+  );
 }
 
 const toLines = cell =>
@@ -87,9 +97,9 @@ export function createTable({ columns, rows, widthPx }) {
   });
   return [
     createHeader(),
-    ...rows.map(({ cells, className, isKeptWithNext, groupName }) => ({
+    ...rows.map(({ cells, className, isKeptWithNext, groupName }, index) => ({
       ...createRow(sizedColumns, cells, className),
-      isKeptWithNext,
+      isKeptWithNext: isKeptWithNext || isPoorBreak(index, rows.length),
       createRepeatedHeader: () =>
         createHeader(groupName && `${groupName}, continued`),
     })),

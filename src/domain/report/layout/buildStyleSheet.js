@@ -51,7 +51,9 @@ ${TEXT_RULES}
 
 .signature { border-top: 1px solid ${colors.text}; }
 .figure { overflow: hidden; border-radius: 10px; background: ${planColors.canvas}; }
-.figure img, .figure svg, .roll svg { width: 100%; height: 100%; object-fit: contain; }
+.figure svg, .roll svg { width: 100%; height: 100%; }
+.picture { display: flex; align-items: flex-end; }
+.picture img { max-width: 100%; max-height: 100%; border-radius: 10px; }
 .legends { display: flex; justify-content: center; gap: 20px; }
 .legend { display: flex; align-items: center; gap: 6px; }
 .swatch { flex: none; width: 12px; height: 12px; border: 1px solid; border-radius: 3px; }

@@ -1,15 +1,3 @@
-function groupKeptBlocks(blocks) {
-  const groups = [];
-  blocks.forEach((block, index) => {
-    if (blocks[index - 1]?.isKeptWithNext) {
-      groups[groups.length - 1].push(block);
-    } else {
-      groups.push([block]);
-    }
-  });
-  return groups;
-}
-
 const getGapPx = (block, index) => (index > 0 ? (block.gapPx ?? 0) : 0);
 
 const sumHeightsPx = blocks =>
@@ -17,6 +5,28 @@ const sumHeightsPx = blocks =>
     (sum, block, index) => sum + getGapPx(block, index) + block.heightPx,
     0,
   );
+
+function addRepeatedHeader(group) {
+  const header = group[0].createRepeatedHeader?.();
+  return header ? [header, ...group] : group;
+}
+
+/** Groups the blocks that are kept together, as far as one page holds them. */
+function groupKeptBlocks(blocks, pageHeightPx) {
+  const groups = [];
+  blocks.forEach((block, index) => {
+    const group = groups[groups.length - 1];
+    if (
+      blocks[index - 1]?.isKeptWithNext &&
+      sumHeightsPx(addRepeatedHeader([...group, block])) <= pageHeightPx
+    ) {
+      group.push(block);
+    } else {
+      groups.push([block]);
+    }
+  });
+  return groups;
+}
 
 /** Shares the page's spare height among the blocks that can grow. */
 function fillPage(blocks, pageHeightPx) {
@@ -41,13 +51,12 @@ function fillPage(blocks, pageHeightPx) {
  */
 export function paginateBlocks(blocks, pageHeightPx) {
   const pages = [];
-  for (const group of groupKeptBlocks(blocks)) {
+  for (const group of groupKeptBlocks(blocks, pageHeightPx)) {
     const page = pages[pages.length - 1];
     if (page && sumHeightsPx([...page, ...group]) <= pageHeightPx) {
       page.push(...group);
     } else {
-      const header = group[0].createRepeatedHeader?.();
-      pages.push(header ? [header, ...group] : group);
+      pages.push(addRepeatedHeader(group));
     }
   }
   return pages.map(page => fillPage(page, pageHeightPx));

@@ -22,6 +22,11 @@ test('a heading moves with the block that follows it', () => {
   ).toEqual([['a'], ['heading', 'b']]);
 });
 
+test('kept blocks that exceed a page continue on the next', () => {
+  const kept = createBlock('a', 60, { isKeptWithNext: true });
+  expect(listContents([kept, createBlock('b', 60)])).toEqual([['a'], ['b']]);
+});
+
 test('a row that starts a page gets its table header', () => {
   const options = { createRepeatedHeader: () => createBlock('header', 10) };
   expect(

@@ -16,6 +16,8 @@ import { createLine, joinDetails } from '../layout/text';
 const ROLL_WIDTH_PX = 120;
 // Keeps the outermost cut lines inside the picture.
 const EDGE_PX = 2;
+// A diagram of up to this many lines shares a page with the start of its list.
+const KEPT_LINE_COUNT = 3;
 const COLUMNS = [
   { label: 'Cut', widthPx: 104 },
   { label: 'Length × width', widthPx: 172 },
@@ -44,7 +46,7 @@ function createRollDiagram(rollPlan, cuts, { project, units, page }) {
     ROLL_WIDTH_PX / rollPlan.rollWidthMm,
     widthPx / Math.max(...cuts.map(cut => cut.lengthMm)),
   );
-  return wrapCuts(cuts, widthPx / scale).map(lineCuts => {
+  return wrapCuts(cuts, widthPx / scale).map((lineCuts, index) => {
     const { drawing, viewport, height } = buildRollDrawing(rollPlan, {
       plan: project.plan,
       units,
@@ -61,6 +63,7 @@ function createRollDiagram(rollPlan, cuts, { project, units, page }) {
       content: markup`<div class="roll" style="height:${heightPx}px">${trustMarkup(svg)}</div>`,
       heightPx,
       gapPx: 4,
+      isKeptWithNext: index < KEPT_LINE_COUNT,
     };
   });
 }

@@ -10,7 +10,7 @@ const CAPTION_GAP_PX = 4;
 function createPictureRow(pictures, { widthPx, heightPx }) {
   const captions = pictures.map(({ lines }) => stackLines(lines, widthPx));
   const renderPicture = ({ dataUri }, index) =>
-    markup`<div style="width:${widthPx}px"><div class="figure" style="height:${heightPx}px;margin-bottom:${CAPTION_GAP_PX}px"><img alt="" src="${dataUri}"></div>${captions[index].content}</div>`;
+    markup`<div style="width:${widthPx}px"><div class="picture" style="height:${heightPx}px;margin-bottom:${CAPTION_GAP_PX}px"><img alt="" src="${dataUri}"></div>${captions[index].content}</div>`;
   return {
     content: markup`<div style="display:flex;gap:${GAP_PX}px">${pictures.map(renderPicture)}</div>`,
     heightPx:
@@ -48,7 +48,7 @@ export function createSnapshotsSection({ images, page }) {
     title: isSingle ? '3D view' : '3D views',
     pictures: images.snapshots.map(({ dataUri }) => ({ dataUri, lines: [] })),
     columnCount: isSingle ? 1 : 2,
-    heightPx: 400,
+    heightPx: isSingle ? 440 : 340,
     page,
   });
 }
@@ -64,7 +64,7 @@ export function createPhotosSection({ images, project, page }) {
       ],
     })),
     columnCount: 3,
-    heightPx: 248,
+    heightPx: 256,
     page,
   });
 }

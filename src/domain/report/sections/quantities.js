@@ -8,7 +8,7 @@ import {
 } from '../../estimate/formatEstimate';
 import { describeProduct } from '../../products/describeProduct';
 import { formatArea } from '../../units/formatArea';
-import { createTableSection } from '../layout/blocks';
+import { createTableSection, isPoorBreak } from '../layout/blocks';
 import { createLine, joinDetails } from '../layout/text';
 
 const FIGURE_COLUMNS = [
@@ -29,7 +29,6 @@ function nameUsage({ kind, source }, { levels }) {
 function createOrderRows(order, { project, units }) {
   const productRow = {
     className: 'product',
-    isKeptWithNext: true,
     cells: [
       [
         createLine(order.product.name, 'strong'),
@@ -61,11 +60,12 @@ function createOrderRows(order, { project, units }) {
       ],
     }),
   );
-  const groupName = order.product.name;
-  return [
-    productRow,
-    ...[...usageRows, ...adjustmentRows].map(row => ({ ...row, groupName })),
-  ];
+  const rows = [productRow, ...usageRows, ...adjustmentRows];
+  return rows.map((row, index) => ({
+    ...row,
+    groupName: index > 0 ? order.product.name : undefined,
+    isKeptWithNext: isPoorBreak(index, rows.length),
+  }));
 }
 
 function createUncoveredRows({ estimate, project, units }) {
