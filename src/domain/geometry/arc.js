@@ -12,7 +12,7 @@ import {
 const MAX_STEP_RAD = Math.PI / 24;
 
 /** Returns the radius and sweep, both with the sign of `riseMm`. */
-export function measureArc(chordMm, riseMm) {
+function measureArc(chordMm, riseMm) {
   return {
     radiusMm: (chordMm ** 2 / 4 + riseMm ** 2) / (2 * riseMm),
     sweepRad: 4 * Math.atan((2 * riseMm) / chordMm),

@@ -8,7 +8,7 @@ import {
 const TOUCH_TOLERANCE_MM = 0.01;
 const PARALLEL_EPSILON = 1e-9;
 
-export function findClosestPointOnSegment(point, start, end) {
+function findClosestPointOnSegment(point, start, end) {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;

@@ -28,7 +28,7 @@ function findLongestFreeSpan(plan, segment) {
 }
 
 /** Returns the thickness of the wall at `door`, as drawn or by default. */
-export function measureWallThickness(plan, door) {
+function measureWallThickness(plan, door) {
   const thicknessMm = findFacingWall(plan, door)?.thicknessMm;
   return Math.max(0, thicknessMm ?? WALL_THICKNESS_MM);
 }

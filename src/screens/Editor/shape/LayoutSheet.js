@@ -1,12 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
-import Sheet from '../../../components/Sheet';
 import TextField from '../../../components/TextField';
 import { MAX_WASTE_PCT } from '../../../constants/limits';
-import { colors } from '../../../constants/theme';
 import { MAX_SCALE } from '../../../domain/drawing/viewport';
 import {
   getRoomLayout,
@@ -14,11 +9,9 @@ import {
   USUAL_WASTE_PCT,
 } from '../../../domain/plan/roomLayout';
 import { findRoom } from '../../../domain/plan/walls';
-import { isRollProduct } from '../../../domain/products/isRollProduct';
 import { findProduct } from '../../../domain/products/productEdits';
 import { createNumberSchema } from '../../../domain/units/numberSchema';
 import { parseNumber } from '../../../domain/units/parseNumber';
-import { ROUTES } from '../../../navigation/routes';
 import { resolveAngleText, toAngleText } from './angleText';
 import EditSheet from './EditSheet';
 import FieldRow from './FieldRow';
@@ -26,7 +19,6 @@ import PatternPicker from './PatternPicker';
 import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';
 
-const TITLE = 'Tile and plank layout';
 // The preview zooms in until a tile or plank is this wide.
 const MIN_UNIT_WIDTH_PX = 8;
 const RULES = {
@@ -34,7 +26,11 @@ const RULES = {
   waste: createNumberSchema({ max: MAX_WASTE_PCT }),
 };
 
-function LayoutForm({ projectId, plan, room, product, onClose }) {
+/** Sets the lay pattern of the selected room, which has a boxed product. */
+export default function LayoutSheet({ projectId, selection, onClose }) {
+  const plan = useInitialPlan(projectId);
+  const room = findRoom(plan, selection.roomId);
+  const product = findProduct(plan, room.productId);
   const layout = getRoomLayout(room, product);
   const form = useEditForm({
     projectId,
@@ -71,7 +67,7 @@ function LayoutForm({ projectId, plan, room, product, onClose }) {
 
   return (
     <EditSheet
-      title={TITLE}
+      title="Tile and plank layout"
       subtitle={product.name}
       form={form}
       plan={plan}
@@ -102,47 +98,5 @@ function LayoutForm({ projectId, plan, room, product, onClose }) {
         />
       </FieldRow>
     </EditSheet>
-  );
-}
-
-export default function LayoutSheet({ projectId, selection, onClose }) {
-  const navigation = useNavigation();
-  const plan = useInitialPlan(projectId);
-  const room = findRoom(plan, selection.roomId);
-  const product = findProduct(plan, room.productId);
-  if (product && !isRollProduct(product)) {
-    return (
-      <LayoutForm
-        projectId={projectId}
-        plan={plan}
-        room={room}
-        product={product}
-        onClose={onClose}
-      />
-    );
-  }
-
-  function chooseProduct() {
-    onClose();
-    navigation.navigate(ROUTES.assignProduct, {
-      projectId,
-      roomIds: [room.id],
-    });
-  }
-
-  return (
-    <Sheet
-      isVisible
-      title={TITLE}
-      subtitle={room.name}
-      onClose={onClose}
-      footer={<Button label="Choose a product" onPress={chooseProduct} />}
-    >
-      <AppText color={colors.textSecondary}>
-        {product
-          ? 'This room’s flooring comes on a roll, and the cut sheet sets its direction. Lay patterns are for tile and planks.'
-          : 'Choose a tile or plank for this room first. It is then drawn to scale in the pattern that you pick.'}
-      </AppText>
-    </Sheet>
   );
 }
