@@ -25,7 +25,7 @@ function describeOrder(order, units) {
     `${formatArea(order.netAreaMm2, units)} net`,
     `${formatWastePct(order.wastePct)} waste`,
     `${formatArea(order.orderedAreaMm2, units)} ordered`,
-    order.isRoll && `${formatOrderQuantity(order, units)} of roll`,
+    `${formatOrderQuantity(order, units)}${order.isRoll ? ' of roll' : ''}`,
   ]);
 }
 
