@@ -1,5 +1,6 @@
 import { createLargeProject } from '../dev/samples/createLargeProject';
 import { createSampleHome } from '../dev/samples/createSampleHome';
+import { runTool } from './support/editorActions';
 import { installGlProbe, waitForAnimationFrames } from './support/glProbe';
 import { openApp } from './support/openApp';
 import {
@@ -189,10 +190,7 @@ it('wall tile added from the plan joins the estimate', async () => {
   await app.getText('3.36 m² of tile').waitFor();
   await app.tapButton('Back');
   await app.tapButton('Done');
-  await app.page
-    .getByRole('button', { name: /^Estimate/ })
-    .last()
-    .tap();
+  await runTool(app, 'Estimate');
   await expect(
     app.page.getByText('3.36 m²').filter({ visible: true }).first().waitFor(),
   ).resolves.toBeUndefined();

@@ -3,6 +3,7 @@ import { convertFloorPlan } from '../samples/convertFloorPlan';
 import { createLargeProject } from '../samples/createLargeProject';
 import { createManyProjects } from '../samples/createManyProjects';
 import { SAMPLE_TAGS, createSampleHome } from '../samples/createSampleHome';
+import { createShowcaseProject } from '../samples/createShowcaseProject';
 import ControlButton from './ControlButton';
 
 const SAMPLES = {
@@ -10,6 +11,7 @@ const SAMPLES = {
     projects: [createSampleHome({ tagIds: SAMPLE_TAGS.map(tag => tag.id) })],
     tags: SAMPLE_TAGS,
   }),
+  'Load curves and two levels': () => ({ projects: [createShowcaseProject()] }),
   'Load 150 rooms': () => ({ projects: [createLargeProject(150)] }),
   'Load 1,000 projects': () => ({
     projects: createManyProjects(1000),

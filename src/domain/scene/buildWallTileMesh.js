@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/clamp';
 import {
   computeDirection,
   computeDistance,
@@ -24,7 +25,7 @@ const REVEAL_RATIO = 0.4;
 /** Returns how far the tile face stops short of the corner at the wall's start. */
 function computeMiter(segment) {
   const miterMm = TILE_INSET_MM / Math.tan(computeCornerAngle(segment) / 2);
-  return Math.max(-MAX_MITER_MM, Math.min(MAX_MITER_MM, miterMm));
+  return clamp(miterMm, -MAX_MITER_MM, MAX_MITER_MM);
 }
 
 /** Splits a wall at its arc points and at `breaksMm` into `{ start, end, fromMm, toMm }`. */

@@ -2,6 +2,7 @@
 // the plan. A stage is `{ size, viewport, initialOrbit }`: the size from
 // `arrangeLevels`, the canvas's `{ width, height }` in points, and the orbit that
 // a zoom of 1 fits.
+import { clamp } from '../../utils/clamp';
 import { rotateVector } from '../geometry/vector';
 
 export const FIELD_OF_VIEW_DEG = 30;
@@ -19,11 +20,13 @@ const MIN_DISTANCE_MM = 4000;
 const ROTATION_RAD_PER_POINT = 0.008;
 const TARGET_HEIGHT_RATIO = 0.45;
 const FIT_MARGIN_MM = 300;
-const FIT_RATIO = 0.96;
+const FIT_WIDTH_RATIO = 0.96;
+const MIN_FIT_HEIGHT_RATIO = 0.5;
+// The points that the buttons above the model and the caption below it take.
+const OVERLAY_HEIGHT = 80;
 // Below this, a vertical drag would move the target without bound.
 const MIN_FORESHORTENING = 0.4;
 
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 const computeDot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 
 function computeAxes({ yawRad, pitchRad }) {
@@ -39,9 +42,11 @@ function computeAxes({ yawRad, pitchRad }) {
 /** Returns the distance from which the initial orbit shows the whole scene. */
 function computeFitDistance({ size, viewport, initialOrbit }) {
   const { right, up, back } = computeAxes(initialOrbit);
-  const verticalTangent = HALF_VIEW_TANGENT * FIT_RATIO;
+  const verticalTangent =
+    HALF_VIEW_TANGENT *
+    Math.max(MIN_FIT_HEIGHT_RATIO, 1 - OVERLAY_HEIGHT / viewport.height);
   const horizontalTangent =
-    (verticalTangent * viewport.width) / viewport.height;
+    (HALF_VIEW_TANGENT * FIT_WIDTH_RATIO * viewport.width) / viewport.height;
   const listEnds = lengthMm =>
     [-1, 1].map(side => side * (lengthMm / 2 + FIT_MARGIN_MM));
   const corners = listEnds(size.widthMm).flatMap(x =>

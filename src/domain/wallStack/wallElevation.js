@@ -1,7 +1,6 @@
+import { clamp } from '../../utils/clamp';
 import { computeArcLength } from '../geometry/arc';
 import { listWallDoorways } from '../plan/doorGeometry';
-
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 /** Returns the height that a wall's bands add up to. */
 export function computeStackHeight(wallStack) {

@@ -13,7 +13,6 @@ const SWITCHES = [
   {
     name: 'areTilesVisible',
     label: 'Wall tiles',
-    text: 'Wall\ntiles',
     icon: BrickWall,
     needsWallTile: true,
   },
@@ -26,7 +25,7 @@ const SWITCHES = [
   { name: 'isUnderlayerVisible', label: 'Underlying product', icon: Layers2 },
 ];
 
-function SwitchTile({ label, text = label, icon: Icon, isOn, onPress }) {
+function SwitchTile({ label, icon: Icon, isOn, onPress }) {
   const color = isOn ? colors.actionText : colors.textSecondary;
   return (
     <Touchable
@@ -45,7 +44,7 @@ function SwitchTile({ label, text = label, icon: Icon, isOn, onPress }) {
         maxFontSizeMultiplier={1.1}
         style={styles.label}
       >
-        {text}
+        {label}
       </AppText>
       {isOn && (
         <View style={styles.check}>

@@ -29,6 +29,16 @@ const planSchema = v.looseObject({
   firstCutKey: allowNull(v.string()),
 });
 
+/** Unlike a floor, a band has no bare state to fall back to. */
+function hasEveryBandProduct({ rooms, products }) {
+  const productIds = new Set(products.map(product => product.id));
+  return rooms.every(room =>
+    room.walls.every(wall =>
+      wall.wallStack.every(band => productIds.has(band.productId)),
+    ),
+  );
+}
+
 const photoSchema = v.looseObject({
   id: idField,
   path: v.string(),
@@ -62,7 +72,7 @@ export const projectSchema = v.looseObject({
   tagIds: v.array(idField),
   createdAt: dateField,
   updatedAt: dateField,
-  plan: planSchema,
+  plan: v.pipe(planSchema, v.check(hasEveryBandProduct)),
   outlineDraft: allowNull(outlineDraftSchema),
   photos: v.pipe(v.array(photoSchema), v.maxLength(MAX_PHOTO_COUNT)),
   snapshots: v.array(snapshotSchema),

@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+import { createSampleHome } from '../../../dev/samples/createSampleHome';
+import { projectSchema } from './projectSchema';
+
+it('accepts a furnished home', () => {
+  expect(v.is(projectSchema, createSampleHome())).toBe(true);
+});
+
+it('refuses a wall band whose tile is not in the project', () => {
+  const project = createSampleHome();
+  const products = project.plan.products.filter(
+    ({ name }) => name !== 'Teal glass accent',
+  );
+  expect(
+    v.is(projectSchema, { ...project, plan: { ...project.plan, products } }),
+  ).toBe(false);
+});
