@@ -24,7 +24,12 @@ const createDetails = (ageDays, tagIndexes, details) => ({
 });
 
 const createProjects = () => [
-  createSampleHome(createDetails(0, [0, 1], { phone: '555 0100' })),
+  createSampleHome(
+    createDetails(0, [0, 1], {
+      phone: '555 0100',
+      notes: 'Side door is open after 8. Move the piano first.',
+    }),
+  ),
   createLargeProject(
     2,
     createDetails(1, [3], {

@@ -9,7 +9,7 @@ export const PHOTO_ERROR_MESSAGES = {
   libraryFailed:
     'The photo is in the project, but could not be saved to your library.',
   libraryDenied:
-    'Autosave is off: Seamline isn’t allowed to add to your photo library. Photos are still kept in the project.',
+    'Autosave is off: no access to your photo library. Photos stay in the project.',
 };
 
 export function showPhotoError(errorCode, permissions) {

@@ -34,7 +34,7 @@ export const files = {
 
   hasFile: path => resolveFile(path).exists,
 
-  getSizeBytes: path => resolveFile(path).size,
+  getSizeBytes: path => resolveFile(path).size ?? 0,
 
   async readBytes(path) {
     return resolveFile(path).bytes();

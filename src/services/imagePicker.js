@@ -1,4 +1,21 @@
+import { Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
+
+import { files } from './files';
+
+/**
+ * Callers delete the picked files. The library copies only content URIs, so an
+ * Android gallery that answers with a file URI would lose its original.
+ */
+async function ensureTemporaryCopy({ uri }) {
+  if (Platform.OS === 'ios' || uri.startsWith(Paths.cache.uri)) {
+    return uri;
+  }
+  const copyUri = files.createTemporaryPath('picked-image');
+  await files.copyFile(uri, copyUri);
+  return copyUri;
+}
 
 export const imagePicker = {
   /**
@@ -16,6 +33,6 @@ export const imagePicker = {
         `launchImageLibrary failed with ${response.errorCode}: ${response.errorMessage}`,
       );
     }
-    return (response.assets ?? []).map(asset => asset.uri);
+    return Promise.all((response.assets ?? []).map(ensureTemporaryCopy));
   },
 };

@@ -2,7 +2,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import X from 'lucide-react-native/icons/x';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
+import AppText from '../AppText';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import { showError } from '../messages';
@@ -28,7 +29,7 @@ export default function ProjectMenuHeader({
   isUnreadable,
   onClose,
 }) {
-  const { phone, siteAddress } = project ?? {};
+  const { phone, siteAddress, notes } = project ?? {};
   return (
     <View style={styles.header}>
       <ProjectIdentity
@@ -43,6 +44,15 @@ export default function ProjectMenuHeader({
           />
         }
       />
+      {Boolean(notes) && (
+        <AppText
+          variant="caption"
+          color={colors.textSecondary}
+          numberOfLines={3}
+        >
+          {notes}
+        </AppText>
+      )}
       {Boolean(phone || siteAddress) && (
         <View style={styles.shortcuts}>
           {Boolean(phone) && (

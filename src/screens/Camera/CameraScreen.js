@@ -56,9 +56,7 @@ export default function CameraScreen({ navigation, route }) {
     <DarkScreen
       title={project.name}
       subtitle={
-        isAutosaveOn
-          ? 'Saves to the project and your library'
-          : 'Saves to the project'
+        isAutosaveOn ? 'Saves to project and library' : 'Saves to project'
       }
       action={
         <IconButton

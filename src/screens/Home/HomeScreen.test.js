@@ -228,3 +228,19 @@ test('Import names the cause when a file is not ours', async () => {
     screen.getByText('This isn’t a Seamline project or backup file.'),
   ).toBeOnTheScreen();
 });
+
+test('deleting the open project from the editor returns to Home', async () => {
+  const project = createLargeProject(1);
+  await renderScreen('editor', {
+    params: { projectId: project.id },
+    projects: [project],
+  });
+  await pressButton('Project menu');
+  await pressButton('Delete');
+
+  await pressButton('Delete project');
+
+  expect(
+    screen.getByText('No projects yet — tap + to start.'),
+  ).toBeOnTheScreen();
+});

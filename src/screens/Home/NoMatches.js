@@ -1,5 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useWindowDimensions } from 'react-native';
 import EmptyState from '../../components/EmptyState';
+
+// On a shorter phone the keyboard leaves room for the text only.
+const MIN_HEIGHT_FOR_ICON_PX = 700;
 
 function describeFilter(query, tagCount) {
   const conditions = [
@@ -11,9 +15,10 @@ function describeFilter(query, tagCount) {
 }
 
 export default function NoMatches({ query, tagCount, onClear }) {
+  const { height } = useWindowDimensions();
   return (
     <EmptyState
-      icon={SearchX}
+      icon={height >= MIN_HEIGHT_FOR_ICON_PX ? SearchX : undefined}
       title="No matches"
       message={describeFilter(query, tagCount)}
       actionLabel="Clear"

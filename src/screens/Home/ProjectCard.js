@@ -26,7 +26,8 @@ function ProjectCard({ summary, widthPx, onOpen, onOpenMenu }) {
     summary.tagIds,
   );
   const errorCode = useProjectsStore(state => state.errorCodesById[summary.id]);
-  const thumbnailSize = widthPx < NARROW_CARD_WIDTH_PX ? 64 : 84;
+  const isNarrow = widthPx < NARROW_CARD_WIDTH_PX;
+  const thumbnailSize = isNarrow ? 64 : 84;
   const textWidthPx =
     widthPx - thumbnailSize - 2 * spacing.md - sizes.touchTarget - spacing.xs;
 
@@ -69,7 +70,10 @@ function ProjectCard({ summary, widthPx, onOpen, onOpenMenu }) {
               </AppText>
               <AppText variant="caption" color={colors.textOnCard}>
                 {keepPhrasesTogether(
-                  `${describeProjectSize(summary, units)} · ${formatRecentDate(summary.updatedAt)}`,
+                  [
+                    describeProjectSize(summary, units),
+                    formatRecentDate(summary.updatedAt),
+                  ].join(isNarrow ? '\n' : ' · '),
                 )}
               </AppText>
             </>
