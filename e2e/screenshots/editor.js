@@ -98,6 +98,17 @@ async function captureClosingGap({ openApp, capture }) {
   await capture(app, 'closing-gap-sheet');
 }
 
+async function captureLevels({ openApp, capture }) {
+  const project = createSampleHome();
+  project.plan.levels.push({ id: 'upstairs', name: 'Upstairs' });
+  const app = await openApp({ projects: [project] });
+  await app.openProject(project.name);
+  await capture(app, 'levels');
+  await app.tapButton('Level: Ground floor');
+  await app.tapText('Upstairs');
+  await capture(app, 'empty-level');
+}
+
 async function captureLargeProject({ openApp, capture }) {
   const project = createLargeProject(150);
   const app = await openApp({
@@ -128,5 +139,6 @@ export default async function captureEditor(tools) {
   await captureSampleHome(tools);
   await captureFirstRooms(tools);
   await captureClosingGap(tools);
+  await captureLevels(tools);
   await captureLargeProject(tools);
 }

@@ -2,22 +2,11 @@ import { useContext, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { typography } from '../constants/theme';
-import { toLengthText } from '../domain/units/lengthText';
-import { parseLength } from '../domain/units/parseLength';
+import { describeInterpretation } from '../domain/units/describeInterpretation';
 import { useUnits } from '../hooks/useUnits';
 import FieldFrame from './form/FieldFrame';
 import FieldInput from './form/FieldInput';
 import { FormContext } from './form/formContext';
-
-/** Returns how `text` will be read, when that differs from how it is written. */
-function describeInterpretation(text, units, lengthKind) {
-  const { lengthMm } = parseLength(text, { units, lengthKind });
-  const formatted =
-    lengthMm === undefined
-      ? text
-      : toLengthText(lengthMm, { units, lengthKind });
-  return formatted === text ? undefined : `= ${formatted}`;
-}
 
 /**
  * A length as text, typed on the keypad that the enclosing Screen or Sheet docks.

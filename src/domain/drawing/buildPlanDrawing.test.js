@@ -14,6 +14,7 @@ import { doBoundsOverlap } from '../geometry/bounds';
 import { isPointInPolygon } from '../geometry/polygon';
 import { createProduct } from '../products/createProduct';
 import { assignProduct } from '../products/productEdits';
+import { setFirstCut } from '../rollPlan/firstCut';
 import { getRollPlans } from '../rollPlan/getRollPlans';
 import { buildPlanDrawing } from './buildPlanDrawing';
 import { getLabelBounds, listBoundsCorners } from './labelLayout';
@@ -43,13 +44,17 @@ function createRoomGrid(sizesMm) {
   );
 }
 
-function drawCarpet(options) {
+function createCarpetedPlan() {
   const bare = createPlan([createRectanglePoints(6000, 5000)]);
   const { plan } = assignProduct(bare, {
     product: createProduct({ name: 'Loop', type: 'carpet', rollWidthMm: 4000 }),
     roomIds: [bare.rooms[0].id],
     stairsIds: [],
   });
+  return plan;
+}
+
+function drawCarpet(options, plan = createCarpetedPlan()) {
   return draw(plan, { rollPlansByProductId: getRollPlans(plan), ...options });
 }
 
@@ -197,6 +202,17 @@ describe('roll goods', () => {
 
     expect(findShape(drawing, 'seams')).toBeDefined();
     expect(listTexts(drawing)).toEqual(expect.arrayContaining(['1', '2']));
+  });
+
+  test('the first cut has a star', () => {
+    const carpeted = createCarpetedPlan();
+    const productId = carpeted.products[0].id;
+    const { cuts } = getRollPlans(carpeted)[productId].rollPlan;
+    const cutId = cuts.find(cut => cut.number === 2).id;
+
+    const { plan } = setFirstCut(carpeted, { productId, cutId });
+
+    expect(listTexts(drawCarpet({}, plan))).toContain('★ 2');
   });
 
   test('hiding seams keeps the pile arrow', () => {

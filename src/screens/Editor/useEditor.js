@@ -4,7 +4,7 @@ import { GRID_SPACING_MM } from '../../domain/drawing/buildGridShape';
 import { getLevelBounds } from '../../domain/drawing/levelBounds';
 import { addTemplateRoom } from '../../domain/plan/addRoom';
 import { getOutlineDraftPoints } from '../../domain/plan/outlineDraft';
-import { findRemeasuredWallId } from '../../domain/selection/findRemeasuredWallId';
+import { findRemeasuredWallId } from '../../domain/editing/findRemeasuredWallId';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { useProGate } from '../../hooks/useProGate';
 import { useProject } from '../../hooks/useProject';

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { resolveSelection } from '../../domain/selection/resolveSelection';
+import { resolveSelection } from '../../domain/editing/resolveSelection';
 
 /**
  * What the editor shows: its level, selection, mode ('select', 'draw' or

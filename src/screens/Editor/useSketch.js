@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { showError } from '../../components/messages';
 import { addPolygonRoom } from '../../domain/plan/addRoom';
-import { addSketchCorner } from '../../domain/selection/addSketchCorner';
+import { addSketchCorner } from '../../domain/editing/addSketchCorner';
 import { useServices } from '../../hooks/useServices';
 
 const NO_POINTS = [];

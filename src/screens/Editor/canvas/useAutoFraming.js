@@ -8,7 +8,7 @@ import {
   revealBounds,
 } from '../../../domain/drawing/viewport';
 import { computeBounds } from '../../../domain/geometry/bounds';
-import { chooseViewport } from '../../../domain/selection/chooseViewport';
+import { chooseViewport } from '../../../domain/editing/chooseViewport';
 
 const CONTROLS_HEIGHT = 52;
 // Space around the plan for its dimensions, a wall's badge or an outline's handles.

@@ -7,7 +7,7 @@ import {
   buildSelectionMarks,
 } from '../../../domain/drawing/editingMarks';
 import { mergeDrawings } from '../../../domain/drawing/shapes';
-import { resolveSelection } from '../../../domain/selection/resolveSelection';
+import { resolveSelection } from '../../../domain/editing/resolveSelection';
 
 const FOCUSING_KINDS = ['wall', 'corner'];
 

@@ -4,10 +4,7 @@ import { convertToPlanPoint } from '../../../domain/drawing/viewport';
 import { CENTERLINE_OFFSET_MM } from '../../../domain/drawing/wallCenterline';
 import { subtractVectors } from '../../../domain/geometry/vector';
 import { hitTestPlan } from '../../../domain/plan/hitTestPlan';
-import {
-  dragTarget,
-  findDragTarget,
-} from '../../../domain/selection/dragEdits';
+import { dragTarget, findDragTarget } from '../../../domain/editing/dragEdits';
 
 const TAP_RADIUS = sizes.touchTarget / 2;
 const SNAP_RADIUS = 12;

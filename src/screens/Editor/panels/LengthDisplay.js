@@ -2,15 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Chip from '../../../components/Chip';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
-import { formatLength } from '../../../domain/units/formatLength';
-import { parseLength } from '../../../domain/units/parseLength';
+import { describeInterpretation } from '../../../domain/units/describeInterpretation';
 import { useUnits } from '../../../hooks/useUnits';
-
-function describeInterpretation(text, units) {
-  const { lengthMm } = parseLength(text, { units, lengthKind: 'room' });
-  const formatted = lengthMm ? formatLength(lengthMm, units) : text;
-  return formatted === text ? null : `= ${formatted}`;
-}
 
 /**
  * Shows the keypad's `text` and how it will be read. Before the first key it
@@ -27,7 +20,8 @@ export default function LengthDisplay({
   const units = useUnits();
   const isTyping = Boolean(text);
   const value = isTyping ? text : idleText;
-  const interpretation = isTyping && describeInterpretation(text, units);
+  const interpretation =
+    isTyping && describeInterpretation(text, units, 'room');
   const note = isTyping ? interpretation : flag?.label;
   return (
     <View

@@ -4,7 +4,7 @@ import SquareSquare from 'lucide-react-native/icons/square-square';
 import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import { listWallDoorways } from '../../../domain/plan/doorGeometry';
 import { listWallSegments } from '../../../domain/plan/walls';
-import { resolveSelection } from '../../../domain/selection/resolveSelection';
+import { resolveSelection } from '../../../domain/editing/resolveSelection';
 import { formatLength } from '../../../domain/units/formatLength';
 import { describeSelection } from '../panels/describeSelection';
 import { getWallFlag } from '../panels/roomFlags';

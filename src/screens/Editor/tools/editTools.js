@@ -11,7 +11,7 @@ import {
   mirrorRoom,
   rotateRoom,
 } from '../../../domain/plan/roomEdits';
-import { deleteSelection } from '../../../domain/selection/deleteSelection';
+import { deleteSelection } from '../../../domain/editing/deleteSelection';
 import { requireBoxedProduct, requireTargetRoom } from './availability';
 
 const editTargetRoom = (editor, edit) =>
