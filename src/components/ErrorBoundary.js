@@ -30,7 +30,10 @@ function RecoveryScreen({ onRetry }) {
   );
 }
 
-/** Replaces `children` after a render error, and mounts them afresh on request. */
+/**
+ * Replaces `children` after a render error: with `fallback`, or with a screen
+ * that mounts them afresh on request.
+ */
 export default class ErrorBoundary extends Component {
   state = { hasError: false };
 
@@ -43,10 +46,14 @@ export default class ErrorBoundary extends Component {
   }
 
   render() {
-    return this.state.hasError ? (
-      <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />
-    ) : (
-      this.props.children
+    const { children, fallback } = this.props;
+    if (!this.state.hasError) {
+      return children;
+    }
+    return (
+      fallback ?? (
+        <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />
+      )
     );
   }
 }

@@ -1,22 +1,6 @@
-import { Component } from 'react';
+import { View } from 'react-native';
+import ErrorBoundary from '../../components/ErrorBoundary';
 import { useServices } from '../../hooks/useServices';
-
-/** The canvas throws while rendering if it cannot create a GL context. */
-class CanvasErrorBoundary extends Component {
-  state = { hasError: false };
-
-  static getDerivedStateFromError() {
-    return { hasError: true };
-  }
-
-  componentDidCatch(error) {
-    this.props.onError(error);
-  }
-
-  render() {
-    return this.state.hasError ? null : this.props.children;
-  }
-}
 
 function LoadedCanvas({ onReady, ...contentProps }) {
   // Both load three, which is too slow to evaluate before it is needed.
@@ -29,10 +13,11 @@ function LoadedCanvas({ onReady, ...contentProps }) {
   );
 }
 
+/** The canvas throws while rendering if it cannot create a GL context. */
 export default function SceneCanvas({ onError, ...canvasProps }) {
   return (
-    <CanvasErrorBoundary onError={onError}>
+    <ErrorBoundary onError={onError} fallback={<View />}>
       <LoadedCanvas {...canvasProps} />
-    </CanvasErrorBoundary>
+    </ErrorBoundary>
   );
 }
