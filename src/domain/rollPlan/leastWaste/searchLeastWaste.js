@@ -15,10 +15,10 @@ const RANDOM_SEED = 20260101;
 // The pile directions share a round's evaluations. A direction enters the next
 // round only if its cost is below `maxCostRatio` times the best.
 const ROUNDS = [
-  { evaluationCount: 10000, startTemperatureMm: 300, maxCostRatio: 1.06 },
-  { evaluationCount: 20000, startTemperatureMm: 300, maxCostRatio: 1.02 },
-  { evaluationCount: 15000, startTemperatureMm: 200, maxCostRatio: 1 },
-  { evaluationCount: 5000, startTemperatureMm: 50, maxCostRatio: 1 },
+  { evaluationCount: 8000, startTemperatureMm: 300, maxCostRatio: 1.06 },
+  { evaluationCount: 16000, startTemperatureMm: 300, maxCostRatio: 1.02 },
+  { evaluationCount: 12000, startTemperatureMm: 200, maxCostRatio: 1 },
+  { evaluationCount: 4000, startTemperatureMm: 50, maxCostRatio: 1 },
 ];
 
 /** Returns the shared pile directions to try. A moved seam fixes its own. */
