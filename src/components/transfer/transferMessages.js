@@ -15,6 +15,12 @@ export const TRANSFER_ERROR_MESSAGES = {
     'The file is damaged. Download it again, or ask the sender for a new copy.',
   invalid:
     'The file holds project data that isn’t valid. Ask the sender to share it again.',
+  brokenReference:
+    'A plan in the file refers to a wall, level or product that it doesn’t have. Ask the sender to share it again.',
+  wallsCross:
+    'A room in the file has walls that cross. Ask the sender to share it again.',
+  impossibleSize:
+    'A plan in the file has an impossible size. Ask the sender to share it again.',
   newerVersion:
     'The file comes from a newer version of Seamline. Update the app to open it.',
   unsafePath:

@@ -1,5 +1,5 @@
 import { listProjectFilePaths } from '../../domain/project/filePaths';
-import { isPlanConsistent } from '../../domain/transfer/isPlanConsistent';
+import { findPlanDefect } from '../../domain/transfer/findPlanDefect';
 import { parseRecord } from '../records';
 import { manifestSchema, projectEntrySchema } from '../schemas/archiveSchema';
 import { catalogSchema } from '../schemas/catalogSchema';
@@ -65,8 +65,9 @@ async function readItem(zip, projectId) {
   if (project.id !== projectId) {
     throw new ArchiveError('invalid', `${entryName} has id ${project.id}`);
   }
-  if (!isPlanConsistent(project.plan)) {
-    throw new ArchiveError('invalid', `${entryName} has an inconsistent plan`);
+  const defect = findPlanDefect(project.plan);
+  if (defect) {
+    throw new ArchiveError(defect, `${entryName} has a plan with ${defect}`);
   }
   // Cut plans are a cache: one that fails validation is planned again.
   const cutPlans = Object.entries(entry.cutPlansByProductId)

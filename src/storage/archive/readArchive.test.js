@@ -158,12 +158,12 @@ test.each([
   ],
   [
     'a door in a missing wall',
-    'invalid',
+    'brokenReference',
     () => editProject(project => (project.plan.doors[0].wallId = 'missing')),
   ],
   [
     'a stairway a million km wide',
-    'invalid',
+    'impossibleSize',
     () => editProject(project => (project.plan.stairs[0].widthMm = 1e12)),
   ],
   ['a wrong checksum', 'damaged', () => patchImageHeader('crc', 1)],
