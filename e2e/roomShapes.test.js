@@ -55,3 +55,10 @@ test('a 1 m × 2 m island in a 4 m × 3 m room leaves 10.00 m²', async () => {
   await submitSheet(app, 'Add cut-out');
   await app.getText('1 room · 10.00 m²').waitFor();
 });
+
+test('typing 510 cm with the grid on gives 5100 mm', async () => {
+  const app = await openApp({ settings: { isGridVisible: true } });
+  await createProject(app, 'Harbor View');
+  await createRectangle(app, '510 cm', '3');
+  await getPlanLabel(app, '5100 mm').waitFor();
+});
