@@ -77,7 +77,10 @@ function frameLevel(
     return isOverviewScale(fitted.scale) && !isNewLevel ? viewport : fitted;
   }
   const bounds = getSelectionBounds(selection);
-  return getLongerSideMm(bounds) * fitted.scale >= MIN_SELECTION_SIZE_PX
+  const minSizePx = isOverviewScale(fitted.scale)
+    ? CLOSE_UP_SELECTION_SIZE_PX
+    : MIN_SELECTION_SIZE_PX;
+  return getLongerSideMm(bounds) * fitted.scale >= minSizePx
     ? fitted
     : zoomToSize(bounds, CLOSE_UP_SELECTION_SIZE_PX, screenBounds);
 }

@@ -16,8 +16,8 @@ const MARGINS = { plan: PLAN_MARGIN_PX, wall: 43, outline: 20 };
 // On a shorter canvas the room being entered passes between the controls.
 const MIN_CLEAR_HEIGHT = 260;
 const MAX_OUTLINE_SCALE = 0.06;
-// Sketching starts zoomed out by this share of the screen, to leave free space.
-const SKETCH_MARGIN_RATIO = 0.2;
+// Sketching starts with the plan in this share of the screen and the rest free.
+const SKETCH_PLAN_RATIO = 0.6;
 
 function getSubject({ mode, selection }) {
   if (mode === 'wallByWall') {
@@ -40,17 +40,14 @@ function computeScreenBounds({ width, height }, bottomInset, subject) {
   };
 }
 
-function frameSketch(levelBounds, screenBounds) {
-  const margin = (screenBounds.maxX - screenBounds.minX) * SKETCH_MARGIN_RATIO;
-  return fitViewport(
-    levelBounds,
-    {
-      ...screenBounds,
-      maxX: screenBounds.maxX - 2 * margin,
-      maxY: screenBounds.maxY - 2 * margin,
-    },
-    MAX_OUTLINE_SCALE,
-  );
+function frameSketch(levelBounds, { minX, minY, maxX, maxY }) {
+  const planBounds = {
+    minX,
+    minY,
+    maxX: minX + (maxX - minX) * SKETCH_PLAN_RATIO,
+    maxY: minY + (maxY - minY) * SKETCH_PLAN_RATIO,
+  };
+  return fitViewport(levelBounds, planBounds, MAX_OUTLINE_SCALE);
 }
 
 /**
