@@ -6,7 +6,9 @@ import { createBrowserMediaServices } from './browser/createBrowserMediaServices
 import { createBrowserReportServices } from './browser/createBrowserReportServices';
 import { createPreview } from './browser/createPreview';
 import { installBackButton } from './browser/installBackButton';
+import { installFontScale } from './browser/installFontScale';
 import { installGhostClickGuard } from './browser/installGhostClickGuard';
+import { installKeyboardEvents } from './browser/installKeyboardEvents';
 import { installOfflineSwitch } from './browser/installOfflineSwitch';
 import ControlPanel from './controlPanel/ControlPanel';
 import { createEmulatorServices } from './createEmulatorServices';
@@ -39,6 +41,7 @@ async function startPreview() {
     mountApp,
     unmountApp: () => appRoot.unmount(),
     pressBack: installBackButton(),
+    setKeyboardVisible: installKeyboardEvents(),
   });
   mountApp();
 
@@ -52,4 +55,5 @@ async function startPreview() {
 }
 
 installGhostClickGuard();
+installFontScale(window.previewFontScale ?? 1);
 window.previewReady = startPreview();

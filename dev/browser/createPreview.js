@@ -36,7 +36,13 @@ async function writeAccountData(
  * written through separate stores while the app is unmounted, so the app has
  * no entry point for it.
  */
-export function createPreview({ services, mountApp, unmountApp, pressBack }) {
+export function createPreview({
+  services,
+  mountApp,
+  unmountApp,
+  pressBack,
+  setKeyboardVisible,
+}) {
   const { keyValueStore } = services;
 
   async function requireAccountId() {
@@ -59,6 +65,7 @@ export function createPreview({ services, mountApp, unmountApp, pressBack }) {
   return {
     services,
     pressBack,
+    setKeyboardVisible,
 
     setOffline: isOffline => services.network.controls.setOnline(!isOffline),
 

@@ -73,6 +73,7 @@ function createDriver(page, touchInput) {
 export async function openApp({
   viewport = 'phone',
   pixelRatio = 1,
+  fontScale = 1,
   locale = 'en-US',
   isSignedIn = true,
   isPro = false,
@@ -91,6 +92,7 @@ export async function openApp({
     isMobile: true,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await context.addInitScript(`window.previewFontScale = ${fontScale};`);
   const page = await context.newPage();
   const errors = collectErrors(page);
   openSessions.push({ context, errors });
