@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { typography } from '../constants/theme';
 import { describeInterpretation } from '../domain/units/describeInterpretation';
@@ -72,6 +72,14 @@ export default function LengthField({
     });
   }, [form, isActive, hasTyped, value, nextInputRef]);
 
+  function handleFocus() {
+    // Android keeps the previous field's keyboard open, below the keypad.
+    if (Platform.OS === 'android' && Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+    form.setState({ activeFrameRef: frameRef });
+  }
+
   return (
     <FieldFrame
       ref={frameRef}
@@ -91,7 +99,7 @@ export default function LengthField({
         {...inputProps}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => form.setState({ activeFrameRef: frameRef })}
+        onFocus={handleFocus}
         style={typography.measurement}
       />
     </FieldFrame>

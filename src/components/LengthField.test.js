@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { renderComponent } from '../../test/renderApp';
 import LengthField from './LengthField';
 import Screen from './Screen';
@@ -34,4 +35,14 @@ test('the field shows how a bare number is read', async () => {
 test('Done closes the keypad', async () => {
   await pressKeys(['Done']);
   expect(screen.queryByLabelText('Length keypad')).toBeNull();
+});
+
+test('the keypad replaces an open Android keyboard', async () => {
+  await renderComponent(<WidthForm />);
+  const platformProperty = jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  fireEvent(screen.getByLabelText('Width'), 'focus');
+  platformProperty.restore();
+  expect(dismissSpy).toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { advanceTime, renderComponent } from '../../test/renderApp';
 import Sheet from './Sheet';
 
@@ -34,5 +35,18 @@ test('Keep editing leaves a sheet with changes open', async () => {
 test('Discard closes a sheet with changes', async () => {
   const onClose = await pressClose({ hasUnsavedChanges: true });
   await pressButton('Discard');
+  expect(onClose).toHaveBeenCalled();
+});
+
+test('opening a sheet dismisses the keyboard that would cover it', async () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await renderComponent(<Sheet isVisible title="Rename" onClose={jest.fn()} />);
+  expect(dismissSpy).toHaveBeenCalled();
+});
+
+test('the VoiceOver escape gesture closes a sheet', async () => {
+  const onClose = jest.fn();
+  await renderComponent(<Sheet isVisible title="Rename" onClose={onClose} />);
+  fireEvent(screen.getByLabelText('Rename'), 'accessibilityEscape');
   expect(onClose).toHaveBeenCalled();
 });

@@ -26,6 +26,8 @@ export const SCREENS = [
     name: ROUTES.photoViewer,
     getComponent: () =>
       require('../screens/PhotoViewer/PhotoViewerScreen').default,
+    // iOS 26 swipes back from anywhere, and a swipe right shows the previous photo.
+    options: { gestureEnabled: false },
   },
   {
     name: ROUTES.camera,
@@ -103,6 +105,8 @@ export const SCREENS = [
     name: ROUTES.toolbarSettings,
     getComponent: () =>
       require('../screens/ToolbarSettings/ToolbarSettingsScreen').default,
+    // A swipe right closes a row, so iOS 26 swipes back only from the edge.
+    options: { fullScreenGestureEnabled: false },
   },
   {
     name: ROUTES.cutSheet,

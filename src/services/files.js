@@ -1,3 +1,6 @@
+// expo-file-system joins paths by assigning `URL.pathname`. React Native's URL
+// ignores the assignment, so every path would resolve to its base directory.
+import 'react-native-url-polyfill/auto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { createId } from '../utils/createId';

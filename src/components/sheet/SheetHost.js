@@ -58,6 +58,8 @@ export default function SheetHost({ children }) {
         <View
           key={sheet.key}
           aria-hidden={sheet !== topSheet}
+          // If flattened, the library's zIndex would cover the flash messages.
+          collapsable={false}
           style={StyleSheet.absoluteFill}
         >
           <SheetView

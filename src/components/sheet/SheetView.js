@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import {
   colors,
@@ -59,6 +59,8 @@ export default function SheetView({
 
   useEffect(() => {
     if (isOpen) {
+      // The library avoids only a keyboard that opens after the sheet has mounted.
+      Keyboard.dismiss();
       sheetRef.current.show();
     } else {
       sheetRef.current.hide();
@@ -94,6 +96,8 @@ export default function SheetView({
           <View
             role="dialog"
             aria-label={title}
+            collapsable={false}
+            onAccessibilityEscape={() => onClose()}
             style={[styles.dialog, !isOpen && styles.closing]}
           >
             {header ?? (
