@@ -4,12 +4,12 @@ import EmptyState from '../components/EmptyState';
 import { PROJECT_ERROR_MESSAGES } from '../components/projectErrorMessages';
 import Screen from '../components/Screen';
 import { useProject } from '../hooks/useProject';
-import { useProjectsStore } from '../hooks/useStores';
+import { useRollPlansStore } from '../hooks/useStores';
 
 /** Renders `children` once the project is in memory. */
 export default function ProjectLoader({ projectId, children }) {
   const project = useProject(projectId);
-  const loadProject = useProjectsStore(projects => projects.loadProject);
+  const loadProject = useRollPlansStore(state => state.loadProjectWithCuts);
   const [errorCode, setErrorCode] = useState(undefined);
 
   const load = useCallback(() => {

@@ -94,9 +94,15 @@ export function createProjectsStore({
         return { project: getLoadedProject(projectId) ?? record };
       },
 
-      /** Like `readProject`, and keeps the project in `projectsById`. */
-      async loadProject(projectId) {
+      /**
+       * Like `readProject`, and keeps the project in `projectsById`.
+       * `loadRelatedRecords(project)` is awaited before the project shows there.
+       */
+      async loadProject(projectId, loadRelatedRecords) {
         const result = await get().readProject(projectId);
+        if (result.project && !getLoadedProject(projectId)) {
+          await loadRelatedRecords?.(result.project);
+        }
         if (result.project && !getLoadedProject(projectId)) {
           set(({ projectsById }) => ({
             projectsById: { ...projectsById, [projectId]: result.project },

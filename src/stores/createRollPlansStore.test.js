@@ -77,6 +77,33 @@ test('after a restart the stored result is used without a search', async () => {
   expect(await resolveAfterRestart(job)).toEqual(before);
 });
 
+test('a reopened project has its stored result as soon as it shows', async () => {
+  const { id, actions, stores } = await openProject(LEAST_WASTE);
+  await actions.resolveRollPlans(id);
+  const { projects, rollPlans } = await createTestStores({
+    services: stores.services,
+  });
+  let firstResults;
+  projects.subscribe(() => {
+    firstResults ??= { ...rollPlans.getState().resultsByProjectId[id] };
+  });
+
+  await rollPlans.getState().loadProjectWithCuts(id);
+
+  expect(firstResults.carpet.totalLengthMm).toBe(3075);
+});
+
+test('a stored result whose total is not the sum of its cuts is searched again', async () => {
+  const job = await openProject(LEAST_WASTE);
+  await job.actions.resolveRollPlans(job.id);
+  const key = getResultKey(job.id, 'carpet');
+  const stored = await job.stores.storage.read(key);
+  await job.stores.storage.commit({ [key]: { ...stored, totalLengthMm: 307 } });
+
+  const { carpet } = await resolveAfterRestart(job);
+  expect(carpet.rollPlan.totalLengthMm).toBe(3075);
+});
+
 test('a stored result that lacks a room is searched again', async () => {
   const job = await openProject(LEAST_WASTE);
   await job.actions.resolveRollPlans(job.id);

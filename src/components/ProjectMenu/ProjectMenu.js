@@ -10,17 +10,19 @@ import ProjectTagsSheet from './ProjectTagsSheet';
 import ShareProjectSheet from './ShareProjectSheet';
 
 function OpenProjectMenu({ summary, onClose, onDuplicated }) {
-  const { loadProject, updateProject } = useStores().projects.getState();
+  const { projects, rollPlans } = useStores();
+  const { updateProject } = projects.getState();
+  const { loadProjectWithCuts } = rollPlans.getState();
   const project = useProject(summary.id);
   const errorCode = useProjectsStore(state => state.errorCodesById[summary.id]);
   const [page, setPage] = useState('actions');
   const showActions = () => setPage('actions');
 
   useEffect(() => {
-    loadProject(summary.id).catch(() =>
+    loadProjectWithCuts(summary.id).catch(() =>
       showError(PROJECT_ERROR_MESSAGES.readFailed),
     );
-  }, [loadProject, summary.id]);
+  }, [loadProjectWithCuts, summary.id]);
 
   function saveDetails(details) {
     updateProject(project.id, current => ({ ...current, ...details }));

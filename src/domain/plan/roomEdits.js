@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
 import { createId } from '../../utils/createId';
 import { getBoundsCenter } from '../geometry/bounds';
 import { rotatePoint } from '../geometry/vector';
+import { transformRoomRollOptions } from '../rollPlan/rollOptions';
 import { addRoom, createRoomName } from './addRoom';
 import { createWall, reverseOutline } from './createRoom';
 import { listRoomDoorways } from './doorGeometry';
@@ -52,7 +53,11 @@ export const rotateRoom = defineRoomEdit(
       point => rotatePoint(point, center, angleRad),
       previousRad => (previousRad + angleRad) % Math.PI,
     );
-    return replaceRoom(plan, rotated);
+    const rollOptions = transformRoomRollOptions(
+      room,
+      previousRad => (previousRad + angleRad) % (2 * Math.PI),
+    );
+    return replaceRoom(plan, { ...rotated, rollOptions });
   },
 );
 
@@ -75,9 +80,15 @@ export const mirrorRoom = defineRoomEdit((plan, room) => {
       hinge: OPPOSITE_HINGE[door.hinge],
     };
   });
+  // A seam is measured from the left of its direction, which a mirror swaps.
+  const rollOptions = transformRoomRollOptions(
+    room,
+    angleRad => Math.PI - angleRad,
+    angleRad => -angleRad,
+  );
   return replaceRoom(
     plan,
-    { ...mirrored, ...reverseOutline(mirrored) },
+    { ...mirrored, ...reverseOutline(mirrored), rollOptions },
     { doors },
   );
 });

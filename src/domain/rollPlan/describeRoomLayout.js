@@ -109,6 +109,7 @@ function describeSeamPosition({ bounds }, span, pieces, rules) {
   return {
     offsetMm: seamAcrossMm - bounds.minY,
     edgeWidthMm: span.edgeWidthMm,
+    innerWidthsMm: Array(span.stripCount - 2).fill(rules.stripPitchMm),
     ...getSeamOffsetRange(span, rules, rules.minFillWidthMm),
   };
 }

@@ -3,7 +3,7 @@ import { createStairsPieces } from './pieces';
 import { resolveRollRules } from './rollRules';
 
 /** Increment when the search can return another plan for the same input. */
-const PLANNER_VERSION = 4;
+const PLANNER_VERSION = 5;
 
 /** Returns 64 bits from two multiplicative hashes, in base 36. */
 function hashValue(value) {

@@ -77,7 +77,7 @@ export function measurePiece(region, { phaseMm, isSeamed }, rules) {
 }
 
 /** Returns each item's rank by descending size; near ties keep their order. */
-function rankBySize(items, getSize) {
+export function rankBySize(items, getSize) {
   const sorted = [...items].sort(
     (a, b) => Math.round(getSize(b)) - Math.round(getSize(a)),
   );

@@ -26,6 +26,11 @@ export function isSameDirection(firstAngleRad, secondAngleRad) {
   return isNearMultiple(firstAngleRad - secondAngleRad, 2 * Math.PI);
 }
 
+/** True for the same direction and for its opposite. */
+export function isSameAxis(firstAngleRad, secondAngleRad) {
+  return isNearMultiple(firstAngleRad - secondAngleRad, Math.PI);
+}
+
 /** Returns the walls, longest first, with collinear neighbors merged. */
 function listWalls(room) {
   const vertices = removeRedundantVertices(room.wallVertices ?? room.vertices);

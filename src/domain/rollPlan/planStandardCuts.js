@@ -5,7 +5,7 @@ import {
   createRoomPieces,
   createStairsPieces,
 } from './pieces';
-import { isSameDirection, listLongestWallAngles } from './pileDirections';
+import { isSameAxis, listLongestWallAngles } from './pileDirections';
 import { orientRoom } from './pileFrame';
 import { EPSILON_MM, resolveRollRules } from './rollRules';
 import {
@@ -22,7 +22,7 @@ function listPileAngles(room, productAngleRad) {
   }
   const anglesRad = listLongestWallAngles(room);
   const seamAngleRad = anglesRad.find(
-    angleRad => room.seam && isSameDirection(room.seam.pileAngleRad, angleRad),
+    angleRad => room.seam && isSameAxis(room.seam.pileAngleRad, angleRad),
   );
   return seamAngleRad === undefined ? anglesRad : [seamAngleRad];
 }

@@ -20,7 +20,7 @@ export function getProductRollOptions(product) {
 
 /**
  * `seam` is `{ pileAngleRad, offsetMm }`: the first seam's distance from the
- * room's edge, which applies only while the pile runs in that direction.
+ * room's edge, which applies only while the pile runs along that axis.
  */
 export function getRoomRollOptions(room) {
   return { ...DEFAULT_ROOM_OPTIONS, ...room.rollOptions };
@@ -52,4 +52,28 @@ export function setProductRollOptions(plan, { productId, changes }) {
 
 export function setRoomRollOptions(plan, { roomId, changes }) {
   return updateRollOptions(plan, 'rooms', roomId, getRoomRollOptions, changes);
+}
+
+/**
+ * Returns the room's `rollOptions` with `transformPileAngle` and
+ * `transformSeamAngle` applied to the directions that the user has set.
+ */
+export function transformRoomRollOptions(
+  room,
+  transformPileAngle,
+  transformSeamAngle = transformPileAngle,
+) {
+  if (room.rollOptions === null) {
+    return null;
+  }
+  const { pileAngleRad, seam } = getRoomRollOptions(room);
+  return {
+    ...room.rollOptions,
+    pileAngleRad:
+      pileAngleRad === null ? null : transformPileAngle(pileAngleRad),
+    seam: seam && {
+      ...seam,
+      pileAngleRad: transformSeamAngle(seam.pileAngleRad),
+    },
+  };
 }

@@ -1,7 +1,7 @@
 // A room's strips lie on a grid of cells, each `stripPitchMm` wide, so the
 // offset of the first seam from the room's edge fixes every other seam.
 import { computeBounds } from '../geometry/bounds';
-import { isSameDirection } from './pileDirections';
+import { isSameAxis, isSameDirection } from './pileDirections';
 import { clipEdges } from './pileFrame';
 import {
   DEFAULT_TRIM_MM,
@@ -41,16 +41,17 @@ export function getSeamOffsetRange({ edgeWidthMm }, rules, minWidthMm) {
   return { minOffsetMm: edgeWidthMm - maxOffsetMm, maxOffsetMm };
 }
 
-/** Returns the user's seam offset if it was set for this direction, or null. */
+/** Returns the user's seam offset if it was set along this axis, or null. */
 export function getFixedSeamOffset({ room, pileAngleRad }, span, rules) {
-  if (!room.seam || !isSameDirection(room.seam.pileAngleRad, pileAngleRad)) {
+  if (!room.seam || !isSameAxis(room.seam.pileAngleRad, pileAngleRad)) {
     return null;
   }
+  // The opposite direction measures from the room's opposite edge.
+  const offsetMm = isSameDirection(room.seam.pileAngleRad, pileAngleRad)
+    ? room.seam.offsetMm
+    : span.edgeWidthMm - room.seam.offsetMm;
   const range = getSeamOffsetRange(span, rules, rules.minFillWidthMm);
-  return Math.min(
-    range.maxOffsetMm,
-    Math.max(range.minOffsetMm, room.seam.offsetMm),
-  );
+  return Math.min(range.maxOffsetMm, Math.max(range.minOffsetMm, offsetMm));
 }
 
 /**

@@ -13,6 +13,7 @@ import {
   getRoomRollOptions,
   setRoomRollOptions,
 } from '../../domain/rollPlan/rollOptions';
+import { moveSeam, swapFillSide } from '../../domain/rollPlan/seamEdits';
 import { formatCutLength } from '../../domain/units/formatLength';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { useUnits } from '../../hooks/useUnits';
@@ -60,15 +61,15 @@ export default function RoomLayoutSheet({ sheet, layout, onClose }) {
 
   const changeOptions = changes =>
     applyEdit(current => setRoomRollOptions(current, { roomId, changes }));
-  const moveSeam = offsetMm =>
-    changeOptions({ seam: { pileAngleRad, offsetMm } });
   const turnPile = choice =>
     changeOptions({
       pileAngleRad:
         choice === null ? null : listQuarterTurns(pileAngleRad)[choice],
       seam: null,
     });
-  const formik = useSeamForm(seamPosition, moveSeam);
+  const formik = useSeamForm(seamPosition, offsetMm =>
+    applyEdit(current => moveSeam(current, { layout, offsetMm })),
+  );
   const total = formatCutLength(rollPlan.totalLengthMm, units);
 
   return (
@@ -115,7 +116,9 @@ export default function RoomLayoutSheet({ sheet, layout, onClose }) {
           formik={formik}
           isDisabled={isOptimizing}
           isMoved={options.seam !== null}
-          onMoveSeam={moveSeam}
+          onSwapFillSide={() =>
+            applyEdit(current => swapFillSide(current, { layout }))
+          }
           onResetSeam={() => changeOptions({ seam: null })}
         />
       )}

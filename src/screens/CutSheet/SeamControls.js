@@ -13,11 +13,11 @@ export default function SeamControls({
   formik,
   isDisabled,
   isMoved,
-  onMoveSeam,
+  onSwapFillSide,
   onResetSeam,
 }) {
   const units = useUnits();
-  const { offsetMm, edgeWidthMm, minOffsetMm, maxOffsetMm } = seamPosition;
+  const { minOffsetMm, maxOffsetMm } = seamPosition;
   const [min, max] = [minOffsetMm, maxOffsetMm].map(limitMm =>
     formatLength(limitMm, units),
   );
@@ -33,7 +33,7 @@ export default function SeamControls({
           icon={ArrowLeftRight}
           title="Put the fill on the other side"
           isDisabled={isDisabled}
-          onPress={() => onMoveSeam(edgeWidthMm - offsetMm)}
+          onPress={onSwapFillSide}
         />
         {isMoved && (
           <ListRow

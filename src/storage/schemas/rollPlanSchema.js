@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { sumLengths } from '../../domain/rollPlan/cuts';
+import { EPSILON_MM } from '../../domain/rollPlan/rollRules';
 import {
   allowNull,
   countField,
@@ -56,7 +58,7 @@ const pieceSchema = v.union([
   v.object({ ...pieceFields, stairsId: idField, kind: v.string() }),
 ]);
 
-export const searchResultSchema = v.object({
+const searchResultFieldsSchema = v.object({
   schemaVersion: schemaVersionField,
   inputHash: v.string(),
   totalLengthMm: positiveField,
@@ -72,3 +74,11 @@ export const searchResultSchema = v.object({
     v.nonEmpty(),
   ),
 });
+
+export const searchResultSchema = v.pipe(
+  searchResultFieldsSchema,
+  v.check(
+    ({ cuts, totalLengthMm }) =>
+      Math.abs(sumLengths(cuts) - totalLengthMm) < EPSILON_MM,
+  ),
+);

@@ -1,5 +1,5 @@
 import { sumLengths } from '../cuts';
-import { findGridAngles, isSameDirection } from '../pileDirections';
+import { findGridAngles, isSameAxis } from '../pileDirections';
 import { resolveRollRules } from '../rollRules';
 import { anneal } from './anneal';
 import { createRandom } from './createRandom';
@@ -34,7 +34,7 @@ function* listPileAngles({ rooms, pileAngleRad = null }) {
   ]);
   const seamAnglesRad = anglesRad.filter(angleRad =>
     freeRooms.some(
-      ({ seam }) => seam && isSameDirection(seam.pileAngleRad, angleRad),
+      ({ seam }) => seam && isSameAxis(seam.pileAngleRad, angleRad),
     ),
   );
   return seamAnglesRad.length > 0 ? seamAnglesRad : anglesRad;
