@@ -45,7 +45,11 @@ export function createFakeBilling({ auth, backend }) {
       return behavior === 'noPlans' ? [] : PLANS;
     },
     async purchase(planId) {
+      const buyerId = accountId;
       await simulateStoreRequest();
+      if (accountId !== buyerId) {
+        throw createCodedError('billing/failed', `${buyerId} has signed out.`);
+      }
       if (behavior === 'cancel') {
         throw createCodedError('billing/canceled', 'The user canceled.');
       }

@@ -1,3 +1,15 @@
+const MAX_VALUE_BYTES = 2 * 2 ** 20;
+
+/** Android refuses to read a row that is larger than its cursor window. */
+function assertReadableSize(text) {
+  if (
+    text?.length > MAX_VALUE_BYTES / 3 &&
+    new Blob([text]).size > MAX_VALUE_BYTES
+  ) {
+    throw new Error('Row too big to fit into CursorWindow');
+  }
+}
+
 function createMemoryStore() {
   const textsByKey = new Map();
   return {
@@ -12,7 +24,7 @@ function createMemoryStore() {
   };
 }
 
-/** Adds write failures to `store`, which is in memory by default. */
+/** Adds Android's value limit and write failures to `store`, which is in memory by default. */
 export function createFakeKeyValueStore(store = createMemoryStore()) {
   let remainingWriteCount = Infinity;
 
@@ -25,7 +37,11 @@ export function createFakeKeyValueStore(store = createMemoryStore()) {
   }
 
   return {
-    getMany: keys => store.getMany(keys),
+    async getMany(keys) {
+      const textsByKey = await store.getMany(keys);
+      Object.values(textsByKey).forEach(assertReadableSize);
+      return textsByKey;
+    },
     getAllKeys: () => store.getAllKeys(),
     getItem: async key => (await store.getMany([key]))[key],
     setMany: entries => runWrite(() => store.setMany(entries)),

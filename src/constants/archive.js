@@ -17,7 +17,7 @@ export const ARCHIVE_LIMITS = {
   tagCount: 1000,
   entryCount: 100000,
   directoryBytes: 32 * BYTES_PER_MB,
-  jsonEntryBytes: 8 * BYTES_PER_MB,
+  jsonEntryBytes: 16 * BYTES_PER_MB,
   totalJsonBytes: 128 * BYTES_PER_MB,
   imageBytes: 50 * BYTES_PER_MB,
 };

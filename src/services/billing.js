@@ -11,7 +11,8 @@ import { createCodedError } from '../utils/createCodedError';
  * @typedef {object} BillingService
  * @property {() => Promise<Plan[]>} getPlans Empty when nothing is on sale.
  * @property {(planId: string) => Promise<ProStatus>} purchase Rejects with the
- *   code `billing/canceled` when the user backs out.
+ *   code `billing/canceled` when the user backs out. It must not send the receipt
+ *   once another account has signed in, which would bind it to that account.
  * @property {() => Promise<ProStatus>} restore
  * @property {() => Promise<ProStatus>} getStatus
  */

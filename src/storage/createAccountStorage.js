@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { createChunkedStore } from './createChunkedStore';
 
 export const RETRY_DELAY_MS = 3000;
 
@@ -13,12 +14,19 @@ function parseStoredText(text) {
 
 /**
  * JSON storage for one account. Reads and writes run in the order of the calls.
- * `status` is a store whose `hasUnsavedChanges` is true after a failed `save`.
+ * `status` is a store whose `hasUnsavedChanges` is true after a failed `save`,
+ * and whose `hasDamagedRecord` is set by `readAccountRecord`.
+ * It accepts no new write after `dispose`: work that outlives a sign-out would
+ * overwrite the edits of the account's next session with stale values.
  */
 export function createAccountStorage({ keyValueStore, accountId }) {
+  const chunkedStore = createChunkedStore(keyValueStore);
   const keyPrefix = `${accountId}/`;
   const toStoreKey = key => keyPrefix + key;
-  const status = createStore(() => ({ hasUnsavedChanges: false }));
+  const status = createStore(() => ({
+    hasUnsavedChanges: false,
+    hasDamagedRecord: false,
+  }));
   const unsavedValues = new Map();
   let lastOperation = Promise.resolve();
   let retryTimer = null;
@@ -30,8 +38,14 @@ export function createAccountStorage({ keyValueStore, accountId }) {
     return result;
   }
 
+  function enqueueTransaction(operation) {
+    return isDisposed
+      ? Promise.reject(new Error(`Storage of ${accountId} is disposed`))
+      : enqueue(operation);
+  }
+
   function writeEntries(entries) {
-    return keyValueStore.setMany(
+    return chunkedStore.setMany(
       Object.fromEntries(
         entries.map(([key, value]) => [toStoreKey(key), JSON.stringify(value)]),
       ),
@@ -72,6 +86,9 @@ export function createAccountStorage({ keyValueStore, accountId }) {
 
   /** Writes at once. After a failure the values stay in memory and are retried. */
   function save(valuesByKey) {
+    if (isDisposed) {
+      return Promise.resolve();
+    }
     for (const [key, value] of Object.entries(valuesByKey)) {
       unsavedValues.set(key, value);
     }
@@ -83,7 +100,7 @@ export function createAccountStorage({ keyValueStore, accountId }) {
     const supersededEntries = [...unsavedValues].filter(
       ([key]) => key in valuesByKey,
     );
-    return enqueue(async () => {
+    return enqueueTransaction(async () => {
       await writeEntries(Object.entries(valuesByKey));
       forgetUnsavedEntries(supersededEntries);
     });
@@ -91,8 +108,8 @@ export function createAccountStorage({ keyValueStore, accountId }) {
 
   /** Removes all keys in one transaction, or rejects and removes none. */
   function remove(keys) {
-    return enqueue(async () => {
-      await keyValueStore.removeMany(keys.map(toStoreKey));
+    return enqueueTransaction(async () => {
+      await chunkedStore.removeMany(keys.map(toStoreKey));
       forgetUnsavedEntries(keys.map(key => [key, unsavedValues.get(key)]));
     });
   }
@@ -100,7 +117,7 @@ export function createAccountStorage({ keyValueStore, accountId }) {
   /** Resolves to the values in the order of `keys`, with null for a missing key. */
   function readMany(keys) {
     return enqueue(async () => {
-      const textsByKey = await keyValueStore.getMany(keys.map(toStoreKey));
+      const textsByKey = await chunkedStore.getMany(keys.map(toStoreKey));
       return keys.map(
         key =>
           unsavedValues.get(key) ??
@@ -116,7 +133,7 @@ export function createAccountStorage({ keyValueStore, accountId }) {
 
   function listKeys(prefix = '') {
     return enqueue(async () => {
-      const storedKeys = (await keyValueStore.getAllKeys())
+      const storedKeys = (await chunkedStore.getAllKeys())
         .filter(storeKey => storeKey.startsWith(keyPrefix))
         .map(storeKey => storeKey.slice(keyPrefix.length));
       return [...new Set([...storedKeys, ...unsavedValues.keys()])].filter(

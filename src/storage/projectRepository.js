@@ -6,35 +6,45 @@ import { parseRecord, readRecord } from './records';
 import { projectSchema } from './schemas/projectSchema';
 import { summarySchema } from './schemas/summarySchema';
 
-const SUMMARY_KEY_PREFIX = 'summary/';
+const SUMMARY_KEY = /^summary\/([^/]+)$/;
+const RECORD_KEY = /^project\/([^/]+)\/record$/;
 
 /** Every key of a project except its summary starts with this prefix. */
 export const getProjectKeyPrefix = projectId => `project/${projectId}/`;
 const getRecordKey = projectId => `${getProjectKeyPrefix(projectId)}record`;
-const getSummaryKey = projectId => SUMMARY_KEY_PREFIX + projectId;
+const getSummaryKey = projectId => `summary/${projectId}`;
 
 export function readProject(storage, projectId) {
   return readRecord(storage, getRecordKey(projectId), projectSchema);
 }
 
+/** Lists every project that has a summary or a record, so that losing one hides nothing. */
+async function listProjectIds(storage) {
+  const matches = (await storage.listKeys()).map(
+    key => SUMMARY_KEY.exec(key) ?? RECORD_KEY.exec(key),
+  );
+  return [
+    ...new Set(matches.filter(Boolean).map(([, projectId]) => projectId)),
+  ];
+}
+
 /**
- * Reads every summary. An invalid one is rebuilt from its project record. If
- * that is invalid too, both stay untouched and the id is in `errorCodesById`.
+ * Reads every summary. An invalid or missing one is rebuilt from its project
+ * record. If that fails too, both stay untouched and the id is in `errorCodesById`.
  */
 export async function readSummaries(storage) {
-  const keys = await storage.listKeys(SUMMARY_KEY_PREFIX);
-  const values = await storage.readMany(keys);
+  const projectIds = await listProjectIds(storage);
+  const values = await storage.readMany(projectIds.map(getSummaryKey));
   const summaries = values.map(
     value => parseRecord(value, summarySchema).record,
   );
   const errorCodesById = {};
-  for (const [index, key] of keys.entries()) {
-    if (!summaries[index]) {
-      const projectId = key.slice(SUMMARY_KEY_PREFIX.length);
+  for (const [index, projectId] of projectIds.entries()) {
+    if (summaries[index]?.id !== projectId) {
       const { record, errorCode } = await readProject(storage, projectId);
       if (record) {
         summaries[index] = summarizeProject(record);
-        storage.save({ [key]: summaries[index] });
+        storage.save({ [getSummaryKey(projectId)]: summaries[index] });
       } else {
         summaries[index] = createUnreadableSummary(projectId);
         errorCodesById[projectId] = errorCode;

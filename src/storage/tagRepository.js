@@ -5,8 +5,8 @@ import { tagsSchema } from './schemas/tagsSchema';
 const TAGS_KEY = 'tags';
 
 export async function readTags(storage) {
-  const record = await readAccountRecord(storage, TAGS_KEY, tagsSchema);
-  return record?.tags ?? [];
+  const { tags = [] } = await readAccountRecord(storage, TAGS_KEY, tagsSchema);
+  return tags;
 }
 
 export const toTagsRecord = tags => ({ schemaVersion: SCHEMA_VERSION, tags });

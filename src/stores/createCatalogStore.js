@@ -27,14 +27,14 @@ export function createCatalogStore({ storage, settings }) {
       isCustomized: false,
 
       async load() {
-        const record = await readAccountRecord(
+        const { products } = await readAccountRecord(
           storage,
           CATALOG_KEY,
           catalogSchema,
         );
         set({
-          products: record?.products ?? [],
-          isCustomized: record !== null,
+          products: products ?? [],
+          isCustomized: products !== undefined,
         });
         showStarterProducts();
         unsubscribeFromSettings ??= settings.subscribe((current, previous) => {

@@ -26,7 +26,7 @@ export function createEntitlementStore({ services, storage, projects }) {
       const hasOrHadPlan =
         entitlement.proExpiresAt ?? get().entitlement.proExpiresAt;
       set({ entitlement });
-      if (hasOrHadPlan && !isDisposed) {
+      if (hasOrHadPlan) {
         const record = { schemaVersion: SCHEMA_VERSION, ...entitlement };
         // Only a cache: the next refresh replaces a write that failed.
         storage.commit({ [ENTITLEMENT_KEY]: record }).catch(() => {});
@@ -43,8 +43,7 @@ export function createEntitlementStore({ services, storage, projects }) {
       );
     }
 
-    /** Resolves to `{}` if the account is now Pro, or `{ errorCode, message }`. */
-    async function runTransaction(requestStatus, inactiveErrorCode) {
+    async function applyTransaction(requestStatus, inactiveErrorCode) {
       if (!network.isOnline()) {
         return describeBillingError('offline');
       }
@@ -61,6 +60,15 @@ export function createEntitlementStore({ services, storage, projects }) {
       return hasProAccess(get().entitlement)
         ? {}
         : describeBillingError(inactiveErrorCode);
+    }
+
+    /**
+     * Resolves to `{}` if the account is now Pro, or `{ errorCode, message }`.
+     * After a sign-out it has no message, which the next account would see.
+     */
+    async function runTransaction(requestStatus, inactiveErrorCode) {
+      const result = await applyTransaction(requestStatus, inactiveErrorCode);
+      return isDisposed ? describeBillingError('billing/canceled') : result;
     }
 
     return {

@@ -18,7 +18,10 @@ const MAX_PHOTO_SIDE_PX = 2560;
 /** Its actions take the id of a loaded project. */
 export function createPhotosStore({ services, accountId, settings, projects }) {
   const { files, imagePicker, images, permissions, photoLibrary } = services;
-  const getProject = projectId => projects.getState().projectsById[projectId];
+  let isDisposed = false;
+  /** Undefined once the project is deleted or the account has signed out. */
+  const getProject = projectId =>
+    isDisposed ? undefined : projects.getState().projectsById[projectId];
   const countFreeSlots = projectId =>
     MAX_PHOTO_COUNT - getProject(projectId).photos.length;
 
@@ -100,6 +103,10 @@ export function createPhotosStore({ services, accountId, settings, projects }) {
 
     updatePhoto: savePhotoChanges,
 
+    dispose() {
+      isDisposed = true;
+    },
+
     /**
      * Keeps a camera shot and applies autosave. Resolves to `{ photo, errorCode }`;
      * with both, the photo is in the project but not in the device library.
@@ -123,6 +130,9 @@ export function createPhotosStore({ services, accountId, settings, projects }) {
       const sourceUris = await imagePicker.pickImages({ maxCount });
       const results = [];
       for (const sourceUri of sourceUris) {
+        if (!getProject(projectId)) {
+          break;
+        }
         const remainingCount = sourceUris.length - results.length;
         set({ pendingImport: { projectId, remainingCount } });
         results.push(await storePhoto(projectId, sourceUri));

@@ -19,9 +19,7 @@ export function createSettingsStore({ services, storage }) {
     ...defaults,
 
     async load() {
-      set(
-        (await readAccountRecord(storage, SETTINGS_KEY, settingsSchema)) ?? {},
-      );
+      set(await readAccountRecord(storage, SETTINGS_KEY, settingsSchema));
     },
 
     /** Returns the stored fields without the store's actions. */

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { MAX_WASTE_PCT } from '../../constants/limits';
 import { allowNull, dateField, schemaVersionField, sizeField } from './fields';
+import { estimatePricingFields } from './pricingSchema';
 
 const optionalText = allowNull(v.string());
 
@@ -12,8 +13,9 @@ export const settingsSchema = v.object({
   toolbar: v.array(v.string()),
   isGridVisible: v.boolean(),
   areSeamsVisible: v.boolean(),
-  currency: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/)),
-  taxPct: sizeField,
+  // A new project copies these two, so they share its rules.
+  currency: estimatePricingFields.currency,
+  taxPct: estimatePricingFields.taxPct,
   paperSize: v.picklist(['letter', 'a4']),
   business: v.looseObject({
     name: optionalText,
