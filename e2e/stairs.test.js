@@ -35,7 +35,7 @@ test('a carpeted flight appears on the plan and counts in the estimate', async (
   await app.tapText('Choose a product');
   await app.tapText('Plush carpet');
   await app.tapButton('Add to plan');
-  await app.getText('1590 mm carpet').waitFor();
+  await app.getText('1.59 m carpet').waitFor();
   await getPlanLabel(app, 'Stairs').waitFor();
   expect((await readPlan(app)).stairs).toMatchObject([
     { steps: 12, riserMm: 180 },

@@ -15,7 +15,7 @@ import {
 } from '../stairs/computeStairsArea';
 import { formatArea } from '../units/formatArea';
 import {
-  formatCutLength,
+  formatRollLength,
   formatDetailLength,
   formatRollWidth,
 } from '../units/formatLength';
@@ -67,7 +67,7 @@ function explainRoll({ product, rollPlan, wastePct, allowanceMm }, units) {
     {
       label: `On a ${formatRollWidth(product.rollWidthMm, units)} roll`,
       detail: `${formatCount(cuts.length, 'cut')}, ${method} method`,
-      value: formatCutLength(totalLengthMm, units),
+      value: formatRollLength(totalLengthMm, units),
     },
     allowanceMm > 0 && {
       label: `+ ${formatWastePct(product.wastePct)} extra allowance`,

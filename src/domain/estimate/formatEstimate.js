@@ -2,17 +2,13 @@ import { formatMoney } from '../pricing/money';
 import { PRICE_UNITS } from '../pricing/priceUnits';
 import { isRollProduct } from '../products/isRollProduct';
 import { ceilTolerant } from '../units/ceilTolerant';
-import { MM_PER_INCH, MM_PER_METER } from '../units/conversions';
-import {
-  formatArea,
-  formatRoundedUp,
-  formatSquareYards,
-} from '../units/formatArea';
-import { formatCutLength, formatLength } from '../units/formatLength';
+import { MM_PER_INCH } from '../units/conversions';
+import { formatArea, formatSquareYards } from '../units/formatArea';
+import { formatRollLength } from '../units/formatLength';
 import { sumBy } from './sumBy';
 
 const BOX_RESOLUTION = 0.01;
-const LENGTH_RESOLUTIONS_MM = { imperial: MM_PER_INCH / 8, metric: 1 };
+const LENGTH_RESOLUTIONS_MM = { imperial: MM_PER_INCH / 8, metric: 10 };
 
 export function formatCount(count, label, pluralLabel = `${label}s`) {
   return `${count} ${count === 1 ? label : pluralLabel}`;
@@ -33,29 +29,25 @@ export function formatWastePct(wastePct) {
 
 /** Formats a long run, rounded up: `148' 6"`, `45.27 m`. */
 export function formatRunLength(lengthMm, units) {
-  return units === 'imperial'
-    ? formatCutLength(ceilTolerant(lengthMm / MM_PER_INCH) * MM_PER_INCH, units)
-    : `${formatRoundedUp(lengthMm / MM_PER_METER)} m`;
+  const wholeInchesMm = ceilTolerant(lengthMm / MM_PER_INCH) * MM_PER_INCH;
+  return formatRollLength(
+    units === 'imperial' ? wholeInchesMm : lengthMm,
+    units,
+  );
 }
 
-/** Formats what to order: `53' 0"`, `16150 mm` or `14 boxes`. */
+/** Formats what to order: `53' 0"`, `16.15 m` or `14 boxes`. */
 export function formatOrderQuantity({ isRoll, quantity }, units) {
   return isRoll
-    ? formatCutLength(quantity, units)
+    ? formatRollLength(quantity, units)
     : formatUnitQuantity(quantity, 'box');
 }
 
-/** Formats an order as the trade states it: `70.67 yd²`, `16.15 m · 64.60 m²`. */
-export function formatTradeQuantity(
-  { isRoll, quantity, orderedAreaMm2 },
-  units,
-) {
-  if (!isRoll) {
-    return formatArea(orderedAreaMm2, units);
-  }
-  return units === 'imperial'
+/** Formats an order's area as the trade states it: `70.67 yd²`, `64.60 m²`. */
+export function formatTradeQuantity({ isRoll, orderedAreaMm2 }, units) {
+  return isRoll && units === 'imperial'
     ? formatSquareYards(orderedAreaMm2)
-    : `${formatRunLength(quantity, units)} · ${formatArea(orderedAreaMm2, units)}`;
+    : formatArea(orderedAreaMm2, units);
 }
 
 function getResolution(product, units) {
@@ -67,7 +59,7 @@ export function formatUsageQuantity({ product, quantity }, units) {
   const resolution = getResolution(product, units);
   const rounded = Math.round(quantity / resolution) * resolution;
   return isRollProduct(product)
-    ? formatLength(rounded, units)
+    ? formatRollLength(rounded, units)
     : `${rounded.toFixed(2)} boxes`;
 }
 

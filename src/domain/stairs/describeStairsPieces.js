@@ -1,7 +1,8 @@
 import { formatCount } from '../estimate/formatEstimate';
+import { formatCutSize } from '../rollPlan/cutTexts';
 import { planStandardCuts } from '../rollPlan/planStandardCuts';
 import { getProductRollOptions } from '../rollPlan/rollOptions';
-import { formatCutLength, formatRollWidth } from '../units/formatLength';
+import { formatRollLength, formatRollWidth } from '../units/formatLength';
 import { listStairsPieces } from './listStairsPieces';
 
 /**
@@ -14,7 +15,7 @@ export function describeStairsPieces(stairs, product, units) {
   const pieces = listStairsPieces(stairs, { rollWidthMm, trimMm });
   const groupsByKey = new Map();
   for (const { kind, lengthMm, widthMm } of pieces) {
-    const size = `${formatCutLength(lengthMm, units)} × ${formatCutLength(widthMm, units)}`;
+    const size = formatCutSize({ lengthMm, widthMm }, units);
     const key = `${kind} ${size}`;
     groupsByKey.set(key, {
       kind,
@@ -35,6 +36,6 @@ export function describeStairsPieces(stairs, product, units) {
       size,
     })),
     cutsLabel: `${formatCount(cuts.length, 'cut')} from a ${formatRollWidth(rollWidthMm, units)} roll`,
-    cutsLength: formatCutLength(totalLengthMm, units),
+    cutsLength: formatRollLength(totalLengthMm, units),
   };
 }

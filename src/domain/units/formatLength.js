@@ -1,5 +1,6 @@
 import { ceilTolerant } from './ceilTolerant';
 import { INCHES_PER_FOOT, MM_PER_INCH, MM_PER_METER } from './conversions';
+import { formatRoundedUp } from './formatArea';
 
 const EIGHTH_LABELS = ['', '1/8', '1/4', '3/8', '1/2', '5/8', '3/4', '7/8'];
 const MM_PER_EIGHTH = MM_PER_INCH / 8;
@@ -44,6 +45,13 @@ export function formatLength(lengthMm, units) {
 /** Like `formatLength`, but rounds up so that a cut is never short. */
 export function formatCutLength(lengthMm, units) {
   return formatRounded(lengthMm, units, ceilTolerant);
+}
+
+/** Formats an amount of roll as it is ordered, rounded up: `647.40 m`, `53' 0"`. */
+export function formatRollLength(lengthMm, units) {
+  return units === 'imperial'
+    ? formatCutLength(lengthMm, units)
+    : `${formatRoundedUp(lengthMm / MM_PER_METER)} m`;
 }
 
 /** Formats a tile, tread or repeat in inches without feet: `48"`, `600 mm`. */

@@ -2,6 +2,7 @@ import {
   formatCutLength,
   formatDetailLength,
   formatLength,
+  formatRollLength,
   formatRollWidth,
 } from './formatLength';
 
@@ -37,3 +38,14 @@ test.each([
 ])('names a roll of %d mm in %s as %s', (widthMm, units, expected) => {
   expect(formatRollWidth(widthMm, units)).toBe(expected);
 });
+
+test.each([
+  [647391, 'metric', '647.40 m'],
+  [16150, 'metric', '16.15 m'],
+  [3658, 'imperial', `12' 0 1/8"`],
+])(
+  'a roll length of %d mm rounds up in %s to %s',
+  (lengthMm, units, expected) => {
+    expect(formatRollLength(lengthMm, units)).toBe(expected);
+  },
+);

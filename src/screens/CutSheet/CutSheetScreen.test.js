@@ -68,11 +68,9 @@ test('a star whose piece is gone clears with a message', async () => {
     plan: { ...project.plan, firstCutKey: 'carpet/Study/0' },
   });
   act(() => {
-    stores.editor
-      .getState()
-      .applyEdit(project.id, plan => ({
-        plan: { ...plan, rooms: plan.rooms.slice(0, 1) },
-      }));
+    stores.editor.getState().applyEdit(project.id, plan => ({
+      plan: { ...plan, rooms: plan.rooms.slice(0, 1) },
+    }));
   });
   await advanceTime();
   expect(screen.getByText(/its star was cleared/)).toBeOnTheScreen();
@@ -80,13 +78,13 @@ test('a star whose piece is gone clears with a message', async () => {
 
 test('the saving shows before switching to Least waste', async () => {
   await renderSheet(createCarpetProject({ Study: [3900, 3000] }));
-  expect(screen.getByText('Least waste saves 900 mm')).toBeOnTheScreen();
+  expect(screen.getByText('Least waste saves 0.90 m')).toBeOnTheScreen();
 });
 
 test('switching to Least waste changes the total', async () => {
   await renderSheet(createCarpetProject({ Study: [3900, 3000] }));
   await pressText('Least waste');
-  expect(screen.getByText('3075 mm')).toBeOnTheScreen();
+  expect(screen.getByText('3.08 m')).toBeOnTheScreen();
 });
 
 test('the sheet says why Least waste saves nothing', async () => {
@@ -115,7 +113,7 @@ test('one tap adds a fill to a tight fit', async () => {
     roomId: 'Study',
   });
   await pressText('Add fill');
-  expect(screen.getByText('Total roll length 10150 mm')).toBeOnTheScreen();
+  expect(screen.getByText('Total roll length 10.15 m')).toBeOnTheScreen();
 });
 
 test('a typed seam position changes the strip widths', async () => {

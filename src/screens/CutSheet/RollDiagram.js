@@ -12,7 +12,7 @@ import {
   buildRollDrawing,
   getRollDrawingHeight,
 } from '../../domain/rollPlan/buildRollDrawing';
-import { formatCutLength } from '../../domain/units/formatLength';
+import { formatRollLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
 import { useRollZoom } from './useRollZoom';
 
@@ -57,7 +57,7 @@ function describeRolls({ rolls, repeatMm }, units) {
   }
   return rolls
     .map(
-      roll => `Roll ${roll.number}: ${formatCutLength(roll.lengthMm, units)}`,
+      roll => `Roll ${roll.number}: ${formatRollLength(roll.lengthMm, units)}`,
     )
     .join(rolls.length === 2 ? '\n' : ' · ');
 }

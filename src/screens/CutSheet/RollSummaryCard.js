@@ -8,7 +8,7 @@ import {
   formatWastePct,
 } from '../../domain/estimate/formatEstimate';
 import { describeProduct } from '../../domain/products/describeProduct';
-import { formatCutLength, formatLength } from '../../domain/units/formatLength';
+import { formatRollLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
 import OversizeCutBanner from './OversizeCutBanner';
 import SavingStatus from './SavingStatus';
@@ -20,7 +20,7 @@ export default function RollSummaryCard({ sheet, children }) {
   const units = useUnits();
   const orderedAreaMm2 = totalLengthMm * rollPlan.rollWidthMm;
   const orderedText = formatTradeQuantity(
-    { isRoll: true, quantity: totalLengthMm, orderedAreaMm2 },
+    { isRoll: true, orderedAreaMm2 },
     units,
   );
 
@@ -33,7 +33,7 @@ export default function RollSummaryCard({ sheet, children }) {
               Total roll length
             </AppText>
             <AppText variant="figure" style={styles.total}>
-              {formatCutLength(totalLengthMm, units)}
+              {formatRollLength(totalLengthMm, units)}
             </AppText>
           </View>
           <View accessible style={styles.statistics}>
@@ -51,7 +51,8 @@ export default function RollSummaryCard({ sheet, children }) {
         </AppText>
         {patternAllowanceMm >= 1 && (
           <AppText variant="caption" color={colors.textSecondary}>
-            Matching the pattern adds {formatLength(patternAllowanceMm, units)}
+            Matching the pattern adds{' '}
+            {formatRollLength(patternAllowanceMm, units)}
           </AppText>
         )}
       </View>

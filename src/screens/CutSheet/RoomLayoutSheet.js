@@ -14,7 +14,7 @@ import {
   setRoomRollOptions,
 } from '../../domain/rollPlan/rollOptions';
 import { moveSeam, swapFillSide } from '../../domain/rollPlan/seamEdits';
-import { formatCutLength } from '../../domain/units/formatLength';
+import { formatRollLength } from '../../domain/units/formatLength';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { useUnits } from '../../hooks/useUnits';
 import ChoiceField from './ChoiceField';
@@ -70,7 +70,7 @@ export default function RoomLayoutSheet({ sheet, layout, onClose }) {
   const formik = useSeamForm(seamPosition, offsetMm =>
     applyEdit(current => moveSeam(current, { layout, offsetMm })),
   );
-  const total = formatCutLength(rollPlan.totalLengthMm, units);
+  const total = formatRollLength(rollPlan.totalLengthMm, units);
 
   return (
     <Sheet

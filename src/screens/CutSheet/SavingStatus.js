@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { radii, spacing, tones } from '../../constants/theme';
 import { listTurnedRooms } from '../../domain/rollPlan/pileDirections';
-import { formatLength } from '../../domain/units/formatLength';
+import { formatRollLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
 
 const MIN_DIFFERENCE_MM = 2;
@@ -18,7 +18,7 @@ function describeSaving({ rollPlan, isOptimizing, savingMm }, units) {
       : 'Comparing the methods…';
     return { text, tone: tones.blue };
   }
-  const difference = formatLength(Math.abs(savingMm), units);
+  const difference = formatRollLength(Math.abs(savingMm), units);
   if (savingMm >= MIN_DIFFERENCE_MM) {
     const text =
       rollPlan.planningMethod === 'leastWaste'

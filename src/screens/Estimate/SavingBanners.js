@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Banner from '../../components/Banner';
-import { formatLength } from '../../domain/units/formatLength';
+import { formatRollLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
 import { ROUTES } from '../../navigation/routes';
 
@@ -21,7 +21,7 @@ export default function SavingBanners({ projectId, orders }) {
         key={product.id}
         tone="green"
         icon={TrendingDown}
-        title={`Least waste saves ${formatLength(savingMm, units)}`}
+        title={`Least waste saves ${formatRollLength(savingMm, units)}`}
         message={product.name}
         actionLabel="See cuts"
         onAction={() =>

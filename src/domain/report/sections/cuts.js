@@ -8,7 +8,7 @@ import {
   formatCutSize,
   listPieceLines,
 } from '../../rollPlan/cutTexts';
-import { formatCutLength } from '../../units/formatLength';
+import { formatRollLength } from '../../units/formatLength';
 import { createHeading, createTable } from '../layout/blocks';
 import { markup, trustMarkup } from '../layout/markup';
 import { createLine, joinDetails } from '../layout/text';
@@ -115,7 +115,7 @@ function createRollBlocks(order, roll, context) {
       `Cuts: ${rollName}`,
       joinDetails([
         describeProduct(product, units),
-        `${formatCutLength(roll.lengthMm, units)} in ${formatCount(cuts.length, 'cut')}`,
+        `${formatRollLength(roll.lengthMm, units)} in ${formatCount(cuts.length, 'cut')}`,
         'Cut in this order; hatching is offcut',
       ]),
       page.contentWidthPx,
