@@ -5,14 +5,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../constants/theme';
-import {
-  formatCount,
-  formatOrderSummary,
-} from '../domain/estimate/formatEstimate';
+import { formatOrderSummary } from '../domain/estimate/formatEstimate';
 import { formatMoney } from '../domain/pricing/money';
 import { useEstimate } from '../hooks/useEstimate';
 import { useUnits } from '../hooks/useUnits';
 import { ROUTES } from '../navigation/routes';
+import { formatCount } from '../utils/formatCount';
 import AppText from './AppText';
 import Chip from './Chip';
 import IconTile from './IconTile';

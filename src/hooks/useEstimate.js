@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { computeEstimate } from '../domain/estimate/computeEstimate';
 import { listEstimateDoubts } from '../domain/estimate/listEstimateDoubts';
 import { useProject } from './useProject';
-import useRollPlans from './useRollPlans';
+import { useRollPlans } from './useRollPlans';
 
 /** Returns `computeEstimate`'s result with its `doubts`, kept up to date. */
 export function useEstimate(projectId, rollPlanOptions) {

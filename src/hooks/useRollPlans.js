@@ -8,10 +8,7 @@ import { useRollPlansStore, useStores } from './useStores';
  * Returns `{ rollPlan, isOptimizing, savingMm }` by product id for the current
  * plan. `shouldCompareMethods` also finds `savingMm` for Standard products.
  */
-export default function useRollPlans(
-  projectId,
-  { shouldCompareMethods = false } = {},
-) {
+export function useRollPlans(projectId, { shouldCompareMethods = false } = {}) {
   const store = useStores().rollPlans;
   const { plan } = useProject(projectId);
   const searchResults = useRollPlansStore(

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import { countProjectsByTagId } from '../../domain/tags/tags';
 import { useProjectsStore } from '../../hooks/useStores';
+import { formatCount } from '../../utils/formatCount';
 
 export function useTagUsage() {
   const summaries = useProjectsStore(state => state.summaries);

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useProGate } from '../../hooks/useProGate';
 import { useStores } from '../../hooks/useStores';
 import { ROUTES } from '../../navigation/routes';
+import { formatCount } from '../../utils/formatCount';
 import { showNotice } from '../messages';
 
 /** Import and Restore: call `pickFile`, and pass the result to ImportSheets as `flow`. */

@@ -1,4 +1,5 @@
 import { colors, floorColors, planColors } from '../../constants/theme';
+import { memoizeByIdentity } from '../../utils/memoize';
 import {
   computeCrossProduct,
   offsetPoint,
@@ -8,7 +9,6 @@ import { getCutoutOutline } from '../plan/cutoutGeometry';
 import { getDoorGeometry } from '../plan/doorGeometry';
 import { findOverlappingRoomIds } from '../plan/findOverlappingRoomIds';
 import { listGuessedWallIds } from '../plan/measurementStatus';
-import { memoizeByIdentity } from '../plan/memoize';
 import { isRollProduct } from '../products/isRollProduct';
 import { findProduct } from '../products/productEdits';
 import { getFloorTexturePath } from './floorTexture';

@@ -1,6 +1,7 @@
 // Rooms store their inside faces, but each wall is drawn on its centerline, half
 // a wall's thickness further out. Two rooms a wall's thickness apart therefore
 // share one line at any zoom.
+import { memoizeByIdentity } from '../../utils/memoize';
 import { getCyclicItem } from '../geometry/polygon';
 import {
   addVectors,
@@ -9,7 +10,6 @@ import {
   computeOutwardNormal,
   offsetPoint,
 } from '../geometry/vector';
-import { memoizeByIdentity } from '../plan/memoize';
 import { getRoomOutline } from '../plan/roomGeometry';
 import { listWallPoints, listWallSegments } from '../plan/walls';
 import { WALL_THICKNESS_MM } from '../plan/placeRoom';

@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/sumBy';
 import { createFreeLineCharge } from '../pricing/charges';
 import { computeTotals } from '../pricing/computeTotals';
 import { isRollProduct } from '../products/isRollProduct';
@@ -6,7 +7,6 @@ import { listAccessories } from './listAccessories';
 import { listOrderCharges } from './listOrderCharges';
 import { listSurfaces } from './listSurfaces';
 import { listUnderlayers } from './listUnderlayers';
-import { sumBy } from './sumBy';
 
 function listOrders({ plan, pricing }, surfaces, rollPlansByProductId) {
   return plan.products.flatMap(product => {

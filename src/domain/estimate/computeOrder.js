@@ -1,9 +1,9 @@
+import { sumBy } from '../../utils/sumBy';
 import {
   computeFractionalBoxCount,
   getBoxCoverageMm2,
 } from '../products/computeBoxCount';
 import { ceilTolerant } from '../units/ceilTolerant';
-import { sumBy } from './sumBy';
 
 function computeWastePct(usedAreaMm2, netAreaMm2) {
   return netAreaMm2 > 0 ? Math.max(0, (usedAreaMm2 / netAreaMm2 - 1) * 100) : 0;

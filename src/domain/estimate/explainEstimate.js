@@ -1,5 +1,6 @@
 // Each function returns the arithmetic behind a figure as rows of
 // `{ label, detail?, value, isTotal? }`.
+import { formatCount } from '../../utils/formatCount';
 import {
   computeCutoutsArea,
   computeDoorwaysArea,
@@ -22,7 +23,6 @@ import {
 import {
   formatAccessoryQuantity,
   formatChargeFormula,
-  formatCount,
   formatOrderQuantity,
   formatRunLength,
   formatTradeQuantity,

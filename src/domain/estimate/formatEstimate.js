@@ -1,3 +1,5 @@
+import { formatCount } from '../../utils/formatCount';
+import { sumBy } from '../../utils/sumBy';
 import { formatMoney } from '../pricing/money';
 import { PRICE_UNITS } from '../pricing/priceUnits';
 import { isRollProduct } from '../products/isRollProduct';
@@ -5,14 +7,9 @@ import { ceilTolerant } from '../units/ceilTolerant';
 import { MM_PER_INCH } from '../units/conversions';
 import { formatArea, formatSquareYards } from '../units/formatArea';
 import { formatRollLength } from '../units/formatLength';
-import { sumBy } from './sumBy';
 
 const BOX_RESOLUTION = 0.01;
 const LENGTH_RESOLUTIONS_MM = { imperial: MM_PER_INCH / 8, metric: 10 };
-
-export function formatCount(count, label, pluralLabel = `${label}s`) {
-  return `${count} ${count === 1 ? label : pluralLabel}`;
-}
 
 /** Formats a quantity in one of `PRICE_UNITS`: `70.67 yd²`, `14 boxes`. */
 function formatUnitQuantity(quantity, unit) {

@@ -6,6 +6,7 @@ import {
   createTile,
   estimateJob,
 } from '../../../test/estimateFixtures';
+import { sumBy } from '../../utils/sumBy';
 import { parseLength } from '../units/parseLength';
 import {
   formatOrderQuantity,
@@ -14,7 +15,6 @@ import {
   formatUsageQuantity,
   listOrderAdjustments,
 } from './formatEstimate';
-import { sumBy } from './sumBy';
 
 function parseQuantity(text, units) {
   if (text.includes('box')) {

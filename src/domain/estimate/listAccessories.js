@@ -1,10 +1,10 @@
+import { sumBy } from '../../utils/sumBy';
 import { computeCutoutPerimeter } from '../plan/cutoutGeometry';
 import { listRoomDoors } from '../plan/doorGeometry';
 import { computeRoomPerimeter } from '../plan/roomGeometry';
 import { findWall } from '../plan/walls';
 import { createCharge } from '../pricing/charges';
 import { ACCESSORY_KINDS } from '../pricing/createProjectPricing';
-import { sumBy } from './sumBy';
 
 const ACCESSORY_LABELS = {
   underlay: 'Pad or underlay',

@@ -1,7 +1,7 @@
+import { sumBy } from '../../utils/sumBy';
 import { createCharge } from '../pricing/charges';
 import { getProductPrices } from '../pricing/productPricing';
 import { computeLandingArea } from '../stairs/computeStairsArea';
-import { sumBy } from './sumBy';
 
 function computeLaborArea(usages, hasStepRate) {
   return sumBy(usages, ({ kind, source, areaMm2 }) =>

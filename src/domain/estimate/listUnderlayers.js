@@ -1,7 +1,7 @@
+import { sumBy } from '../../utils/sumBy';
 import { createCharge } from '../pricing/charges';
 import { getProductPrices } from '../pricing/productPricing';
 import { ceilTolerant } from '../units/ceilTolerant';
-import { sumBy } from './sumBy';
 
 export function getUnderlayerUnit(productType) {
   return productType === 'carpet' ? 'roll' : 'unit';

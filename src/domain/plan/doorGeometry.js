@@ -1,10 +1,10 @@
+import { memoizeLatest } from '../../utils/memoize';
 import {
   computeDotProduct,
   offsetPoint,
   scaleVector,
   subtractVectors,
 } from '../geometry/vector';
-import { memoizeLatest } from './memoize';
 import { findWall, listWallSegments } from './walls';
 
 const indexDoorsByWallId = memoizeLatest(doors => {

@@ -1,6 +1,6 @@
+import { memoizeByIdentity, memoizeLatest } from '../../utils/memoize';
 import { doBoundsOverlap } from '../geometry/bounds';
 import { computeOverlapArea } from '../geometry/computeOverlapArea';
-import { memoizeByIdentity, memoizeLatest } from './memoize';
 import { getRoomBounds, getRoomOutline } from './roomGeometry';
 
 // Areas are displayed to 0.01 m², so a smaller overlap changes no figure.

@@ -1,5 +1,5 @@
+import { memoizeByIdentity } from '../../utils/memoize';
 import { areNearlyParallel } from '../geometry/vector';
-import { memoizeByIdentity } from './memoize';
 import { listWallSegments } from './walls';
 
 export const MAX_UNCHECKED_GAP_MM = 25;

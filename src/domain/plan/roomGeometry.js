@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../../utils/memoize';
 import {
   computeArcArea,
   computeArcLength,
@@ -13,7 +14,6 @@ import {
 import { offsetPoint } from '../geometry/vector';
 import { computeCutoutArea, getCutoutOutline } from './cutoutGeometry';
 import { listRoomDoors, listWallDoorways } from './doorGeometry';
-import { memoizeByIdentity } from './memoize';
 import { findWall, listWallSegments } from './walls';
 
 /** Returns the inside faces of the walls, with arcs flattened. */

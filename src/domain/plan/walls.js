@@ -1,3 +1,4 @@
+import { memoizeByIdentity, memoizeLatest } from '../../utils/memoize';
 import { listArcPoints } from '../geometry/arc';
 import { getCyclicItem } from '../geometry/polygon';
 import {
@@ -6,7 +7,6 @@ import {
   computeOutwardNormal,
   computeTurnAngle,
 } from '../geometry/vector';
-import { memoizeByIdentity, memoizeLatest } from './memoize';
 
 /**
  * Returns one `{ room, wall, index, start, end, direction, outwardNormal,

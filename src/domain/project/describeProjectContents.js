@@ -1,4 +1,4 @@
-import { formatCount } from '../estimate/formatEstimate';
+import { formatCount } from '../../utils/formatCount';
 
 /** Returns "6 rooms, 1 stairway and 7 photos", or null for an empty project. */
 export function describeProjectContents({ plan, photos, snapshots }) {

@@ -1,4 +1,4 @@
-import { formatCount } from '../estimate/formatEstimate';
+import { formatCount } from '../../utils/formatCount';
 import { formatArea } from '../units/formatArea';
 
 /** Returns "6 rooms · 85.20 m²" or "No rooms yet". */

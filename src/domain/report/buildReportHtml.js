@@ -1,5 +1,6 @@
+import { formatCount } from '../../utils/formatCount';
 import { computeEstimate } from '../estimate/computeEstimate';
-import { formatCount, formatEstimateScope } from '../estimate/formatEstimate';
+import { formatEstimateScope } from '../estimate/formatEstimate';
 import { formatArea } from '../units/formatArea';
 import { getPageMetrics } from './layout/pageMetrics';
 import { renderDocument } from './layout/renderDocument';

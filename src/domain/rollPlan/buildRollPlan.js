@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '../plan/memoize';
+import { memoizeByIdentity } from '../../utils/memoize';
 import { sumLengths } from './cuts';
 import { describeRoomLayout } from './describeRoomLayout';
 import { findFirstCut } from './firstCut';

@@ -1,5 +1,5 @@
-import { formatCount } from '../estimate/formatEstimate';
-import { memoizeLatest } from '../plan/memoize';
+import { formatCount } from '../../utils/formatCount';
+import { memoizeLatest } from '../../utils/memoize';
 import { formatCutLength, formatLength } from '../units/formatLength';
 import { EPSILON_MM } from './rollRules';
 

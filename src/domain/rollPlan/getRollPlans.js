@@ -1,4 +1,4 @@
-import { memoizeLatest } from '../plan/memoize';
+import { memoizeLatest } from '../../utils/memoize';
 import { isRollProduct } from '../products/isRollProduct';
 import { buildRollPlan } from './buildRollPlan';
 import { buildRollPlanInput } from './buildRollPlanInput';

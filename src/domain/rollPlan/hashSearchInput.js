@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '../plan/memoize';
+import { memoizeByIdentity } from '../../utils/memoize';
 import { createStairsPieces } from './pieces';
 import { resolveRollRules } from './rollRules';
 

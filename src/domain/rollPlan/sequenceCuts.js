@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '../plan/memoize';
+import { memoizeByIdentity } from '../../utils/memoize';
 import { comparePieceAreas } from './cuts';
 import { EPSILON_MM } from './rollRules';
 

@@ -1,4 +1,4 @@
-import { formatCount } from '../estimate/formatEstimate';
+import { formatCount } from '../../utils/formatCount';
 import { formatCutSize } from '../rollPlan/cutTexts';
 import { planStandardCuts } from '../rollPlan/planStandardCuts';
 import { getProductRollOptions } from '../rollPlan/rollOptions';

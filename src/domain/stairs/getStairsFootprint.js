@@ -1,5 +1,5 @@
+import { memoizeByIdentity } from '../../utils/memoize';
 import { addVectors, rotateVector } from '../geometry/vector';
-import { memoizeByIdentity } from '../plan/memoize';
 
 // Before rotation, a flight climbs toward smaller y and ends at its landing.
 

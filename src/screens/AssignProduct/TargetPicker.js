@@ -7,12 +7,12 @@ import Card from '../../components/Card';
 import ProductSwatch from '../../components/products/ProductSwatch';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { sumBy } from '../../domain/estimate/sumBy';
 import { computeRoomArea } from '../../domain/plan/roomGeometry';
 import { findProduct } from '../../domain/products/productEdits';
 import { computeStairsArea } from '../../domain/stairs/computeStairsArea';
 import { formatArea } from '../../domain/units/formatArea';
 import { useUnits } from '../../hooks/useUnits';
+import { sumBy } from '../../utils/sumBy';
 
 const COLLAPSED_TARGET_COUNT = 9;
 const MARK_SIZE = 20;

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import { showNotice } from '../../components/messages';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import {
   getSharedValue,
   listInitialTargetIds,
@@ -13,6 +12,7 @@ import {
 import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { useProject } from '../../hooks/useProject';
 import { useCatalogStore } from '../../hooks/useStores';
+import { formatCount } from '../../utils/formatCount';
 
 function describeTargets(rooms, stairs) {
   if (rooms.length + stairs.length === 1) {

@@ -14,9 +14,9 @@ import ProgressSheet from '../../components/transfer/ProgressSheet';
 import { TRANSFER_ERROR_MESSAGES } from '../../components/transfer/transferMessages';
 import { useArchiveImport } from '../../components/transfer/useArchiveImport';
 import { colors } from '../../constants/theme';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStores } from '../../hooks/useStores';
+import { formatCount } from '../../utils/formatCount';
 import BackupStatusCard from './BackupStatusCard';
 
 function showBackupResult({ errorCode, projectCount, skippedCount }) {

@@ -6,13 +6,13 @@ import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import BackupContents from '../../components/transfer/BackupContents';
 import { colors, spacing } from '../../constants/theme';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import {
   useCatalogStore,
   useProjectsStore,
   useSettingsStore,
   useTagsStore,
 } from '../../hooks/useStores';
+import { formatCount } from '../../utils/formatCount';
 import { formatRecentDate } from '../../utils/formatRecentDate';
 
 function describeStatus(lastBackupAt, summaries) {

@@ -4,7 +4,7 @@ import Button from '../../components/Button';
 import PhotoImage from '../../components/PhotoImage';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
-import { formatCount } from '../../domain/estimate/formatEstimate';
+import { formatCount } from '../../utils/formatCount';
 
 export default function CameraControls({
   newPhotos,

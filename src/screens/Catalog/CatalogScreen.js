@@ -10,13 +10,13 @@ import ProductSearchField from '../../components/products/ProductSearchField';
 import ProductSectionList from '../../components/products/ProductSectionList';
 import Screen from '../../components/Screen';
 import { spacing } from '../../constants/theme';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import {
   listCatalogSections,
   MIN_SEARCHABLE_PRODUCT_COUNT,
 } from '../../domain/products/productChoices';
 import { useCatalogStore } from '../../hooks/useStores';
 import { ROUTES } from '../../navigation/routes';
+import { formatCount } from '../../utils/formatCount';
 
 export default function CatalogScreen({ navigation }) {
   const products = useCatalogStore(catalog => catalog.products);

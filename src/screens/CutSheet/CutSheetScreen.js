@@ -6,7 +6,7 @@ import Screen from '../../components/Screen';
 import { useEstimate } from '../../hooks/useEstimate';
 import { useProGate } from '../../hooks/useProGate';
 import { useProject } from '../../hooks/useProject';
-import useRollPlans from '../../hooks/useRollPlans';
+import { useRollPlans } from '../../hooks/useRollPlans';
 import { ROUTES } from '../../navigation/routes';
 import CutList from './CutList';
 import CutOptionsSheet from './CutOptionsSheet';

@@ -3,13 +3,13 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import { colors, spacing } from '../../constants/theme';
 import {
-  formatCount,
   formatTradeQuantity,
   formatWastePct,
 } from '../../domain/estimate/formatEstimate';
 import { describeProduct } from '../../domain/products/describeProduct';
 import { formatRollLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
+import { formatCount } from '../../utils/formatCount';
 import OversizeCutBanner from './OversizeCutBanner';
 import SavingStatus from './SavingStatus';
 

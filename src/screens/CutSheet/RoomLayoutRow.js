@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Chip from '../../components/Chip';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import { getNamesById } from '../../domain/rollPlan/cutTexts';
+import { formatCount } from '../../utils/formatCount';
 import { getDirectionName } from './pileOptions';
 
 function describeLayout({ pieces, pileAngleRad }) {

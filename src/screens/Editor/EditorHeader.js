@@ -2,9 +2,9 @@ import { useWindowDimensions } from 'react-native';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import MeterStatusButton from '../../components/MeterStatusButton';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import { computeRoomArea } from '../../domain/plan/roomGeometry';
 import { formatArea } from '../../domain/units/formatArea';
+import { formatCount } from '../../utils/formatCount';
 import { getTool, getToolState } from './tools/registry';
 
 // A narrower header has no space for a third button; More has the project menu.

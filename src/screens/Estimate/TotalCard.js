@@ -7,7 +7,6 @@ import PlanThumbnail from '../../components/PlanThumbnail';
 import { colors, spacing } from '../../constants/theme';
 import { buildThumbnail } from '../../domain/drawing/buildThumbnail';
 import {
-  formatCount,
   formatEstimateScope,
   formatOrderSummary,
   formatTotalLabel,
@@ -15,6 +14,7 @@ import {
 import { formatMoney } from '../../domain/pricing/money';
 import { formatArea } from '../../domain/units/formatArea';
 import { useUnits } from '../../hooks/useUnits';
+import { formatCount } from '../../utils/formatCount';
 import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
 
 function describeTotal(estimate, units) {

@@ -15,7 +15,7 @@ import {
   spacing,
   typography,
 } from '../../constants/theme';
-import { formatCount } from '../../domain/estimate/formatEstimate';
+import { formatCount } from '../../utils/formatCount';
 
 const CONTROL_HEIGHT = 46;
 

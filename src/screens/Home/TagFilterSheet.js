@@ -7,9 +7,9 @@ import Sheet from '../../components/Sheet';
 import TagChecklist from '../../components/tags/TagChecklist';
 import { useTagUsage } from '../../components/tags/useTagUsage';
 import { spacing } from '../../constants/theme';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import { useTagsStore } from '../../hooks/useStores';
 import { ROUTES } from '../../navigation/routes';
+import { formatCount } from '../../utils/formatCount';
 
 export default function TagFilterSheet({
   filterTags,

@@ -12,10 +12,10 @@ import NewTagField from '../../components/tags/NewTagField';
 import { useTagForm } from '../../components/tags/useTagForm';
 import { useTagUsage } from '../../components/tags/useTagUsage';
 import { sizes, spacing } from '../../constants/theme';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useTagsStore } from '../../hooks/useStores';
+import { formatCount } from '../../utils/formatCount';
 import EditTagSheet from './EditTagSheet';
 import TagRow from './TagRow';
 

@@ -2,7 +2,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Banner from '../../components/Banner';
-import { formatCount } from '../../domain/estimate/formatEstimate';
+import { formatCount } from '../../utils/formatCount';
 
 const CAMERA_TITLES = {
   denied: 'Camera access is off',

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import { ROUTES } from '../../navigation/routes';
+import { formatCount } from '../../utils/formatCount';
 
 export default function InstallerOptionsRow({ project }) {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { formatCount } from '../../domain/estimate/formatEstimate';
+import { formatCount } from '../../utils/formatCount';
 import StairsSideView from './StairsSideView';
 import StairsTopView from './StairsTopView';
 

@@ -1,10 +1,10 @@
 import { G, Path } from 'react-native-svg';
 import { colors } from '../../constants/theme';
-import { formatCount } from '../../domain/estimate/formatEstimate';
 import {
   formatDetailLength,
   formatLength,
 } from '../../domain/units/formatLength';
+import { formatCount } from '../../utils/formatCount';
 import DrawingLabel from './DrawingLabel';
 
 // A few large steps show tread, riser and nosing; the top view shows them all.

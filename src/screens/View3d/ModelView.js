@@ -15,7 +15,7 @@ import { listVisibleUnderlayers } from '../../domain/scene/buildFinishes';
 import { listTiledSegments } from '../../domain/scene/buildWallTileMesh';
 import { getInitialOrbit } from '../../domain/scene/orbit';
 import { PROJECT_SCOPE, listScopes } from '../../domain/scene/scopes';
-import useRollPlans from '../../hooks/useRollPlans';
+import { useRollPlans } from '../../hooks/useRollPlans';
 import { useUnits } from '../../hooks/useUnits';
 import SceneCaption from './SceneCaption';
 import SceneViewport from './SceneViewport';

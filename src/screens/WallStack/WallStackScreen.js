@@ -13,7 +13,6 @@ import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import { spacing } from '../../constants/theme';
-import { sumBy } from '../../domain/estimate/sumBy';
 import { findWall } from '../../domain/plan/walls';
 import { findProduct } from '../../domain/products/productEdits';
 import { formatArea } from '../../domain/units/formatArea';
@@ -27,6 +26,7 @@ import {
 import { useProject } from '../../hooks/useProject';
 import { useUnits } from '../../hooks/useUnits';
 import { ROUTES } from '../../navigation/routes';
+import { sumBy } from '../../utils/sumBy';
 import BandRow from './BandRow';
 import BandSheet from './BandSheet';
 import ElevationDrawing from './ElevationDrawing';

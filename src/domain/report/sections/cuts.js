@@ -1,5 +1,5 @@
+import { formatCount } from '../../../utils/formatCount';
 import { renderDrawingSvg } from '../../drawing/renderPlanSvg';
-import { formatCount } from '../../estimate/formatEstimate';
 import { describeProduct } from '../../products/describeProduct';
 import { buildRollDrawing } from '../../rollPlan/buildRollDrawing';
 import {

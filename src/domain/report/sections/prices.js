@@ -1,7 +1,7 @@
+import { formatCount } from '../../../utils/formatCount';
 import {
   formatAccessoryQuantity,
   formatChargeQuantity,
-  formatCount,
   formatOrderQuantity,
   formatTotalLabel,
   formatWastePct,

@@ -1,4 +1,4 @@
-import { formatCount } from '../../estimate/formatEstimate';
+import { formatCount } from '../../../utils/formatCount';
 import { formatDetailSize } from '../../products/describeProduct';
 import { computeStairsArea } from '../../stairs/computeStairsArea';
 import { formatArea } from '../../units/formatArea';

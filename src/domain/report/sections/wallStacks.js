@@ -1,4 +1,4 @@
-import { sumBy } from '../../estimate/sumBy';
+import { sumBy } from '../../../utils/sumBy';
 import { getCyclicItem } from '../../geometry/polygon';
 import { listWallSegments } from '../../plan/walls';
 import { formatArea } from '../../units/formatArea';

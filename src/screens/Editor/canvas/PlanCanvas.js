@@ -6,7 +6,7 @@ import {
   convertToPlanBounds,
   doBoundsContain,
 } from '../../../domain/drawing/viewport';
-import useRollPlans from '../../../hooks/useRollPlans';
+import { useRollPlans } from '../../../hooks/useRollPlans';
 import Backdrop from './Backdrop';
 import Loupe from './Loupe';
 import PlanLayer from './PlanLayer';

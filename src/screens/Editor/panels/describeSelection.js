@@ -1,4 +1,3 @@
-import { formatCount } from '../../../domain/estimate/formatEstimate';
 import { convertToDegrees } from '../../../domain/geometry/vector';
 import { getDoorGeometry } from '../../../domain/plan/doorGeometry';
 import { computeRoomArea } from '../../../domain/plan/roomGeometry';
@@ -9,6 +8,7 @@ import {
 import { computeStairsArea } from '../../../domain/stairs/computeStairsArea';
 import { formatArea } from '../../../domain/units/formatArea';
 import { formatLength } from '../../../domain/units/formatLength';
+import { formatCount } from '../../../utils/formatCount';
 
 const DESCRIBERS = {
   room: (plan, { room }, units) => ({

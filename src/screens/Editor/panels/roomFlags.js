@@ -3,13 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import Equal from 'lucide-react-native/icons/equal';
 import Ruler from 'lucide-react-native/icons/ruler';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { formatCount } from '../../../domain/estimate/formatEstimate';
 import { findOverlappingRoomIds } from '../../../domain/plan/findOverlappingRoomIds';
 import {
   countMissingMeasurements,
   getWallStatus,
   needsMeasurementCheck,
 } from '../../../domain/plan/measurementStatus';
+import { formatCount } from '../../../utils/formatCount';
 
 const WALL_FLAGS = {
   meter: { label: 'Meter', tone: 'green', icon: Bluetooth },
