@@ -6,14 +6,6 @@ import {
   State,
 } from 'react-native-ble-plx';
 
-// ble-plx 3.5.1 passes null to its iOS module for an omitted argument, which has
-// crashed release builds on the New Architecture (dotintent/react-native-ble-plx#1278).
-// No call below omits one. iOS accepts a restore identifier only from an app
-// that declares the bluetooth-central background mode.
-const MANAGER_OPTIONS = {
-  restoreStateIdentifier: 'seamline-meter',
-  restoreStateFunction: () => {},
-};
 const NO_SERVICE_FILTER = [];
 const CONNECT_TIMEOUT_MS = 10000;
 
@@ -35,7 +27,7 @@ export function createBluetooth() {
 
   // Created on first use, because creating it shows the iOS permission prompt.
   function getManager() {
-    manager ??= new BleManager(MANAGER_OPTIONS);
+    manager ??= new BleManager();
     return manager;
   }
 

@@ -4,6 +4,9 @@ import { launchImageLibrary } from 'react-native-image-picker';
 
 import { files } from './files';
 
+// Android's photo picker throws above MediaStore.getPickImagesMaxLimit().
+const MAX_SELECTION_COUNT = 100;
+
 /**
  * Callers delete the picked files. The library copies only content URIs, so an
  * Android gallery that answers with a file URI would lose its original.
@@ -25,7 +28,7 @@ export const imagePicker = {
   async pickImages({ maxCount }) {
     const response = await launchImageLibrary({
       mediaType: 'photo',
-      selectionLimit: maxCount,
+      selectionLimit: Math.min(maxCount, MAX_SELECTION_COUNT),
       assetRepresentationMode: 'compatible',
     });
     if (response.errorCode) {

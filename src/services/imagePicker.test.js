@@ -35,6 +35,16 @@ test('never returns the original of an Android gallery', async () => {
   ]);
 });
 
+test('requests at most the 100 photos that the Android picker allows', async () => {
+  launchImageLibrary.mockResolvedValue({ didCancel: true });
+
+  await imagePicker.pickImages({ maxCount: 500 });
+
+  expect(launchImageLibrary).toHaveBeenLastCalledWith(
+    expect.objectContaining({ selectionLimit: 100 }),
+  );
+});
+
 test('resolves to an empty list when the user cancels', async () => {
   launchImageLibrary.mockResolvedValue({ didCancel: true });
 

@@ -57,7 +57,11 @@ export const permissions = {
 
   /** Prompts if needed and resolves to 'granted', 'denied' or 'unavailable'. */
   async requestPermission(name) {
-    const status = await queryStatus(name, requestMultiple);
+    let status = await queryStatus(name, requestMultiple);
+    if (status === 'unavailable') {
+      // While Bluetooth is off, iOS returns UNAVAILABLE from a request but not from a check.
+      status = await queryStatus(name, checkMultiple);
+    }
     return status === 'undetermined' ? 'denied' : status;
   },
 

@@ -39,6 +39,13 @@ test('a refused prompt is reported as denied', async () => {
   expect(await permissions.requestPermission('camera')).toBe('denied');
 });
 
+test('Bluetooth stays granted on iOS while the adapter is off', async () => {
+  requestMultiple.mockResolvedValue({ any: 'unavailable' });
+  checkMultiple.mockResolvedValue({ any: 'granted' });
+
+  expect(await permissions.requestPermission('bluetooth')).toBe('granted');
+});
+
 test('Android 10 saves photos without a prompt', async () => {
   setAndroidApiLevel(29);
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,7 +9,8 @@ import { createFormStore, FormContext } from './formContext';
 
 function KeypadDock({ form, footer, style }) {
   const keypadField = useStore(form, state => state.keypadField);
-  useBackButton(keypadField !== null, () => keypadField.close());
+  const isFocused = useIsFocused();
+  useBackButton(isFocused && keypadField !== null, () => keypadField.close());
   if (!keypadField) {
     return footer;
   }

@@ -1,12 +1,14 @@
 import { useMemo, useRef, useState } from 'react';
+import { PixelRatio } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
 const MIN_ROLL_HEIGHT = 32;
 const MIN_FITTED_ROLL_HEIGHT = 76;
 const MAX_FITTED_ROLL_HEIGHT = 150;
 const MAX_ROLL_HEIGHT = 320;
-// Android paints each SVG into a bitmap, so one cut's width must stay bounded.
-const MAX_CUT_WIDTH = 3000;
+// Android paints each SVG into a bitmap, and some GPUs draw none that is wider.
+const MAX_BITMAP_WIDTH_PX = 4096;
+const MAX_CUT_WIDTH = MAX_BITMAP_WIDTH_PX / PixelRatio.get();
 const STEP_FACTOR = 1.2;
 const STEPS_PER_PRESS = 2;
 

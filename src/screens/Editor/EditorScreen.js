@@ -14,7 +14,11 @@ export default function EditorScreen({ route }) {
   useBackButton(isFocused && editor.canStepBack, editor.stepBack);
 
   return (
-    <Screen isScrollable={false} header={<EditorHeader editor={editor} />}>
+    <Screen
+      isScrollable={false}
+      shouldAvoidKeyboard={false}
+      header={<EditorHeader editor={editor} />}
+    >
       <EditorBody
         editor={editor}
         controls={<CanvasControls editor={editor} />}
