@@ -1,6 +1,7 @@
 // Usage: npm run screenshots [-- feature...] [small | phone | tablet] [large-text] [keyboard]
 import fs from 'node:fs';
 import path from 'node:path';
+import { applyFilters } from '../scripts/applyFilters';
 import { runScript } from '../scripts/runScript';
 import { focusTextInput, runWithKeyboard } from './support/keyboard';
 import { VIEWPORTS, closeApps, closeBrowser, openApp } from './support/openApp';
@@ -57,23 +58,13 @@ async function runScenario(feature, viewport, options) {
 
 runScript(async () => {
   const filters = process.argv.slice(2);
-  const viewports = Object.keys(VIEWPORTS);
-  const features = fs
-    .readdirSync(SCENARIO_DIRECTORY)
-    .map(name => path.parse(name).name);
-  const knownFilters = [...features, ...viewports, ...OPTIONS];
-  const unknownFilter = filters.find(filter => !knownFilters.includes(filter));
-  if (unknownFilter) {
-    throw new Error(
-      `Unknown argument "${unknownFilter}"; expected one of: ${knownFilters.join(', ')}.`,
-    );
-  }
-  const applyFilters = names => {
-    const matches = names.filter(name => filters.includes(name));
-    return matches.length > 0 ? matches : names;
-  };
-  for (const feature of applyFilters(features)) {
-    for (const viewport of applyFilters(viewports)) {
+  const [features, viewports] = applyFilters(filters, [
+    fs.readdirSync(SCENARIO_DIRECTORY).map(name => path.parse(name).name),
+    Object.keys(VIEWPORTS),
+    OPTIONS,
+  ]);
+  for (const feature of features) {
+    for (const viewport of viewports) {
       await runScenario(feature, viewport, filters).catch(error => {
         console.error(`Scenario ${feature} failed at ${viewport}:`, error);
         process.exitCode = 1;

@@ -6,7 +6,7 @@ const LONG_PRESS_MS = 800;
 const PINCH_RADIUS_PX = 50;
 
 /** A target is a page point `{ x, y }` or a locator, which means its center. */
-async function resolvePoint(target) {
+export async function resolvePoint(target) {
   if (!('boundingBox' in target)) {
     return target;
   }
