@@ -80,7 +80,7 @@ test('tapped corners snap to right angles and close into a room', async () => {
   expect(new Set(vertices.map(({ y }) => Math.round(y))).size).toBe(2);
 });
 
-test('a dragged room snaps a wall’s thickness from its neighbor', async () => {
+test("a dragged room snaps a wall's thickness from its neighbor", async () => {
   const app = await openNewProject();
   await createRectangle(app, '4000', '3000');
   await createRectangle(app, '3000', '2000');

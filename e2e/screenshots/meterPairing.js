@@ -18,10 +18,10 @@ export default async function captureMeterPairing({ openApp, capture }) {
   await app.tapButton('Search again');
   await captureText('Nearby meters', 'found');
   await app.tapText('BOSCH GLM100C x0815');
-  await captureText('isn’t supported', 'unsupported');
+  await captureText("isn't supported", 'unsupported');
   await callBluetooth('setBehavior', { isConnectFailing: true });
   await app.tapText('DISTO D2 4071');
-  await captureText('Couldn’t connect', 'failed');
+  await captureText("Couldn't connect", 'failed');
 
   await callBluetooth('setBehavior', {
     isConnectFailing: false,
@@ -38,5 +38,5 @@ export default async function captureMeterPairing({ openApp, capture }) {
   await callBluetooth('setAdapterState', 'off');
   await captureText('Bluetooth is off', 'bluetooth-off');
   await callBluetooth('setAdapterState', 'unauthorized');
-  await captureText('can’t use Bluetooth', 'permission-denied');
+  await captureText("can't use Bluetooth", 'permission-denied');
 }

@@ -21,7 +21,7 @@ async function captureShareAndImport(app, capture) {
     mimeType: 'application/pdf',
     buffer: Buffer.from('%PDF'),
   });
-  await app.getText('Can’t open this file').waitFor();
+  await app.getText("Can't open this file").waitFor();
   await capture(app, 'import-refused');
   await app.tapButton('Cancel');
 }

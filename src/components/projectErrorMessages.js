@@ -5,5 +5,5 @@ export const PROJECT_ERROR_MESSAGES = {
     'It was saved by a newer version of Seamline. Update the app to open it.',
   unreadable:
     'Its saved data is damaged. It has been left as it is, and your other projects are not affected.',
-  readFailed: 'This phone’s storage could not be read.',
+  readFailed: "This phone's storage could not be read.",
 };

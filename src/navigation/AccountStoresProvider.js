@@ -40,7 +40,7 @@ export default function AccountStoresProvider({ accountId, children }) {
         <EmptyState
           icon={DatabaseZap}
           tone="red"
-          title="Can’t read this phone’s storage"
+          title="Can't read this phone's storage"
           message="Your projects have not been changed. Try again, or restart the phone."
           actionLabel="Try again"
           onAction={() => setAttemptCount(attemptCount + 1)}

@@ -30,7 +30,7 @@ export default function ProjectLoader({ projectId, children }) {
         <EmptyState
           icon={FileX}
           tone="red"
-          title="Can’t open this project"
+          title="Can't open this project"
           message={PROJECT_ERROR_MESSAGES[errorCode]}
           actionLabel={errorCode === 'readFailed' ? 'Try again' : undefined}
           onAction={load}

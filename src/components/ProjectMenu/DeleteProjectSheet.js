@@ -13,7 +13,7 @@ function describeLoss(project) {
       ? `This removes the project from this phone with its ${contents}.`
       : 'This removes the project from this phone.',
     project?.photos.length > 0 && 'Photos in your device library stay there.',
-    'This can’t be undone.',
+    "This can't be undone.",
   ]
     .filter(Boolean)
     .join(' ');

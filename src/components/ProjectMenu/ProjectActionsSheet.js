@@ -30,7 +30,7 @@ import ProjectMenuHeader from './ProjectMenuHeader';
 const TAGS_ROW_FIXED_WIDTH_PX = 180;
 const DUPLICATE_ERROR_MESSAGES = {
   diskFull:
-    'There isn’t enough space on this phone for a copy. Free some up and try again.',
+    "There isn't enough space on this phone for a copy. Free some up and try again.",
   writeFailed: 'The copy could not be saved. Nothing was changed.',
 };
 
@@ -99,7 +99,7 @@ export default function ProjectActionsSheet({
           <Banner
             tone="amber"
             icon={CircleAlert}
-            title="Can’t open this project"
+            title="Can't open this project"
             message={PROJECT_ERROR_MESSAGES[errorCode]}
           />
           {deleteRow}

@@ -13,7 +13,7 @@ const MAP_URL_PREFIX = Platform.OS === 'ios' ? 'maps:?q=' : 'geo:0,0?q=';
 
 function callPhone(phone) {
   Linking.openURL(`tel:${encodeURIComponent(phone.replace(/\s/g, ''))}`).catch(
-    () => showError('This device can’t make calls.'),
+    () => showError("This device can't make calls."),
   );
 }
 

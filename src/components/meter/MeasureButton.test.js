@@ -121,7 +121,7 @@ describe('with a Bosch meter', () => {
     pressButton('Measure');
     runControl('fireError');
     await advanceTime(5000);
-    expect(screen.getByText('Press the meter’s button')).toBeTruthy();
+    expect(screen.getByText("Press the meter's button")).toBeTruthy();
   });
 
   test('a disconnect during Measure ends it and says so', () => {

@@ -16,7 +16,7 @@ export function describeFeedback({ kind, lengthMm }, units) {
     pending: {
       icon: Crosshair,
       tone: 'blue',
-      title: 'Press the meter’s button',
+      title: "Press the meter's button",
     },
     continuous: {
       icon: Repeat,

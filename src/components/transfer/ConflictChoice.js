@@ -11,13 +11,13 @@ const OPTIONS = [
   {
     value: false,
     title: 'Keep both',
-    subtitle: 'Adds the file’s version as a copy',
+    subtitle: "Adds the file's version as a copy",
   },
   {
     value: true,
     title: 'Update mine',
     subtitle:
-      'Takes the file’s plan and details, and keeps the prices and photos that it lacks',
+      "Takes the file's plan and details, and keeps the prices and photos that it lacks",
   },
 ];
 

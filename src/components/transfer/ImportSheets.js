@@ -11,7 +11,7 @@ export default function ImportSheets({ flow }) {
     return (
       <ConfirmSheet
         isVisible={Boolean(errorMessage)}
-        title="Can’t open this file"
+        title="Can't open this file"
         message={errorMessage}
         confirmLabel="Choose another file"
         isDestructive={false}

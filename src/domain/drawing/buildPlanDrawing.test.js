@@ -59,7 +59,7 @@ function drawCarpet(options, plan = createCarpetedPlan()) {
 }
 
 describe('walls', () => {
-  test('rooms a wall’s thickness apart share one line', () => {
+  test("rooms a wall's thickness apart share one line", () => {
     const [left, right] = createTwoRoomPlan().rooms;
 
     expect(listWallCenterlines(left)[1].map(({ x }) => x)).toEqual([

@@ -29,7 +29,7 @@ describe('boxed goods', () => {
     );
   });
 
-  test('applies a room’s waste override, even of zero', () => {
+  test("applies a room's waste override, even of zero", () => {
     const rooms = [createRectangle(tile, { wastePct: 0 })];
     const [usage] = estimateJob({ products: [tile], rooms }).orders[0].usages;
     expect(usage.quantity).toBeCloseTo(12 / 2.5);
@@ -66,7 +66,7 @@ describe('wall tile', () => {
     expect(estimate.orders[0].netAreaMm2).toBeCloseTo(2.64e6);
   });
 
-  test('takes the product’s waste, not the floor’s override', () => {
+  test("takes the product's waste, not the floor's override", () => {
     expect(estimate.orders[0].wastePct).toBeCloseTo(10);
   });
 

@@ -20,7 +20,7 @@ const DOUBT_TEXTS = {
   },
   checkMeasurements: {
     title: 'Check measurements',
-    consequence: 'The walls don’t quite meet.',
+    consequence: "The walls don't quite meet.",
     actionLabel: 'Check',
   },
   overlap: {

@@ -65,7 +65,7 @@ test('a dragged corner returns to square', () => {
   ).toEqual({ x: 4000, y: 3000 });
 });
 
-test('a dragged room stops a wall’s thickness away and lines up', () => {
+test("a dragged room stops a wall's thickness away and lines up", () => {
   expect(dragSecondRoom({ x: -1980, y: 60 }).offset).toEqual({
     x: -1900,
     y: 0,
@@ -83,7 +83,7 @@ test('a room beyond the tolerance moves freely', () => {
   });
 });
 
-test('a dragged wall stops a wall’s thickness from the next room', () => {
+test("a dragged wall stops a wall's thickness from the next room", () => {
   expect(
     snapWall(apart, {
       ...OPTIONS,

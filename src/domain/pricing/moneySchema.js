@@ -6,7 +6,7 @@ function getMoneyErrorMessage(errorCode, currency) {
   const decimalCount = getCurrencyDecimalCount(currency);
   switch (errorCode) {
     case 'negative':
-      return 'A price can’t be negative';
+      return "A price can't be negative";
     case 'tooLarge':
       return 'This price is too large';
     case 'tooManyDecimals':
@@ -14,7 +14,7 @@ function getMoneyErrorMessage(errorCode, currency) {
         ? 'Enter a whole amount'
         : `Use at most ${decimalCount} decimals`;
     default:
-      return 'Can’t read this price';
+      return "Can't read this price";
   }
 }
 

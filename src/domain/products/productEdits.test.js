@@ -32,7 +32,7 @@ describe('assignProduct', () => {
     expect(plan.rooms[1]).toBe(rooms[1]);
   });
 
-  test('keeps the project’s copy when the catalog product has changed', () => {
+  test("keeps the project's copy when the catalog product has changed", () => {
     const product = { ...carpet, rollWidthMm: 5000 };
     expect(
       assignProduct(plan, { product, roomIds: [rooms[1].id] }).plan.products,

@@ -16,6 +16,6 @@ test.each([
 
 test('the yup rule rejects with the field message', () => {
   expect(() => createLengthSchema(OPTIONS).validateSync('3..2')).toThrow(
-    'Can’t read this length',
+    "Can't read this length",
   );
 });

@@ -92,7 +92,7 @@ test('"No product" removes the product', async () => {
   expect(getPlan().rooms[0].productId).toBeNull();
 });
 
-test('editing changes the project’s copy and not the catalog', async () => {
+test("editing changes the project's copy and not the catalog", async () => {
   const { getPlan, getCatalog } = await editCopyOfStarterTile();
   const [copy] = getPlan().products;
   expect(copy.wastePct).toBe(15);

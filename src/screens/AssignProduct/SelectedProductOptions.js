@@ -70,7 +70,7 @@ export default function SelectedProductOptions({ projectId, assignment }) {
         >
           {wastePcts.some(wastePct => wastePct !== null) && (
             <Button
-              label={`Use the product’s ${product.wastePct}%`}
+              label={`Use the product's ${product.wastePct}%`}
               variant="neutral"
               isCompact
               onPress={removeOverride}

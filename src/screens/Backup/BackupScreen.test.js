@@ -16,7 +16,7 @@ test('shows the date of the backup that a free user has just made', async () => 
   expect(screen.getByText('Last backup: Today')).toBeOnTheScreen();
 });
 
-test('restores three projects from a free account’s own backup', async () => {
+test("restores three projects from a free account's own backup", async () => {
   const oldPhone = await createTestStores({ accountId: FAKE_ACCOUNT.id });
   oldPhone.projects.getState().addProjects(createManyProjects(3));
   const services = createFakeServices();

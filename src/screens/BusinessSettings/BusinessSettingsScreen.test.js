@@ -55,7 +55,7 @@ test('a logo that cannot be stored leaves the old one', async () => {
   await chooseLogo();
   services.files.controls.setFull(true);
   await pressButton('Save');
-  expect(screen.getByText(/Couldn’t save the logo/)).toBeTruthy();
+  expect(screen.getByText(/Couldn't save the logo/)).toBeTruthy();
   expect(getBusiness().logoPath).toBe(OLD_LOGO_PATH);
 });
 

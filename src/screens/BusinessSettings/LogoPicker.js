@@ -21,7 +21,7 @@ export default function LogoPicker({ path, onChange }) {
         onChange(await images.resizeImage(uri, LOGO_IMAGE_OPTIONS));
       }
     } catch {
-      showError('Couldn’t read that picture. Choose a PNG or JPEG.');
+      showError("Couldn't read that picture. Choose a PNG or JPEG.");
     }
   });
 

@@ -48,7 +48,7 @@ test('shows quantities only without prices', async () => {
   expect(screen.getAllByText('6 boxes')).not.toEqual([]);
 });
 
-test('a product’s arithmetic is one tap away', async () => {
+test("a product's arithmetic is one tap away", async () => {
   await openEstimate();
   await pressText('Slate tile');
   expect(screen.getByText('÷ 2.50 m² a box')).toBeOnTheScreen();

@@ -225,7 +225,7 @@ test('Import names the cause when a file is not ours', async () => {
   await pressButton('Import');
 
   expect(
-    screen.getByText('This isn’t a Seamline project or backup file.'),
+    screen.getByText("This isn't a Seamline project or backup file."),
   ).toBeOnTheScreen();
 });
 

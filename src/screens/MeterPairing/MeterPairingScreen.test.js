@@ -63,14 +63,14 @@ test('a failed connection names the meter', async () => {
   controls.setBehavior({ isConnectFailing: true });
   await openPairing();
   await pressText('DISTO D2 4071');
-  expect(screen.getByText('Couldn’t connect to DISTO D2 4071')).toBeTruthy();
+  expect(screen.getByText("Couldn't connect to DISTO D2 4071")).toBeTruthy();
 });
 
 test('an unsupported model is named', async () => {
   controls.setNearbyDeviceIds(['boschGlm100']);
   await openPairing();
   await pressText('BOSCH GLM100C x0815');
-  expect(screen.getByText(/GLM100C x0815 isn’t supported/)).toBeTruthy();
+  expect(screen.getByText(/GLM100C x0815 isn't supported/)).toBeTruthy();
 });
 
 test('leaving the screen stops the scan', async () => {

@@ -12,7 +12,7 @@ import { useUnits } from '../../hooks/useUnits';
 import MeterHero from './MeterHero';
 
 const STATUS_MESSAGES = {
-  connected: 'Press the meter’s button for a test reading.',
+  connected: "Press the meter's button for a test reading.",
   searching:
     'Switch the meter and its Bluetooth on. It reconnects by itself when it is in range.',
   none: 'You can still type every length.',
@@ -25,7 +25,7 @@ function describeTestEvent(event, units) {
   }
   return event.isUnitUnexpected
     ? 'This may be an area or a volume. Switch the meter to single distance.'
-    : 'Test reading. It should match the meter’s display.';
+    : "Test reading. It should match the meter's display.";
 }
 
 export default function PairedMeterCard({ meter }) {

@@ -14,16 +14,16 @@ export const BLUETOOTH_PROBLEMS = {
   },
   unauthorized: {
     icon: ShieldAlert,
-    title: 'Seamline can’t use Bluetooth',
+    title: "Seamline can't use Bluetooth",
     message:
       'Allow Bluetooth or Nearby devices for Seamline in Settings. Android 11 and older call it Location.',
     canOpenSettings: true,
   },
   unsupported: {
     icon: BluetoothOff,
-    title: 'Bluetooth isn’t available',
+    title: "Bluetooth isn't available",
     message:
-      'This device can’t connect to a laser meter. You can still type every length.',
+      "This device can't connect to a laser meter. You can still type every length.",
     canOpenSettings: false,
   },
 };
@@ -47,13 +47,13 @@ export function describePairingFailure({ meter, reason }) {
   return reason === 'unsupported'
     ? {
         icon: TriangleAlert,
-        title: `${meter.name} isn’t supported`,
+        title: `${meter.name} isn't supported`,
         message:
-          'This model sends its readings in a form that Seamline can’t read. Type its lengths, or use another meter.',
+          "This model sends its readings in a form that Seamline can't read. Type its lengths, or use another meter.",
       }
     : {
         icon: TriangleAlert,
-        title: `Couldn’t connect to ${meter.name}`,
+        title: `Couldn't connect to ${meter.name}`,
         message:
           'Switch the meter off and on, keep it near the phone and tap it again.',
       };

@@ -101,7 +101,7 @@ export default function PhotoViewerScreen({ navigation, route }) {
         message={
           photo.savedToLibrary
             ? 'It is removed from the project. The copy in your device library stays.'
-            : 'It is removed from the project. This can’t be undone.'
+            : "It is removed from the project. This can't be undone."
         }
         confirmLabel="Delete"
         isBusy={isDeleting}

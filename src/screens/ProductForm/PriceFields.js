@@ -23,7 +23,7 @@ export default function PriceFields({ formik, currency, storedPricing }) {
         {storedPricing !== null && storedPricing.currency !== currency && (
           <Banner
             tone="amber"
-            message={`This product’s prices are in ${storedPricing.currency}. Enter them in ${currency} to use them here.`}
+            message={`This product's prices are in ${storedPricing.currency}. Enter them in ${currency} to use them here.`}
           />
         )}
         <PriceField

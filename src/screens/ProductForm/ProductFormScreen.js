@@ -52,7 +52,7 @@ export default function ProductFormScreen({ route: { params = {} } }) {
   return (
     <Screen
       title={isNew ? 'New product' : 'Edit product'}
-      subtitle={isProjectCopy ? 'This project’s copy' : 'Product catalog'}
+      subtitle={isProjectCopy ? "This project's copy" : 'Product catalog'}
       actions={
         target.canDelete && (
           <IconButton
@@ -102,7 +102,7 @@ export default function ProductFormScreen({ route: { params = {} } }) {
         title={`${isProjectCopy ? 'Remove' : 'Delete'} “${product.name}”?`}
         message={
           isProjectCopy
-            ? 'This project’s copy is removed, with any changes made to it. The catalog stays as it is.'
+            ? "This project's copy is removed, with any changes made to it. The catalog stays as it is."
             : 'It is deleted from your catalog, with its sizes and prices. Projects that use it keep their copy.'
         }
         confirmLabel={isProjectCopy ? 'Remove' : 'Delete'}

@@ -41,8 +41,8 @@ function Pages({ pdf }) {
         <EmptyState
           icon={TriangleAlert}
           tone="red"
-          title="Couldn’t create the PDF"
-          message="Your project is unchanged. Check the phone’s free space and try again."
+          title="Couldn't create the PDF"
+          message="Your project is unchanged. Check the phone's free space and try again."
         />
       ) : (
         <EmptyState isBusy title="Creating the PDF…" />
@@ -114,7 +114,7 @@ export default function ReportPreview({ project, initialKind, headerProps }) {
           <Banner
             tone="amber"
             icon={ImageOff}
-            message={`Left out: ${formatCount(pdf.missingImageCount, 'picture')} that couldn’t be read.`}
+            message={`Left out: ${formatCount(pdf.missingImageCount, 'picture')} that couldn't be read.`}
           />
         )}
         <Pages pdf={pdf} />

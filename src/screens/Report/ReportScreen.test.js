@@ -118,7 +118,7 @@ test('a failed share is reported', async () => {
   services.share.controls.setOutcome('failed');
   await openReport();
   await pressButton('Print or share');
-  expect(screen.getByText(/Couldn’t share the file/)).toBeTruthy();
+  expect(screen.getByText(/Couldn't share the file/)).toBeTruthy();
 });
 
 test('an edited quote number is printed', async () => {
@@ -142,7 +142,7 @@ test('the installer copy holds only the chosen photos', async () => {
 test('an unreadable picture is left out with a warning', async () => {
   const photos = [createPhoto('missing', true)];
   await openReport({ ...createSampleHome(), photos }, { kind: 'installer' });
-  expect(screen.getByText(/1 picture that couldn’t be read/)).toBeTruthy();
+  expect(screen.getByText(/1 picture that couldn't be read/)).toBeTruthy();
 });
 
 test('the diagram is shared alone as a PNG', async () => {

@@ -28,7 +28,7 @@ const FAILURES = {
   unavailable: {
     title: '3D could not start',
     message:
-      'This phone’s graphics did not respond. Your plan and estimate are not affected.',
+      "This phone's graphics did not respond. Your plan and estimate are not affected.",
   },
   lost: {
     title: '3D was interrupted',

@@ -5,7 +5,7 @@ import { TEXT_STYLES } from '../layout/textStyles';
 
 const SIGNING_SPACE_PX = 30;
 const FIELDS = [
-  { label: 'Customer’s signature', widthPct: 42 },
+  { label: "Customer's signature", widthPct: 42 },
   { label: 'Name', widthPct: 30 },
   { label: 'Date', widthPct: 20 },
 ];

@@ -61,7 +61,7 @@ export default function CloseOutlineSheet({
           tone="amber"
           icon={TriangleAlert}
           title={closeOutline(plan, { draft, units }).message}
-          message="The room can’t close from here. Add more walls, or correct one."
+          message="The room can't close from here. Add more walls, or correct one."
         />
       )}
       <View style={styles.grid}>

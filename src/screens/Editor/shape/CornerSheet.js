@@ -115,7 +115,7 @@ export default function CornerSheet({
       ) : (
         <LengthField
           label="Diagonal"
-          hint="Between the far ends of the corner’s two walls"
+          hint="Between the far ends of the corner's two walls"
           {...form.getLengthProps('diagonalMm')}
         />
       )}

@@ -68,7 +68,7 @@ export default function DraftWallsSheet({
       <ConfirmSheet
         isVisible={isDiscarding}
         title="Discard this outline?"
-        message={`Its ${wallCount === 1 ? 'wall' : `${wallCount} walls`} will be lost. This can’t be undone.`}
+        message={`Its ${wallCount === 1 ? 'wall' : `${wallCount} walls`} will be lost. This can't be undone.`}
         confirmLabel="Discard"
         onConfirm={onDiscard}
         onClose={() => setIsDiscarding(false)}

@@ -91,7 +91,7 @@ export default function LayoutSheet({ projectId, selection, onClose }) {
           {...form.getTextProps('angle')}
         />
         <TextField
-          label="Room’s waste"
+          label="Room's waste"
           suffix="%"
           isNumeric
           {...form.getTextProps('waste')}

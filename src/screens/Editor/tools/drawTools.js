@@ -50,7 +50,7 @@ export const DRAW_TOOLS = [
   {
     id: 'measure',
     label: 'Measure',
-    description: 'Fill a room’s walls with one laser shot each',
+    description: "Fill a room's walls with one laser shot each",
     icon: Crosshair,
     getUnavailableReason: requireTargetRoom,
     run(editor) {
