@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { opacities } from '../constants/theme';
+import { SheetClosingContext } from './sheet/SheetClosingContext';
 
 /** A pressable area with the app's pressed and disabled feedback. */
 export default function Touchable({
@@ -7,10 +9,11 @@ export default function Touchable({
   isDisabled = false,
   ...pressableProps
 }) {
+  const isSheetClosing = useContext(SheetClosingContext);
   return (
     <Pressable
       role="button"
-      disabled={isDisabled}
+      disabled={isDisabled || isSheetClosing}
       {...pressableProps}
       style={({ pressed }) => [
         style,

@@ -23,6 +23,17 @@ export function usePlanEditor(projectId) {
         }
         return result;
       },
+      /** Shows `message` with an Undo of the latest edit, and of no later one. */
+      offerUndo(message) {
+        const { pastPlans } = editor.getState();
+        showNotice(message, {
+          label: 'Undo',
+          onPress: () =>
+            editor.getState().pastPlans === pastPlans
+              ? editor.getState().undo(projectId)
+              : showError('The plan has changed since. Use the Undo tool.'),
+        });
+      },
       undo: () => editor.getState().undo(projectId),
       redo: () => editor.getState().redo(projectId),
     }),

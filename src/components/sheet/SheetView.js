@@ -17,6 +17,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import AppText from '../AppText';
 import FormBody from '../form/FormBody';
 import IconButton from '../IconButton';
+import { SheetClosingContext } from './SheetClosingContext';
 
 // The library's CloseRequestType.BACK_PRESS, which its entry point does not export.
 const BACK_PRESS_REQUEST = 1;
@@ -93,26 +94,32 @@ export default function SheetView({
     >
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <View
-            role="dialog"
-            aria-label={title}
-            collapsable={false}
-            onAccessibilityEscape={() => onClose()}
-            style={[styles.dialog, !isOpen && styles.closing]}
-          >
-            {header ?? (
-              <SheetTitle title={title} subtitle={subtitle} onClose={onClose} />
-            )}
-            <FormBody
-              ScrollComponent={isScrollable ? ScrollView : null}
-              style={styles.body}
-              contentStyle={styles.content}
-              keypadStyle={styles.keypad}
-              footer={footer && <View style={styles.footer}>{footer}</View>}
+          <SheetClosingContext value={!isOpen}>
+            <View
+              role="dialog"
+              aria-label={title}
+              collapsable={false}
+              onAccessibilityEscape={() => onClose()}
+              style={[styles.dialog, !isOpen && styles.closing]}
             >
-              {children}
-            </FormBody>
-          </View>
+              {header ?? (
+                <SheetTitle
+                  title={title}
+                  subtitle={subtitle}
+                  onClose={onClose}
+                />
+              )}
+              <FormBody
+                ScrollComponent={isScrollable ? ScrollView : null}
+                style={styles.body}
+                contentStyle={styles.content}
+                keypadStyle={styles.keypad}
+                footer={footer && <View style={styles.footer}>{footer}</View>}
+              >
+                {children}
+              </FormBody>
+            </View>
+          </SheetClosingContext>
         </NavigationRouteContext>
       </NavigationContext>
     </ActionSheet>

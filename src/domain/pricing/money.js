@@ -1,7 +1,7 @@
 import { parseNumber } from '../units/parseNumber';
 
 const MAX_AMOUNT_MINOR = 1e11;
-const COMMA_THOUSANDS = /^[1-9]\d{0,2},\d{3}$/;
+const THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 // Includes Arabic-Indic digits, their decimal separator and direction marks.
 const DIGITS_AND_SEPARATORS = /[\d\s.,\u0660-\u066b\u06f0-\u06f9\u200e\u200f]/g;
 const formattersByCurrency = new Map();
@@ -56,9 +56,13 @@ export function parseMoney(text, currency) {
     .replace(getCurrencySymbol(currency), '')
     .replace(currency, '')
     .trim();
-  const isGrouped = decimalCount < 3 && COMMA_THOUSANDS.test(numberText);
+  const separator = decimalCount < 3 && THOUSANDS.exec(numberText)?.[1];
+  // "1.200" is 1200 in Germany and 1.20 elsewhere, so neither is assumed.
+  if (separator === '.' && decimalCount > 0) {
+    return { errorCode: 'tooManyDecimals' };
+  }
   const { value, errorCode } = parseNumber(
-    isGrouped ? numberText.replace(',', '') : numberText,
+    separator ? numberText.replace(separator, '') : numberText,
   );
   if (errorCode) {
     return { errorCode };

@@ -2,6 +2,7 @@ import { MAX_STAIRS_COUNT } from '../../constants/limits';
 import { computeBounds, getBoundsCenter } from '../geometry/bounds';
 import { addVectors, rotatePoint } from '../geometry/vector';
 import { getRoomOutline } from '../plan/roomGeometry';
+import { findProduct } from '../products/productEdits';
 import { createStairs } from './createStairs';
 import { getStairsFootprint } from './getStairsFootprint';
 
@@ -90,5 +91,7 @@ export function restoreStairs(plan, stairs) {
   const canRestore =
     !findStairs(plan, stairs.id) &&
     plan.levels.some(level => level.id === stairs.levelId);
-  return canRestore ? addStairs(plan, stairs) : { plan };
+  // Its product can have been removed from the project in the meantime.
+  const productId = findProduct(plan, stairs.productId)?.id ?? null;
+  return canRestore ? addStairs(plan, { ...stairs, productId }) : { plan };
 }

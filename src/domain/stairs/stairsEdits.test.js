@@ -52,3 +52,9 @@ test('a quarter turn keeps the center', () => {
 test('restoring a flight that is already back changes nothing', () => {
   expect(restoreStairs(plan, flight).plan).toBe(plan);
 });
+
+test('a restored flight does not refer to a product that is gone', () => {
+  const deleted = { ...flight, productId: 'removed' };
+  const result = restoreStairs({ ...plan, stairs: [] }, deleted);
+  expect(result.plan.stairs[0].productId).toBeNull();
+});

@@ -1,15 +1,24 @@
 import { MAX_WALL_COUNT, MAX_WALL_LENGTH_MM } from '../../constants/limits';
 import { validatePolygon } from '../geometry/validatePolygon';
+import { getRoomOutline } from '../plan/roomGeometry';
 
 // Far outside what the editor and the forms accept, so no real plan is refused.
-const MAX_DIMENSION_MM = 100 * MAX_WALL_LENGTH_MM;
+const MAX_COORDINATE_MM = 100 * MAX_WALL_LENGTH_MM;
+const MAX_SIZE_MM = 5 * MAX_WALL_LENGTH_MM;
 const MIN_ROLL_WIDTH_MM = 10;
 const MAX_OPEN_SIDE_COUNT = 2;
+
+function getMaxMagnitude(key) {
+  if (key === 'x' || key === 'y') {
+    return MAX_COORDINATE_MM;
+  }
+  return key.endsWith('Mm') ? MAX_SIZE_MM : Infinity;
+}
 
 function hasBoundedDimensions(value) {
   return Object.entries(value).every(([key, child]) => {
     if (typeof child === 'number') {
-      return !/^[xy]$|Mm$/.test(key) || Math.abs(child) <= MAX_DIMENSION_MM;
+      return Math.abs(child) <= getMaxMagnitude(key);
     }
     return (
       typeof child !== 'object' || child === null || hasBoundedDimensions(child)
@@ -41,7 +50,9 @@ function hasResolvedReferences(plan) {
   const floors = [...plan.rooms, ...plan.stairs];
   const bands = walls.flatMap(wall => wall.wallStack);
   return (
-    wallIds.size === walls.length &&
+    [walls, floors, plan.doors, plan.levels, plan.products].every(
+      items => collectIds(items).size === items.length,
+    ) &&
     plan.doors.every(door => wallIds.has(door.wallId)) &&
     floors.every(floor => levelIds.has(floor.levelId)) &&
     [...floors, ...bands].every(
@@ -61,7 +72,7 @@ export function findPlanDefect(plan) {
   if (!hasResolvedReferences(plan)) {
     return 'brokenReference';
   }
-  return plan.rooms.some(room => validatePolygon(room.vertices))
+  return plan.rooms.some(room => validatePolygon(getRoomOutline(room)))
     ? 'wallsCross'
     : null;
 }

@@ -4,6 +4,9 @@ import {
   applyGeneratedEdit,
   planEditArbitrary,
 } from '../../../test/planEditArbitrary';
+import { createRectanglePlan, getWallId } from '../../../test/planFixtures';
+import { pushWallSection } from '../plan/divideWall';
+import { setWallCurve } from '../plan/wallEdits';
 import { findPlanDefect } from './findPlanDefect';
 
 const { plan: samplePlan } = createSampleHome();
@@ -24,6 +27,21 @@ test('every plan that the editor can produce is accepted', () => {
   );
 });
 
+test('a partition that reaches into a curved bay is accepted', () => {
+  const rectangle = createRectanglePlan();
+  const curved = setWallCurve(rectangle, {
+    wallId: getWallId(rectangle, 0),
+    riseMm: 1500,
+  }).plan;
+  const { plan } = pushWallSection(curved, {
+    wallId: getWallId(curved, 2),
+    offsetMm: 1900,
+    widthMm: 200,
+    depthMm: -3300,
+  });
+  expect(findPlanDefect(plan)).toBeNull();
+});
+
 const [room, ...otherRooms] = samplePlan.rooms;
 const [first, second, ...otherVertices] = room.vertices;
 
@@ -42,6 +60,16 @@ test.each([
     'two walls with one id',
     'brokenReference',
     { rooms: [...samplePlan.rooms, room] },
+  ],
+  [
+    'a product listed twice, which would be ordered twice',
+    'brokenReference',
+    { products: [...samplePlan.products, samplePlan.products[0]] },
+  ],
+  [
+    'a doorway 9 km deep',
+    'impossibleSize',
+    { doors: [{ ...samplePlan.doors[0], depthMm: 9e6 }] },
   ],
   [
     'a roll 1 mm wide',

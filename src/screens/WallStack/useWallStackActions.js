@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { showError, showNotice } from '../../components/messages';
+import { showError } from '../../components/messages';
 import { findProduct } from '../../domain/products/productEdits';
 import {
   applyStackToRoom,
@@ -9,27 +9,18 @@ import {
   saveBand,
 } from '../../domain/wallStack/wallStackEdits';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
-import { useStores } from '../../hooks/useStores';
 import { createId } from '../../utils/createId';
 
 /** Returns the screen's edits of the wall of `segment`, and the band being edited. */
 export function useWallStackActions(projectId, plan, segment) {
-  const { projects } = useStores();
-  const { applyEdit, undo } = usePlanEditor(projectId);
+  const { applyEdit, offerUndo } = usePlanEditor(projectId);
   const [editedBand, setEditedBand] = useState(null);
   const { id: wallId, wallStack } = segment.wall;
   const stopEditing = () => setEditedBand(null);
-  const getCurrentPlan = () =>
-    projects.getState().projectsById[projectId]?.plan;
 
   function applyUndoableEdit(edit, notice) {
     applyEdit(edit);
-    const editedPlan = getCurrentPlan();
-    // The notice can outlive this edit's turn at the top of the undo history.
-    showNotice(notice, {
-      label: 'Undo',
-      onPress: () => getCurrentPlan() === editedPlan && undo(),
-    });
+    offerUndo(notice);
   }
 
   return {

@@ -81,11 +81,12 @@ export async function writeArchive(
   const relocations = jsonEntries.flatMap(entry => entry.relocations ?? []);
   if (
     contents.items.length > ARCHIVE_LIMITS.projectCount ||
+    contents.tags.length > ARCHIVE_LIMITS.tagCount ||
     jsonEntries.length + relocations.length > ARCHIVE_LIMITS.entryCount
   ) {
     throw new ArchiveError(
       'tooManyEntries',
-      `projectCount is ${contents.items.length}`,
+      `projectCount is ${contents.items.length}, tagCount is ${contents.tags.length}`,
     );
   }
   const totalBytes = relocations.reduce(

@@ -200,6 +200,30 @@ describe('backUp', () => {
     expect(await runBackup(oldPhone)).toEqual({ errorCode: 'diskFull' });
   });
 
+  test('leaves out a project that a restore would refuse', async () => {
+    oldPhone.projects.getState().updateProject(projects[0].id, project => ({
+      ...project,
+      plan: { ...project.plan, levels: [{ id: 'other', name: 'Other' }] },
+    }));
+
+    expect(await runBackup(oldPhone)).toEqual({
+      projectCount: 2,
+      skippedCount: 1,
+    });
+  });
+
+  test('is refused with more tags than a restore accepts', async () => {
+    oldPhone.tags.getState().saveTags(
+      Array.from({ length: 1001 }, (_, index) => ({
+        id: `tag-${index}`,
+        label: `Tag ${index}`,
+        tone: 'blue',
+      })),
+    );
+
+    expect(await runBackup(oldPhone)).toEqual({ errorCode: 'tooManyEntries' });
+  });
+
   test('reports an unreadable project and keeps the others', async () => {
     await oldPhone.storage.commit({
       [`project/${projects[0].id}/record`]: 'garbage',

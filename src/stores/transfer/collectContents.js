@@ -1,6 +1,7 @@
 import { stripPrices } from '../../domain/pricing/projectPrices';
 import { isRollProduct } from '../../domain/products/isRollProduct';
 import { selectTags } from '../../domain/tags/tags';
+import { findPlanDefect } from '../../domain/transfer/findPlanDefect';
 import { readSearchResult } from '../../storage/rollPlanRepository';
 
 async function createItem({ services, storage }, project, { hasPhotos }) {
@@ -35,13 +36,14 @@ export async function collectProject(context, projectId, options) {
   };
 }
 
-/** Returns the `writeArchive` contents of a backup, with every readable project. */
+/** Returns the `writeArchive` contents of a backup, with every project that is not damaged. */
 export async function collectBackup(context, options) {
   const { services, accountId, projects, tags, catalog } = context;
   const items = [];
   for (const { id } of projects.getState().summaries) {
     const { project } = await projects.getState().readProject(id);
-    if (project) {
+    // A restore refuses the whole file for one defective plan.
+    if (project && findPlanDefect(project.plan) === null) {
       items.push(await createItem(context, project, options));
     }
   }

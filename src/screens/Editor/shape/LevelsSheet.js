@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
-import { showNotice } from '../../../components/messages';
 import RowGroup from '../../../components/RowGroup';
 import Sheet from '../../../components/Sheet';
 import { deleteLevel } from '../../../domain/plan/levelEdits';
@@ -40,7 +39,7 @@ export default function LevelsSheet({
 }) {
   const units = useUnits();
   const { plan } = useProject(projectId);
-  const { applyEdit, undo } = usePlanEditor(projectId);
+  const { applyEdit, offerUndo } = usePlanEditor(projectId);
   // `{ level }` while a level is being named; `level` is null for a new one.
   const [naming, setNaming] = useState(null);
 
@@ -55,7 +54,7 @@ export default function LevelsSheet({
     );
     if (result.plan) {
       showLevel(level.id === levelId ? result.plan.levels[0].id : levelId);
-      showNotice(`Deleted ${level.name}`, { label: 'Undo', onPress: undo });
+      offerUndo(`Deleted ${level.name}`);
     }
   }
 

@@ -1,4 +1,5 @@
 import { useFormik } from 'formik';
+import { useRef } from 'react';
 import { lazy, object } from 'yup';
 import { createLengthSchema } from '../../../domain/units/lengthSchema';
 import {
@@ -35,6 +36,7 @@ export function useEditForm({
 }) {
   const units = useUnits();
   const { applyEdit } = usePlanEditor(projectId);
+  const isSavedRef = useRef(false);
   const lengthOptions = mapValues(lengths, options => ({
     units,
     lengthKind: 'room',
@@ -60,8 +62,13 @@ export function useEditForm({
     },
     validationSchema,
     onSubmit(values) {
+      // Validation is asynchronous, so both taps of a double tap can pass it.
+      if (isSavedRef.current) {
+        return;
+      }
       const result = applyEdit(current => edit(current, resolveValues(values)));
       if (!result.errorCode) {
+        isSavedRef.current = true;
         onSaved(result);
       }
     },
