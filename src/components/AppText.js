@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { colors, typography } from '../constants/theme';
 
 const MAX_FONT_SCALE = 1.5;
 
-export default function AppText({
+function AppText({
   variant = 'body',
   color = colors.text,
   style,
@@ -17,3 +18,5 @@ export default function AppText({
     />
   );
 }
+
+export default memo(AppText);

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing, tones } from '../constants/theme';
 import AppText from './AppText';
+import Icon from './Icon';
 import Touchable from './Touchable';
 
 const VARIANTS = {
@@ -15,7 +16,7 @@ const VARIANTS = {
 
 export default function Button({
   label,
-  icon: Icon,
+  icon,
   variant = 'primary',
   isCompact = false,
   isBusy = false,
@@ -38,8 +39,8 @@ export default function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={foreground} />}
-      {!isBusy && Icon && (
-        <Icon size={isCompact ? 18 : 20} color={foreground} />
+      {!isBusy && icon && (
+        <Icon icon={icon} size={isCompact ? 18 : 20} color={foreground} />
       )}
       <AppText
         variant={isCompact ? 'control' : 'strong'}

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones } from '../constants/theme';
 import AppText from './AppText';
 
-export default function Chip({
+function Chip({
   label,
   tone = 'blue',
   icon: Icon,
@@ -25,6 +26,8 @@ export default function Chip({
     </View>
   );
 }
+
+export default memo(Chip);
 
 const styles = StyleSheet.create({
   chip: {

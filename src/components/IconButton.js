@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, sizes, tones } from '../constants/theme';
+import Icon from './Icon';
 import Touchable from './Touchable';
 
 const VARIANTS = {
@@ -12,7 +13,7 @@ const VARIANTS = {
 
 /** A round 44-point button. `children` are overlays such as a badge. */
 export default function IconButton({
-  icon: Icon,
+  icon,
   label,
   variant = 'plain',
   color,
@@ -32,7 +33,7 @@ export default function IconButton({
         style,
       ]}
     >
-      <Icon size={sizes.icon} color={color ?? foreground} />
+      <Icon icon={icon} size={sizes.icon} color={color ?? foreground} />
       {children}
     </Touchable>
   );

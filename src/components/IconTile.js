@@ -1,11 +1,8 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, tones } from '../constants/theme';
 
-export default function IconTile({
-  icon: Icon,
-  tone = 'blue',
-  size = sizes.iconTile,
-}) {
+function IconTile({ icon: Icon, tone = 'blue', size = sizes.iconTile }) {
   const { background, foreground } = tones[tone];
   return (
     <View
@@ -24,6 +21,8 @@ export default function IconTile({
     </View>
   );
 }
+
+export default memo(IconTile);
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

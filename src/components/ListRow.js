@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../constants/theme';
 import AppText from './AppText';
+import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
@@ -51,7 +52,9 @@ export default function ListRow({
         </AppText>
       )}
       {trailing}
-      {hasChevron && <ChevronRight size={20} color={colors.borderStrong} />}
+      {hasChevron && (
+        <Icon icon={ChevronRight} size={20} color={colors.borderStrong} />
+      )}
     </Container>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../constants/theme';
 import { useMeterStore } from '../hooks/useStores';
@@ -7,7 +8,7 @@ import IconButton from './IconButton';
 import { METER_STATUSES } from './meter/meterStatuses';
 
 /** The header's status dot, which opens pairing. */
-export default function MeterStatusButton() {
+function MeterStatusButton() {
   const navigation = useNavigation();
   const status = useMeterStore(state => state.status);
   const { label, icon, dotColor } = METER_STATUSES[status];
@@ -22,6 +23,8 @@ export default function MeterStatusButton() {
     </IconButton>
   );
 }
+
+export default memo(MeterStatusButton);
 
 const styles = StyleSheet.create({
   dot: {

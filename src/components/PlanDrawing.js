@@ -6,12 +6,17 @@ import {
   getViewportTransform,
 } from '../domain/drawing/svgAttributes';
 
+// Their props are strings and numbers, so a redraw skips what has not changed.
+const MemoizedPath = memo(Path);
+const MemoizedRect = memo(Rect);
+const MemoizedText = memo(Text);
+
 function renderLabel(label, index, viewport) {
   const { text, badge } = getLabelAttributes(label, viewport);
   return (
     <Fragment key={index}>
-      {badge && <Rect {...badge} />}
-      <Text {...text}>{label.text}</Text>
+      {badge && <MemoizedRect {...badge} />}
+      <MemoizedText {...text}>{label.text}</MemoizedText>
     </Fragment>
   );
 }
@@ -22,7 +27,7 @@ function PlanDrawing({ drawing, viewport, width, height }) {
     <Svg width={width} height={height} aria-hidden>
       <G transform={getViewportTransform(viewport)}>
         {drawing.shapes.map(shape => (
-          <Path
+          <MemoizedPath
             key={shape.key}
             testID={`plan-${shape.key}`}
             {...getShapeAttributes(shape, viewport.scale)}

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { colors, radii, sizes, spacing } from '../constants/theme';
 import AppText from './AppText';
+import Icon from './Icon';
 import Touchable from './Touchable';
 
 const MIN_TOOL_WIDTH = 51;
@@ -26,7 +27,7 @@ export function computeToolWidth(rowWidth, toolCount) {
 }
 
 function ToolButton({ tool, width, onPress }) {
-  const { label, icon: Icon, isActive = false, isAvailable = true } = tool;
+  const { label, icon, isActive = false, isAvailable = true } = tool;
   const restingColor = isAvailable ? colors.text : colors.textOnCard;
   const color = isActive ? colors.actionText : restingColor;
   return (
@@ -38,6 +39,7 @@ function ToolButton({ tool, width, onPress }) {
     >
       <View style={[styles.icon, isActive && styles.activeIcon]}>
         <Icon
+          icon={icon}
           size={sizes.icon}
           color={isAvailable ? color : colors.borderStrong}
         />

@@ -7,6 +7,12 @@ import { useAutoFraming } from './canvas/useAutoFraming';
 import { useViewport } from './canvas/useViewport';
 import EmptyLevel from './EmptyLevel';
 
+/** A screen that another one covers can report an empty layout. */
+const ignoreEmptyLayout =
+  onLayout =>
+  ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && onLayout(layout);
+
 /**
  * The canvas and what floats over it. `controls` and `dock` arrive as elements,
  * so that a change of layout or viewport does not render them again.
@@ -20,9 +26,9 @@ export default function EditorBody({ editor, controls, dock }) {
   return (
     <View
       testID="editor-body"
-      onLayout={({ nativeEvent: { layout } }) =>
-        setSize({ width: layout.width, height: layout.height })
-      }
+      onLayout={ignoreEmptyLayout(({ width, height }) =>
+        setSize({ width, height }),
+      )}
       style={styles.body}
     >
       {size !== null && bottomInset !== null && (
@@ -34,9 +40,7 @@ export default function EditorBody({ editor, controls, dock }) {
       {controls}
       <View
         testID="editor-dock"
-        onLayout={({ nativeEvent }) =>
-          setBottomInset(nativeEvent.layout.height)
-        }
+        onLayout={ignoreEmptyLayout(({ height }) => setBottomInset(height))}
         style={styles.dock}
       >
         {dock}

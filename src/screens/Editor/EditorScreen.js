@@ -8,10 +8,14 @@ import EditorSheets from './EditorSheets';
 import BottomDock from './panels/BottomDock';
 import { useEditor } from './useEditor';
 
+/** A component of its own, so that a change of focus does not render the editor. */
+function BackButtonHandler({ editor }) {
+  useBackButton(useIsFocused() && editor.canStepBack, editor.stepBack);
+  return null;
+}
+
 export default function EditorScreen({ route }) {
-  const isFocused = useIsFocused();
   const editor = useEditor(route.params);
-  useBackButton(isFocused && editor.canStepBack, editor.stepBack);
 
   return (
     <Screen
@@ -25,6 +29,7 @@ export default function EditorScreen({ route }) {
         dock={<BottomDock editor={editor} />}
       />
       <EditorSheets editor={editor} />
+      <BackButtonHandler editor={editor} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import BelowTheFold from '../../components/BelowTheFold';
 import Button from '../../components/Button';
 import CardListItem from '../../components/CardListItem';
 import EmptyState from '../../components/EmptyState';
@@ -110,9 +111,11 @@ export default function EstimateScreen({ navigation, route: { params } }) {
           <View style={styles.block}>
             {!isByProduct && <RoundingSection orders={estimate.orders} />}
             <SavingBanners projectId={projectId} orders={estimate.orders} />
-            <AccessoriesSection project={project} estimate={estimate} />
-            <FreeLinesSection project={project} estimate={estimate} />
-            <TotalsSection project={project} estimate={estimate} />
+            <BelowTheFold>
+              <AccessoriesSection project={project} estimate={estimate} />
+              <FreeLinesSection project={project} estimate={estimate} />
+              <TotalsSection project={project} estimate={estimate} />
+            </BelowTheFold>
           </View>
         }
       />

@@ -1,3 +1,4 @@
+import BelowTheFold from '../../components/BelowTheFold';
 import Screen from '../../components/Screen';
 import AccountSection from './AccountSection';
 import EstimatingSection from './EstimatingSection';
@@ -10,7 +11,9 @@ export default function SettingsScreen() {
       <AccountSection />
       <EstimatingSection />
       <PhoneSection />
-      <QuotesSection />
+      <BelowTheFold>
+        <QuotesSection />
+      </BelowTheFold>
     </Screen>
   );
 }

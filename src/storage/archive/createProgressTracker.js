@@ -1,6 +1,6 @@
 import { ArchiveError } from './ArchiveError';
 
-const YIELD_INTERVAL_MS = 80;
+const YIELD_INTERVAL_MS = 25;
 
 /**
  * Returns `advance(byteCount)`, for a long copy on the JavaScript thread. It

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { colors, sizes } from '../../../constants/theme';
 
@@ -7,7 +8,7 @@ import { colors, sizes } from '../../../constants/theme';
 export default function ActionRow({ actions }) {
   return (
     <View style={styles.row}>
-      {actions.map(({ label, icon: Icon, isDestructive, onPress }) => {
+      {actions.map(({ label, icon, isDestructive, onPress }) => {
         const color = isDestructive ? colors.danger : colors.actionText;
         return (
           <Touchable
@@ -16,7 +17,7 @@ export default function ActionRow({ actions }) {
             onPress={() => onPress()}
             style={styles.action}
           >
-            <Icon size={20} color={color} />
+            <Icon icon={icon} size={20} color={color} />
             <AppText
               variant="tool"
               color={color}

@@ -2,6 +2,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import BelowTheFold from '../../../components/BelowTheFold';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import ListRow from '../../../components/ListRow';
@@ -14,6 +15,9 @@ import { colors, sizes, spacing } from '../../../constants/theme';
 import { ROUTES } from '../../../navigation/routes';
 import { getToolState, runTool, TOOL_GROUPS } from '../tools/registry';
 import { useFavoriteTools } from '../tools/useFavoriteTools';
+
+// These groups fill the open sheet on a phone.
+const VISIBLE_GROUP_COUNT = 2;
 
 function ToolRow({ tool, isPinned, onPress, onTogglePin }) {
   return (
@@ -71,6 +75,23 @@ export default function MoreSheet({ editor }) {
     navigation.navigate(ROUTES.toolbarSettings);
   }
 
+  const renderGroup = ({ title, tools }) => (
+    <View key={title}>
+      <SectionTitle style={styles.title}>{title}</SectionTitle>
+      {tools
+        .map(tool => getToolState(tool, editor))
+        .map(tool => (
+          <ToolRow
+            key={tool.id}
+            tool={tool}
+            isPinned={isPinned(tool)}
+            onPress={() => pressTool(tool)}
+            onTogglePin={() => togglePin(tool)}
+          />
+        ))}
+    </View>
+  );
+
   return (
     <Sheet
       isVisible
@@ -87,22 +108,10 @@ export default function MoreSheet({ editor }) {
         />
       }
     >
-      {TOOL_GROUPS.map(({ title, tools }) => (
-        <View key={title}>
-          <SectionTitle style={styles.title}>{title}</SectionTitle>
-          {tools
-            .map(tool => getToolState(tool, editor))
-            .map(tool => (
-              <ToolRow
-                key={tool.id}
-                tool={tool}
-                isPinned={isPinned(tool)}
-                onPress={() => pressTool(tool)}
-                onTogglePin={() => togglePin(tool)}
-              />
-            ))}
-        </View>
-      ))}
+      {TOOL_GROUPS.slice(0, VISIBLE_GROUP_COUNT).map(renderGroup)}
+      <BelowTheFold>
+        {TOOL_GROUPS.slice(VISIBLE_GROUP_COUNT).map(renderGroup)}
+      </BelowTheFold>
     </Sheet>
   );
 }
