@@ -2,12 +2,14 @@ import Box from 'lucide-react-native/icons/box';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
@@ -65,13 +67,9 @@ function RoomSection({ plan, segment, units, onApply }) {
   );
 }
 
-export default function WallStackScreen({ navigation, route }) {
-  const { projectId } = route.params;
-  const { plan } = useProject(projectId);
+function WallStackEditor({ navigation, projectId, plan, segment, setWallId }) {
   const units = useUnits();
   const windowHeight = useWindowDimensions().height;
-  const [wallId, setWallId] = useState(route.params.wallId);
-  const segment = findWall(plan, wallId);
   const { editedBand, ...actions } = useWallStackActions(
     projectId,
     plan,
@@ -174,6 +172,31 @@ export default function WallStackScreen({ navigation, route }) {
           onClose={actions.stopEditing}
         />
       )}
+    </Screen>
+  );
+}
+
+export default function WallStackScreen({ navigation, route }) {
+  const { projectId } = route.params;
+  const { plan } = useProject(projectId);
+  const [wallId, setWallId] = useState(route.params.wallId);
+  const segment = findWall(plan, wallId);
+
+  return segment ? (
+    <WallStackEditor
+      navigation={navigation}
+      projectId={projectId}
+      plan={plan}
+      segment={segment}
+      setWallId={setWallId}
+    />
+  ) : (
+    <Screen title="Wall tile">
+      <EmptyState
+        icon={SquareDashed}
+        title="This wall is no longer on the plan"
+        message="Go back and choose another wall."
+      />
     </Screen>
   );
 }
