@@ -8,6 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { formatCount } from '../../utils/formatCount';
 import { formatFileSize } from '../../utils/formatFileSize';
+import { sumBy } from '../../utils/sumBy';
 import AppText from '../AppText';
 import Button from '../Button';
 import { showError } from '../messages';
@@ -24,11 +25,7 @@ export default function ShareProjectSheet({ project, onShared, onClose }) {
   const [hasPhotos, setHasPhotos] = useState(photoCount > 0);
   const [hasPrices, setHasPrices] = useState(false);
   const photoBytes = useMemo(
-    () =>
-      project.photos.reduce(
-        (sumBytes, photo) => sumBytes + files.getSizeBytes(photo.path),
-        0,
-      ),
+    () => sumBy(project.photos, photo => files.getSizeBytes(photo.path)),
     [files, project.photos],
   );
 

@@ -6,6 +6,7 @@ import { classifyProjects } from '../../domain/transfer/planImport';
 import { useProjectsStore, useStores } from '../../hooks/useStores';
 import { formatCount } from '../../utils/formatCount';
 import { formatRecentDate } from '../../utils/formatRecentDate';
+import { sumBy } from '../../utils/sumBy';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
@@ -55,9 +56,9 @@ export default function ImportPreviewSheet({
       {isBackup ? (
         <BackupContents
           projectCount={archive.items.length}
-          photoCount={archive.items.reduce(
-            (count, { project }) => count + project.photos.length,
-            0,
+          photoCount={sumBy(
+            archive.items,
+            ({ project }) => project.photos.length,
           )}
           productCount={archive.products.length}
           tagCount={archive.tags.length}

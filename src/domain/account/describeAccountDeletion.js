@@ -1,3 +1,5 @@
+import { formatCount } from '../../utils/formatCount';
+
 const MAX_LISTED_NAME_COUNT = 3;
 
 function listNames(names) {
@@ -14,7 +16,6 @@ export function describeAccountDeletion(projectNames) {
   if (projectNames.length === 0) {
     return "This deletes your account, products and settings. It can't be undone.";
   }
-  const projectCountText =
-    projectNames.length === 1 ? '1 project' : `${projectNames.length} projects`;
+  const projectCountText = formatCount(projectNames.length, 'project');
   return `This deletes your account, products and settings, and ${projectCountText} on this phone, photos included: ${listNames(projectNames)}. It can't be undone.`;
 }

@@ -1,4 +1,5 @@
 import { colors } from '../../constants/theme';
+import { clamp } from '../../utils/clamp';
 import { computeBounds } from '../geometry/bounds';
 import {
   computeDistance,
@@ -27,8 +28,6 @@ const NO_OFFSET = { x: 0, y: 0 };
 const BADGE_FONT_SIZE = 11;
 const BADGE_HALF_HEIGHT_PX = 15;
 const BADGE_CHARACTER_WIDTH_PX = 7;
-
-const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
 
 /** Returns the mark's label, moved as far as needed to stay in the picture. */
 function createBadge(mark, { units, size, viewport }) {

@@ -6,6 +6,7 @@ import { listInteriorRanges } from '../geometry/listInteriorRanges';
 import { rotateVector } from '../geometry/vector';
 import { getRoomLayout } from '../plan/roomLayout';
 import { isRollProduct } from '../products/isRollProduct';
+import { getUnitSize, hasPlankShape } from '../products/unitSize';
 import { buildSegmentsPath } from './pathData';
 import { getRoomCenterline, CENTERLINE_OFFSET_MM } from './wallCenterline';
 
@@ -13,7 +14,6 @@ const MIN_UNIT_WIDTH_PX = 3.5;
 const MAX_UNIT_COUNT = 3000;
 const MIN_ROLL_SPACING_PX = 7;
 const MAX_ROLL_LINE_COUNT = 400;
-const MIN_PLANK_ASPECT_RATIO = 3;
 const DIAGONAL_RAD = Math.PI / 4;
 
 function listPositions(min, max, step) {
@@ -56,7 +56,7 @@ function listStraightJoints(bounds, { lengthMm, widthMm }) {
 /** Staggers tiles by a half and planks by a third of their length. */
 function listOffsetJoints(bounds, { lengthMm, widthMm }) {
   const { minX, minY, maxX, maxY } = bounds;
-  const cycleRowCount = lengthMm / widthMm >= MIN_PLANK_ASPECT_RATIO ? 3 : 2;
+  const cycleRowCount = hasPlankShape({ lengthMm, widthMm }) ? 3 : 2;
   const endJoints = listPositions(minY, maxY, widthMm).flatMap((y, index) => {
     const shiftMm = (lengthMm * (1 + (index % cycleRowCount))) / cycleRowCount;
     return listPositions(minX + shiftMm, maxX, lengthMm).map(x =>
@@ -99,7 +99,7 @@ function listHerringboneJoints(bounds, { lengthMm, widthMm }) {
 }
 
 function listDiagonalJoints(bounds, unit) {
-  return unit.lengthMm / unit.widthMm >= MIN_PLANK_ASPECT_RATIO
+  return hasPlankShape(unit)
     ? listOffsetJoints(bounds, unit)
     : listStraightJoints(bounds, unit);
 }
@@ -143,11 +143,6 @@ function listClippedSegments(room, angleRad, listLines) {
       end: rotateVector(end, angleRad),
     }));
 }
-
-const getUnitSize = ({ unitLenMm, unitWidMm }) => ({
-  lengthMm: Math.max(unitLenMm, unitWidMm),
-  widthMm: Math.min(unitLenMm, unitWidMm),
-});
 
 /** Returns the joints between a boxed product's units, to scale. */
 export function listLayoutJoints(room, product) {

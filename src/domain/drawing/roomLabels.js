@@ -1,4 +1,5 @@
 import { colors, planColors, tones } from '../../constants/theme';
+import { sumBy } from '../../utils/sumBy';
 import { computeBounds } from '../geometry/bounds';
 import {
   computeOutwardNormal,
@@ -53,7 +54,7 @@ const createNameLine = (text, fontSize) => ({
 });
 
 const computeHeight = lines =>
-  lines.reduce((height, line) => height + line.fontSize * LINE_HEIGHT_EM, 0);
+  sumBy(lines, line => line.fontSize * LINE_HEIGHT_EM);
 
 /** Returns the first block of lines that fits `box`, from fullest to shortest. */
 function fitLines({ name, details }, box) {

@@ -129,11 +129,14 @@ export function formatOrderSummary({ orders }, units) {
   const boxCounts = orders
     .filter(order => !order.isRoll)
     .map(order => order.quantity);
+  if (boxCounts.length === 0) {
+    return rollTexts.join(' · ');
+  }
   const boxText =
-    boxCounts.length > 1
-      ? `${boxCounts.join(' + ')} boxes`
-      : boxCounts.map(count => formatUnitQuantity(count, 'box'));
-  return rollTexts.concat(boxText).join(' · ');
+    boxCounts.length === 1
+      ? formatUnitQuantity(boxCounts[0], 'box')
+      : `${boxCounts.join(' + ')} boxes`;
+  return [...rollTexts, boxText].join(' · ');
 }
 
 /** Names the total after what it includes. */

@@ -1,3 +1,4 @@
+import { findMaxBy } from '../../utils/findMaxBy';
 import { computeBounds } from './bounds';
 import { listInteriorRanges } from './listInteriorRanges';
 
@@ -70,7 +71,5 @@ export function findLabelPoint(vertices, holes = []) {
   );
   const computeScore = ({ widthMm, heightMm }) =>
     widthMm * heightMm * Math.min(widthMm, heightMm);
-  return candidates.reduce((best, candidate) =>
-    computeScore(candidate) > computeScore(best) ? candidate : best,
-  );
+  return findMaxBy(candidates, computeScore);
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/clamp';
 import {
   computeCrossProduct,
   computeDistance,
@@ -18,7 +19,7 @@ function findClosestPointOnSegment(point, start, end) {
   const projection =
     ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) /
     squaredLength;
-  const ratio = Math.max(0, Math.min(1, projection));
+  const ratio = clamp(projection, 0, 1);
   return { x: start.x + deltaX * ratio, y: start.y + deltaY * ratio };
 }
 

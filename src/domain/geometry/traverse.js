@@ -1,5 +1,6 @@
 // A traverse is a list of `{ direction, lengthMm }` legs laid end to end. These
 // functions adjust one so that it ends where it starts.
+import { sumBy } from '../../utils/sumBy';
 import { solveMinimumNorm } from './solveMinimumNorm';
 import {
   areNearlyParallel,
@@ -49,7 +50,7 @@ export function createClosingLeg(legs) {
 
 /** Returns whether the gap is under 2% of the perimeter. */
 export function canSpreadGap(legs) {
-  const perimeterMm = legs.reduce((sum, leg) => sum + leg.lengthMm, 0);
+  const perimeterMm = sumBy(legs, leg => leg.lengthMm);
   return computeGap(legs) < perimeterMm * MAX_SPREAD_GAP_RATIO;
 }
 

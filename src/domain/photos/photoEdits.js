@@ -1,4 +1,5 @@
 import { createId } from '../../utils/createId';
+import { findRoom } from '../plan/walls';
 
 export function createPhoto(path) {
   return {
@@ -30,7 +31,7 @@ export function removePhoto(project, photoId) {
 
 /** Returns null when the photo has no room, or its room has been deleted. */
 export function findPhotoRoom(project, photo) {
-  return project.plan.rooms.find(room => room.id === photo.roomId) ?? null;
+  return findRoom(project.plan, photo.roomId);
 }
 
 export function listPhotosNewestFirst(project) {

@@ -19,9 +19,10 @@ import { addRoom, createNextRoom } from './addRoom';
 import { createWall } from './createRoom';
 import { alignToDraftOrigin, listDraftLegs } from './outlineDraft';
 import { createRefusal } from './refusals';
-import { describeSpreadGap, roundCoordinate } from './roomTraverse';
+import { describeSpreadGap, roundPoint } from './roomTraverse';
 
 const MIN_CLOSING_WALL_MM = 1;
+const MIN_IN_LINE_COSINE = 0.9999;
 const MAX_SIDEWAYS_GAP_MM = 10;
 
 /** Returns the two legs, along and across the first wall, that span the gap. */
@@ -40,7 +41,7 @@ function createCornerLegs(legs) {
 /** Returns whether the added legs would only extend an entered wall. */
 function extendsEnteredWall(legs, addedLegs) {
   const isInLine = (a, b) =>
-    computeDotProduct(a.direction, b.direction) > 0.9999;
+    computeDotProduct(a.direction, b.direction) > MIN_IN_LINE_COSINE;
   return (
     isInLine(legs[legs.length - 1], addedLegs[0]) ||
     isInLine(addedLegs[addedLegs.length - 1], legs[0])
@@ -51,7 +52,7 @@ function createClosing(draft, kind, closedLegs) {
   const vertices = alignToDraftOrigin(
     draft,
     listTraversePoints(closedLegs).slice(0, -1),
-  ).map(({ x, y }) => ({ x: roundCoordinate(x), y: roundCoordinate(y) }));
+  ).map(roundPoint);
   return {
     kind,
     vertices,

@@ -1,8 +1,9 @@
 import { createId } from '../../utils/createId';
+import { upsertById } from '../../utils/replaceById';
 import { computeBounds } from '../geometry/bounds';
 import { addVectors } from '../geometry/vector';
 import { getCutoutOutline } from './cutoutGeometry';
-import { replaceById, replaceRoom } from './finalizeEdit';
+import { replaceRoom } from './finalizeEdit';
 import { createRefusal } from './refusals';
 import { defineRoomEdit } from './roomEdits';
 import { getRoomBounds, getRoomLabelPoint } from './roomGeometry';
@@ -31,9 +32,7 @@ export const saveCutout = defineRoomEdit((plan, room, { cutout }) => {
   if (!(cutout.widthMm >= 1 && cutout.depthMm >= 1)) {
     return createRefusal('invalidLength');
   }
-  const cutouts = findCutout(room, cutout.id)
-    ? replaceById(room.cutouts, cutout)
-    : [...room.cutouts, cutout];
+  const cutouts = upsertById(room.cutouts, cutout);
   return replaceRoom(plan, { ...room, cutouts }, { cutoutId: cutout.id });
 });
 

@@ -1,8 +1,10 @@
+import { clamp } from '../../utils/clamp';
 import { createId } from '../../utils/createId';
+import { upsertById } from '../../utils/replaceById';
 import { computeDotProduct } from '../geometry/vector';
 import { MM_PER_INCH } from '../units/conversions';
 import { findDoor, listWallDoorways } from './doorGeometry';
-import { finalizeEdit, replaceById } from './finalizeEdit';
+import { finalizeEdit } from './finalizeEdit';
 import {
   computeSpanOverlap,
   doesSpanFitWall,
@@ -77,9 +79,7 @@ export function saveDoor(plan, { door }) {
   if (errorCode) {
     return createRefusal(errorCode);
   }
-  const doors = findDoor(plan, door.id)
-    ? replaceById(plan.doors, door)
-    : [...plan.doors, door];
+  const doors = upsertById(plan.doors, door);
   return finalizeEdit(plan, { ...plan, doors }, { doorId: door.id });
 }
 
@@ -90,12 +90,10 @@ export function moveDoor(plan, { doorId, offset }) {
     return createRefusal('notFound');
   }
   const { direction, chordMm } = findWall(plan, door.wallId);
-  const offsetMm = Math.max(
+  const offsetMm = clamp(
+    door.offsetMm + computeDotProduct(offset, direction),
     0,
-    Math.min(
-      chordMm - door.widthMm,
-      door.offsetMm + computeDotProduct(offset, direction),
-    ),
+    Math.max(0, chordMm - door.widthMm),
   );
   return saveDoor(plan, { door: { ...door, offsetMm } });
 }

@@ -23,6 +23,11 @@ export function findDoor(plan, doorId) {
   return plan.doors.find(door => door.id === doorId) ?? null;
 }
 
+/** Returns whether `door` is stored on a wall of `room`, not on the adjoining one. */
+export function isOwnDoor(room, door) {
+  return room.walls.some(wall => wall.id === door.wallId);
+}
+
 /** Returns how far along the wall `point` lies from the wall's start. */
 export function projectOntoWall(point, { start, direction }) {
   return computeDotProduct(subtractVectors(point, start), direction);

@@ -1,4 +1,6 @@
 import { MAX_ROOM_COUNT, MAX_WALL_COUNT } from '../../constants/limits';
+import { replaceById } from '../../utils/replaceById';
+import { sumBy } from '../../utils/sumBy';
 import { computeSpanOverlap, doesSpanFitWall, linkDoors } from './linkDoors';
 import { createRefusal } from './refusals';
 import { FIT_TOLERANCE_MM, validateRoom } from './validateRoom';
@@ -13,7 +15,7 @@ function validateLimits({ rooms }) {
   if (rooms.length > MAX_ROOM_COUNT) {
     return 'tooManyRooms';
   }
-  const wallCount = rooms.reduce((sum, room) => sum + room.walls.length, 0);
+  const wallCount = sumBy(rooms, room => room.walls.length);
   return wallCount > MAX_WALL_COUNT ? 'tooManyWalls' : null;
 }
 
@@ -73,10 +75,6 @@ export function finalizeEdit(previousPlan, plan, extras = {}) {
       ? { notice: 'The door drawn in both rooms is now one door' }
       : {};
   return { plan: { ...plan, doors }, ...mergeNotice, ...extras };
-}
-
-export function replaceById(items, replacement) {
-  return items.map(item => (item.id === replacement.id ? replacement : item));
 }
 
 /** Finalizes an edit that replaces one room and, optionally, the doors. */

@@ -1,5 +1,5 @@
 import { createId } from '../../utils/createId';
-import { replaceById } from './finalizeEdit';
+import { replaceById } from '../../utils/replaceById';
 import { createRefusal, validateName } from './refusals';
 import { findWall } from './walls';
 

@@ -5,15 +5,17 @@ import { listWallSegments } from './walls';
 export const MAX_UNCHECKED_GAP_MM = 25;
 const SHORTFALL_TOLERANCE_MM = 0.001;
 
+function listUnmeasuredSegments(room) {
+  return listWallSegments(room).filter(({ wall }) => wall.source === null);
+}
+
 /**
  * Returns the unmeasured walls whose length the other walls do not fix. A wall
  * is derived when no combination of the other unmeasured walls could make up
  * for a change in its length.
  */
 export const listGuessedWallIds = memoizeByIdentity(room => {
-  const unmeasured = listWallSegments(room).filter(
-    ({ wall }) => wall.source === null,
-  );
+  const unmeasured = listUnmeasuredSegments(room);
   const isGuessed = segment => {
     const others = unmeasured.filter(other => other !== segment);
     return others.some(
@@ -35,9 +37,7 @@ export function getWallStatus(room, wall) {
 
 /** Returns how many more lengths would leave no wall guessed. */
 export function countMissingMeasurements(room) {
-  const unmeasured = listWallSegments(room).filter(
-    ({ wall }) => wall.source === null,
-  );
+  const unmeasured = listUnmeasuredSegments(room);
   const spansBothAxes = unmeasured.some(
     ({ direction }) => !areNearlyParallel(direction, unmeasured[0].direction),
   );

@@ -1,6 +1,6 @@
 import { isPointOnSegment } from '../geometry/segment';
 import { computeDistance } from '../geometry/vector';
-import { getDoorGeometry, projectOntoWall } from './doorGeometry';
+import { getDoorGeometry, isOwnDoor, projectOntoWall } from './doorGeometry';
 import { replaceRoom } from './finalizeEdit';
 import { FIT_TOLERANCE_MM } from './validateRoom';
 import { listWallSegments } from './walls';
@@ -66,9 +66,7 @@ export function reshapeRoom(plan, room, nodes, extras = {}) {
     closingGapMm: hasSpreadGap ? room.closingGapMm : 0,
   };
   const doors = plan.doors.map(door =>
-    room.walls.some(wall => wall.id === door.wallId)
-      ? relocateDoor(plan, door, reshaped)
-      : door,
+    isOwnDoor(room, door) ? relocateDoor(plan, door, reshaped) : door,
   );
   return replaceRoom(plan, reshaped, { doors, ...extras });
 }

@@ -5,7 +5,7 @@ import { rotatePoint } from '../geometry/vector';
 import { transformRoomRollOptions } from '../rollPlan/rollOptions';
 import { addRoom, createRoomName } from './addRoom';
 import { createWall, reverseOutline } from './createRoom';
-import { listRoomDoorways } from './doorGeometry';
+import { isOwnDoor, listRoomDoorways } from './doorGeometry';
 import { finalizeEdit, replaceRoom } from './finalizeEdit';
 import { doRoomsOverlap } from './findOverlappingRoomIds';
 import { moveToFreePosition, transformRoom, translateRoom } from './placeRoom';
@@ -24,10 +24,6 @@ export function defineRoomEdit(edit) {
     const room = findRoom(plan, args.roomId);
     return room ? edit(plan, room, args) : createRefusal('notFound');
   };
-}
-
-function isOwnDoor(room, door) {
-  return room.walls.some(wall => wall.id === door.wallId);
 }
 
 function orientRoom(room, transformPoint, transformAngle) {

@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from '../../utils/memoize';
+import { sumBy } from '../../utils/sumBy';
 import {
   computeArcArea,
   computeArcLength,
@@ -42,17 +43,14 @@ export const computeGrossArea = memoizeByIdentity(room =>
 );
 
 export function computeCutoutsArea(room) {
-  return room.cutouts.reduce(
-    (areaMm2, cutout) => areaMm2 + computeCutoutArea(cutout),
-    0,
-  );
+  return sumBy(room.cutouts, computeCutoutArea);
 }
 
 /** Returns the room's half of each of its doorways. */
 export function computeDoorwaysArea(plan, room) {
-  return listRoomDoors(plan, room).reduce(
-    (areaMm2, door) => areaMm2 + (door.widthMm * door.depthMm) / 2,
-    0,
+  return sumBy(
+    listRoomDoors(plan, room),
+    door => (door.widthMm * door.depthMm) / 2,
   );
 }
 
@@ -65,12 +63,14 @@ export function computeRoomArea(plan, room) {
   );
 }
 
+export function sumRoomAreas(plan, rooms) {
+  return sumBy(rooms, room => computeRoomArea(plan, room));
+}
+
 /** Returns the length of the walls along their arcs, including doorways. */
 export const computeRoomPerimeter = memoizeByIdentity(room =>
-  listWallSegments(room).reduce(
-    (perimeterMm, { chordMm, wall }) =>
-      perimeterMm + computeArcLength(chordMm, wall.arcRiseMm),
-    0,
+  sumBy(listWallSegments(room), ({ chordMm, wall }) =>
+    computeArcLength(chordMm, wall.arcRiseMm),
   ),
 );
 

@@ -1,4 +1,5 @@
 import { MAX_WASTE_PCT } from '../../constants/limits';
+import { findMaxBy } from '../../utils/findMaxBy';
 import { replaceRoom } from './finalizeEdit';
 import { createRefusal } from './refusals';
 import { defineRoomEdit } from './roomEdits';
@@ -19,8 +20,9 @@ export function getRoomLayout(room, product) {
   if (room.layout) {
     return room.layout;
   }
-  const { direction } = listWallSegments(room).reduce((longest, segment) =>
-    segment.chordMm > longest.chordMm ? segment : longest,
+  const { direction } = findMaxBy(
+    listWallSegments(room),
+    segment => segment.chordMm,
   );
   return {
     pattern: product.unitLenMm === product.unitWidMm ? 'straight' : 'offset',

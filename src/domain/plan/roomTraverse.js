@@ -24,11 +24,15 @@ export function listRoomLegs(room, firstIndex) {
   return [...legs.slice(firstIndex), ...legs.slice(0, firstIndex)];
 }
 
+function roundCoordinate(valueMm) {
+  const stepCount = Math.round(valueMm * COORDINATE_STEPS_PER_MM);
+  // Adding 0 turns -0, which JSON cannot store, into 0.
+  return stepCount / COORDINATE_STEPS_PER_MM + 0;
+}
+
 /** Removes floating-point noise, which rounding areas up would magnify. */
-export function roundCoordinate(valueMm) {
-  return (
-    Math.round(valueMm * COORDINATE_STEPS_PER_MM) / COORDINATE_STEPS_PER_MM + 0
-  );
+export function roundPoint({ x, y }) {
+  return { x: roundCoordinate(x), y: roundCoordinate(y) };
 }
 
 function findTopLeftIndex(vertices) {
@@ -50,7 +54,7 @@ export function applyLegs(room, legs, closingGapMm = 0) {
   );
   const vertices = listTraversePoints(ordered, origin)
     .slice(0, -1)
-    .map(({ x, y }) => ({ x: roundCoordinate(x), y: roundCoordinate(y) }));
+    .map(roundPoint);
   const walls = ordered.map(({ wall }, index) => {
     const end = vertices[(index + 1) % vertices.length];
     return wall.source === null

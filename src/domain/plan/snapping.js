@@ -13,6 +13,7 @@ import {
   subtractVectors,
 } from '../geometry/vector';
 import { getStairsFootprint } from '../stairs/getStairsFootprint';
+import { findStairs } from '../stairs/stairsEdits';
 import { projectOntoWall } from './doorGeometry';
 import { WALL_THICKNESS_MM } from './placeRoom';
 import { getRoomBounds } from './roomGeometry';
@@ -198,7 +199,7 @@ export function snapRoom(plan, { roomId, ...options }) {
 }
 
 export function snapStairs(plan, { stairsId, ...options }) {
-  const stairs = plan.stairs.find(({ id }) => id === stairsId);
+  const stairs = findStairs(plan, stairsId);
   const footprint = getStairsFootprint(stairs);
   const edges = footprint.map((start, index) => {
     const end = getCyclicItem(footprint, index + 1);

@@ -1,4 +1,5 @@
 import { MAX_CORNER_COUNT, MAX_WALL_LENGTH_MM } from '../../constants/limits';
+import { sumBy } from '../../utils/sumBy';
 import { computeOverlapArea } from '../geometry/computeOverlapArea';
 import { computePolygonArea, computeSignedArea } from '../geometry/polygon';
 import { validatePolygon } from '../geometry/validatePolygon';
@@ -50,10 +51,7 @@ function validateWalls(room) {
     if (Math.abs(wall.arcRiseMm) > chordMm + FIT_TOLERANCE_MM) {
       return 'riseTooLarge';
     }
-    const stackHeightMm = wall.wallStack.reduce(
-      (sum, band) => sum + band.heightMm,
-      0,
-    );
+    const stackHeightMm = sumBy(wall.wallStack, band => band.heightMm);
     if (stackHeightMm > room.wallHeightMm + FIT_TOLERANCE_MM) {
       return 'wallStackTooHigh';
     }

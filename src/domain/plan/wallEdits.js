@@ -1,3 +1,4 @@
+import { replaceById } from '../../utils/replaceById';
 import { getCyclicItem } from '../geometry/polygon';
 import { intersectLines } from '../geometry/segment';
 import {
@@ -6,7 +7,7 @@ import {
   offsetPoint,
 } from '../geometry/vector';
 import { createWall } from './createRoom';
-import { replaceById, replaceRoom } from './finalizeEdit';
+import { replaceRoom } from './finalizeEdit';
 import { createRefusal } from './refusals';
 import { listRoomNodes, reshapeRoom } from './reshapeRoom';
 import { FIT_TOLERANCE_MM } from './validateRoom';

@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/sumBy';
 import { multiplyMoney } from './money';
 import { convertToPriceUnit } from './priceUnits';
 
@@ -39,5 +40,5 @@ export function createFreeLineCharge({ id, label, quantity, unitPriceMinor }) {
 }
 
 export function sumCharges(charges) {
-  return charges.reduce((sum, charge) => sum + (charge.amountMinor ?? 0), 0);
+  return sumBy(charges, charge => charge.amountMinor ?? 0);
 }

@@ -1,3 +1,4 @@
+import { upsertById } from '../../utils/replaceById';
 import { stripPrices } from './projectPrices';
 
 /** Returns `project` with `changes` merged into its pricing. */
@@ -19,9 +20,7 @@ export function updateAccessory(project, kind, changes) {
 export function saveFreeLine(project, line) {
   const { lines } = project.pricing;
   return updatePricing(project, {
-    lines: lines.some(({ id }) => id === line.id)
-      ? lines.map(existing => (existing.id === line.id ? line : existing))
-      : [...lines, line],
+    lines: upsertById(lines, line),
   });
 }
 

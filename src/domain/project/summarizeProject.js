@@ -1,6 +1,6 @@
 import { SCHEMA_VERSION } from '../../constants/storage';
 import { buildThumbnail } from '../drawing/buildThumbnail';
-import { computeRoomArea } from '../plan/roomGeometry';
+import { sumRoomAreas } from '../plan/roomGeometry';
 
 /** Returns the small record from which Home shows a project. */
 export function summarizeProject(project) {
@@ -14,10 +14,7 @@ export function summarizeProject(project) {
     tagIds,
     updatedAt,
     roomCount: plan.rooms.length,
-    areaMm2: plan.rooms.reduce(
-      (totalMm2, room) => totalMm2 + computeRoomArea(plan, room),
-      0,
-    ),
+    areaMm2: sumRoomAreas(plan, plan.rooms),
     photoCount: project.photos.length,
     thumbnail: buildThumbnail(plan),
   };

@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from '../../utils/memoize';
+import { sumBy } from '../../utils/sumBy';
 import { sumLengths } from './cuts';
 import { describeRoomLayout } from './describeRoomLayout';
 import { findFirstCut } from './firstCut';
@@ -8,7 +9,7 @@ import { sequenceCuts } from './sequenceCuts';
 const getLayoutCache = memoizeByIdentity(() => new WeakMap());
 
 /** Caches on a piece's `coveredBounds`, which each new layout replaces. */
-function getRoomLayout(room, pieces, rules) {
+function getCachedLayout(room, pieces, rules) {
   const cache = getLayoutCache(room);
   const key = pieces[0].coveredBounds;
   if (!cache.has(key)) {
@@ -32,7 +33,7 @@ function listRoomLayouts(rooms, cuts, rules) {
           a.piece.stripIndex - b.piece.stripIndex ||
           a.piece.partIndex - b.piece.partIndex,
       );
-    const layout = getRoomLayout(
+    const layout = getCachedLayout(
       room,
       entries.map(({ piece }) => piece),
       rules,
@@ -72,11 +73,8 @@ export function buildRollPlan({
     rollWidthMm: rules.rollWidthMm,
     repeatMm: rules.repeatMm || null,
     totalLengthMm: result.totalLengthMm,
-    patternAllowanceMm: cuts.reduce(
-      (totalMm, cut) => totalMm + cut.patternAllowanceMm,
-      0,
-    ),
-    seamCount: rooms.reduce((count, room) => count + room.pieces.length - 1, 0),
+    patternAllowanceMm: sumBy(cuts, cut => cut.patternAllowanceMm),
+    seamCount: sumBy(rooms, room => room.pieces.length - 1),
     seamLengthMm: sumLengths(rooms.flatMap(room => room.seams)),
     tightFitRoomIds: rooms
       .filter(room => room.isTightFit)

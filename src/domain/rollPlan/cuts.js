@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/sumBy';
 import { EPSILON_MM, roundUpToRepeat } from './rollRules';
 
 /**
@@ -69,5 +70,5 @@ export function splitIntoCuts(pieces, rules) {
 }
 
 export function sumLengths(items) {
-  return items.reduce((totalMm, item) => totalMm + item.lengthMm, 0);
+  return sumBy(items, item => item.lengthMm);
 }

@@ -13,6 +13,7 @@ import { getSeamOffsetRange, measureSpan } from './stripLayout';
 
 const ADJACENCY_TOLERANCE_MM = 0.1;
 const MIN_SEAM_LENGTH_MM = 1;
+const MIN_FLOOR_AREA_MM2 = 1;
 
 const isAdjacent = (a, b) => Math.abs(a - b) < ADJACENCY_TOLERANCE_MM;
 
@@ -86,7 +87,7 @@ function describePiece(outline, { coveredBounds, pileAngleRad }) {
   const floor = clipPolygonToRange(strip, 'x', minAlongMm, maxAlongMm);
   // A fill that covers only a measured shortfall has no floor on the drawing.
   const labelPoint =
-    computePolygonArea(floor) > MIN_SEAM_LENGTH_MM
+    computePolygonArea(floor) > MIN_FLOOR_AREA_MM2
       ? findLabelPoint(floor)
       : {
           x: (minAlongMm + maxAlongMm) / 2,

@@ -1,5 +1,6 @@
 // A region is a floor rectangle in the pile frame, from stripLayout.js. A piece
 // is the rectangle of roll that covers it, with trim and pattern alignment.
+import { clamp } from '../../utils/clamp';
 import { listStairsPieces } from '../stairs/listStairsPieces';
 import { EPSILON_MM, roundUpToRepeat } from './rollRules';
 
@@ -57,9 +58,10 @@ export function measurePiece(region, { phaseMm, isSeamed }, rules) {
   let floorAcrossMm = (region.minY + region.maxY - widthMm) / 2;
   let rollAcrossMm = 0;
   if (acrossStepMm > 0) {
-    const inCellMm = Math.min(
+    const inCellMm = clamp(
+      floorAcrossMm - region.cellStartMm,
+      0,
       rollWidthMm - widthMm,
-      Math.max(0, floorAcrossMm - region.cellStartMm),
     );
     floorAcrossMm = region.cellStartMm + inCellMm;
     rollAcrossMm = inCellMm % acrossStepMm;

@@ -1,5 +1,6 @@
 // A room's strips lie on a grid of cells, each `stripPitchMm` wide, so the
 // offset of the first seam from the room's edge fixes every other seam.
+import { clamp } from '../../utils/clamp';
 import { computeBounds } from '../geometry/bounds';
 import { isSameAxis, isSameDirection } from './pileDirections';
 import { clipEdges } from './pileFrame';
@@ -51,7 +52,7 @@ export function getFixedSeamOffset({ room, pileAngleRad }, span, rules) {
     ? room.seam.offsetMm
     : span.edgeWidthMm - room.seam.offsetMm;
   const range = getSeamOffsetRange(span, rules, rules.minFillWidthMm);
-  return Math.min(range.maxOffsetMm, Math.max(range.minOffsetMm, offsetMm));
+  return clamp(offsetMm, range.minOffsetMm, range.maxOffsetMm);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { colors } from '../../constants/theme';
+import { findMaxBy } from '../../utils/findMaxBy';
 import { computeBounds, doBoundsOverlap } from '../geometry/bounds';
 import {
   addVectors,
@@ -29,12 +30,6 @@ const AMPLE_WALL_LENGTH_MM = 1500;
 const ACCENT_COLOR = parseColor(colors.actionText);
 const CONTRAST_COLOR = parseColor(colors.onAction);
 
-function findMaximum(items, getValue) {
-  return items.reduce((best, item) =>
-    getValue(item) > getValue(best) ? item : best,
-  );
-}
-
 /** Returns the middle of the wall's longest run between openings. */
 function createAnchor(segment, { lengthMm, openings }, levelOffset) {
   const { start, direction, outwardNormal, chordMm, wall } = segment;
@@ -43,7 +38,7 @@ function createAnchor(segment, { lengthMm, openings }, levelOffset) {
     startMm,
     lengthMm: (openings[index]?.startMm ?? lengthMm) - startMm,
   }));
-  const run = findMaximum(runs, item => item.lengthMm);
+  const run = findMaxBy(runs, item => item.lengthMm);
   const alongMm = ((run.startMm + run.lengthMm / 2) * chordMm) / lengthMm;
   const point = offsetPoint(
     offsetPoint(start, direction, alongMm),
@@ -91,7 +86,7 @@ function findFacingAnchor(anchors, eye) {
   const getScore = ({ point, outwardNormal, lengthMm }) =>
     computeDotProduct(outwardNormal, computeDirection(eye, point)) *
     Math.min(lengthMm, AMPLE_WALL_LENGTH_MM);
-  return findMaximum(anchors, getScore);
+  return findMaxBy(anchors, getScore);
 }
 
 /** Returns `{ ticks, labels, bounds }` on screen, or null if the wall is out of view. */

@@ -2,6 +2,7 @@
 // material at true scale. `pattern` is [material, bond, lengthMm, widthMm].
 import { sceneColors } from '../../constants/theme';
 import { isRollProduct } from '../products/isRollProduct';
+import { getUnitSize, hasPlankShape } from '../products/unitSize';
 
 export const MATERIALS = {
   plain: 0,
@@ -19,7 +20,6 @@ export const BONDS = {
   herringbone: 3,
 };
 
-const MIN_PLANK_ASPECT_RATIO = 3;
 const UNDERLAYER_COLORS = {
   carpet: sceneColors.pad,
   tile: sceneColors.board,
@@ -56,13 +56,6 @@ function getBond(layoutPattern, isPlankShaped) {
   }[layoutPattern];
 }
 
-function getUnitSize({ unitLenMm, unitWidMm }) {
-  return {
-    lengthMm: Math.max(unitLenMm, unitWidMm),
-    widthMm: Math.min(unitLenMm, unitWidMm),
-  };
-}
-
 /** Returns the finish of a floor or stairs; `product` may be null. */
 export function getFloorFinish(product, layoutPattern = 'straight') {
   if (!product) {
@@ -78,11 +71,10 @@ export function getFloorFinish(product, layoutPattern = 'straight') {
     });
   }
   const size = getUnitSize(product);
-  const isPlankShaped = size.lengthMm / size.widthMm >= MIN_PLANK_ASPECT_RATIO;
   const material = product.type === 'tile' ? MATERIALS.tile : MATERIALS.plank;
   return createFinish(product.color, material, {
     ...size,
-    bond: getBond(layoutPattern, isPlankShaped),
+    bond: getBond(layoutPattern, hasPlankShape(size)),
   });
 }
 

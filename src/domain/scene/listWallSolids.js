@@ -10,7 +10,7 @@ import {
 
 // The plan holds inside faces only. Walls grow outward by this much, so the gap
 // between two rooms closes into one wall.
-const WALL_THICKNESS_MM = 140;
+const WALL_OUTSET_MM = 140;
 /** Walls also grow inward, so that rooms which touch have a wall between them. */
 export const WALL_INSET_MM = 8;
 const CUTAWAY_HEIGHT_MM = 160;
@@ -22,7 +22,7 @@ const toPolygons = items => items.map(({ polygon }) => polygon);
 function getCutRange(depthMm = 0) {
   return [
     -2 * WALL_INSET_MM,
-    Math.max(depthMm, WALL_THICKNESS_MM) + WALL_INSET_MM,
+    Math.max(depthMm, WALL_OUTSET_MM) + WALL_INSET_MM,
   ];
 }
 
@@ -37,7 +37,7 @@ function listFootprints(rooms) {
     return {
       heightMm,
       footprint: subtractPolygons(
-        inflatePolygons(outlines, WALL_THICKNESS_MM),
+        inflatePolygons(outlines, WALL_OUTSET_MM),
         interiors,
       ),
     };

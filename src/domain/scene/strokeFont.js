@@ -1,3 +1,5 @@
+import { convertToRadians } from '../geometry/vector';
+
 // The phone's GL context has no text or 2D canvas, so dimension labels use this
 // stroke font of the characters in a formatted length. A glyph is an advance
 // and polylines, in a box 10 units tall with y down.
@@ -14,8 +16,9 @@ function listEllipsePoints(
 ) {
   const stepCount = Math.ceil(Math.abs(toDeg - fromDeg) / ARC_STEP_DEG);
   return Array.from({ length: stepCount + 1 }, (_, step) => {
-    const angleRad =
-      ((fromDeg + ((toDeg - fromDeg) * step) / stepCount) * Math.PI) / 180;
+    const angleRad = convertToRadians(
+      fromDeg + ((toDeg - fromDeg) * step) / stepCount,
+    );
     return [
       centerX + radiusX * Math.cos(angleRad),
       centerY + radiusY * Math.sin(angleRad),

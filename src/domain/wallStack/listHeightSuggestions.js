@@ -1,3 +1,4 @@
+import { formatCount } from '../../utils/formatCount';
 import { getWallTileLayout } from '../scene/finishes';
 import { MM_PER_FOOT } from '../units/conversions';
 
@@ -18,7 +19,7 @@ export function listHeightSuggestions(product, availableMm, units) {
     Math.max(1, Math.round(WAINSCOT_HEIGHT_MM[units] / rowMm)),
   ]);
   const wholeRows = [...rowCounts].map(rowCount => ({
-    label: rowCount === 1 ? '1 row' : `${rowCount} rows`,
+    label: formatCount(rowCount, 'row'),
     heightMm: rowCount * rowMm,
   }));
   return [

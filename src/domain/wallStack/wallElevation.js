@@ -1,10 +1,11 @@
 import { clamp } from '../../utils/clamp';
+import { sumBy } from '../../utils/sumBy';
 import { computeArcLength } from '../geometry/arc';
 import { listWallDoorways } from '../plan/doorGeometry';
 
 /** Returns the height that a wall's bands add up to. */
 export function computeStackHeight(wallStack) {
-  return wallStack.reduce((heightMm, band) => heightMm + band.heightMm, 0);
+  return sumBy(wallStack, band => band.heightMm);
 }
 
 /**

@@ -14,6 +14,7 @@ import {
 } from '../../hooks/useStores';
 import { formatCount } from '../../utils/formatCount';
 import { formatRecentDate } from '../../utils/formatRecentDate';
+import { sumBy } from '../../utils/sumBy';
 
 function describeStatus(lastBackupAt, summaries) {
   if (lastBackupAt === null) {
@@ -60,10 +61,7 @@ export default function BackupStatusCard() {
       </View>
       <BackupContents
         projectCount={summaries.length}
-        photoCount={summaries.reduce(
-          (count, summary) => count + summary.photoCount,
-          0,
-        )}
+        photoCount={sumBy(summaries, summary => summary.photoCount)}
         productCount={productCount}
         tagCount={tagCount}
       />

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import MeterStatusButton from '../../components/MeterStatusButton';
-import { computeRoomArea } from '../../domain/plan/roomGeometry';
+import { computeRoomArea, sumRoomAreas } from '../../domain/plan/roomGeometry';
 import { formatArea } from '../../domain/units/formatArea';
 import { formatCount } from '../../utils/formatCount';
 import { getTool, getToolState } from './tools/registry';
@@ -22,10 +22,7 @@ function describeScreen({ project, plan, selection, units }) {
   if (plan.rooms.length === 0) {
     return { title: project.name, subtitle: 'No rooms yet' };
   }
-  const areaMm2 = plan.rooms.reduce(
-    (sum, room) => sum + computeRoomArea(plan, room),
-    0,
-  );
+  const areaMm2 = sumRoomAreas(plan, plan.rooms);
   const roomCount = formatCount(plan.rooms.length, 'room');
   return {
     title: project.name,

@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/sumBy';
 import { hasFreeSpace } from '../projectFiles';
 import { ArchiveError } from './ArchiveError';
 import { createProgressTracker } from './createProgressTracker';
@@ -12,10 +13,8 @@ export async function extractImages(
   relocations,
   { files, onProgress, signal },
 ) {
-  const totalBytes = relocations.reduce(
-    (sumBytes, { sourcePath }) =>
-      sumBytes + archive.imageBytesByName.get(sourcePath),
-    0,
+  const totalBytes = sumBy(relocations, ({ sourcePath }) =>
+    archive.imageBytesByName.get(sourcePath),
   );
   if (!hasFreeSpace(files, totalBytes)) {
     throw new ArchiveError('diskFull', `totalBytes is ${totalBytes}`);

@@ -1,5 +1,6 @@
 // Builders of the blocks that `paginateBlocks` takes. Each height includes the
 // padding and borders of its class in buildStyleSheet.js.
+import { sumBy } from '../../../utils/sumBy';
 import { markup } from './markup';
 import { createLine, stackLines } from './text';
 
@@ -80,7 +81,7 @@ export function createRow(columns, cells, className = '') {
  * group that continues there. The column without a `widthPx` takes the rest.
  */
 export function createTable({ columns, rows, widthPx }) {
-  const fixedPx = columns.reduce((sum, { widthPx: px = 0 }) => sum + px, 0);
+  const fixedPx = sumBy(columns, column => column.widthPx ?? 0);
   const sizedColumns = columns.map(column => ({
     widthPx: widthPx - fixedPx,
     ...column,

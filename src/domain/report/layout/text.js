@@ -1,3 +1,4 @@
+import { sumBy } from '../../../utils/sumBy';
 import { markup } from './markup';
 import { estimateTextHeightPx } from './textStyles';
 
@@ -12,10 +13,8 @@ export function stackLines(lines, widthPx) {
     content: presentLines.map(
       ({ text, styleName }) => markup`<p class="${styleName}">${text}</p>`,
     ),
-    heightPx: presentLines.reduce(
-      (sum, { text, styleName }) =>
-        sum + estimateTextHeightPx(text, styleName, widthPx),
-      0,
+    heightPx: sumBy(presentLines, ({ text, styleName }) =>
+      estimateTextHeightPx(text, styleName, widthPx),
     ),
   };
 }

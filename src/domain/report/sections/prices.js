@@ -1,4 +1,5 @@
 import { formatCount } from '../../../utils/formatCount';
+import { sumBy } from '../../../utils/sumBy';
 import {
   formatAccessoryQuantity,
   formatChargeQuantity,
@@ -99,7 +100,7 @@ function createTotals({ estimate: { totals, currency }, project }) {
   );
   return {
     content: markup`<div class="totals">${rows.map(row => row.content)}</div>`,
-    heightPx: rows.reduce((sum, row) => sum + row.heightPx, 0),
+    heightPx: sumBy(rows, row => row.heightPx),
     gapPx: 6,
   };
 }

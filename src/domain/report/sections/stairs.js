@@ -1,5 +1,6 @@
 import { formatCount } from '../../../utils/formatCount';
 import { formatDetailSize } from '../../products/describeProduct';
+import { findProduct } from '../../products/productEdits';
 import { computeStairsArea } from '../../stairs/computeStairsArea';
 import { formatArea } from '../../units/formatArea';
 import { formatDetailLength } from '../../units/formatLength';
@@ -16,7 +17,7 @@ function describeStairs(stairs, plan, units) {
   const { kind, landingLengthMm, landingWidthMm, winderCount, openSideCount } =
     stairs;
   return joinDetails([
-    plan.products.find(({ id }) => id === stairs.productId)?.name,
+    findProduct(plan, stairs.productId)?.name,
     kind === 'landing' &&
       `Landing ${formatDetailSize(landingLengthMm, landingWidthMm, units)}`,
     winderCount > 0 && formatCount(winderCount, 'winder'),

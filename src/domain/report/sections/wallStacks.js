@@ -1,6 +1,7 @@
 import { sumBy } from '../../../utils/sumBy';
 import { getCyclicItem } from '../../geometry/polygon';
 import { listWallSegments } from '../../plan/walls';
+import { findProduct } from '../../products/productEdits';
 import { formatArea } from '../../units/formatArea';
 import { formatDetailLength } from '../../units/formatLength';
 import { getWallElevation } from '../../wallStack/wallElevation';
@@ -65,7 +66,7 @@ function createStackRows(segments, { project: { plan }, units }) {
       isKeptWithNext: !isLast,
       cells: [
         [index === 0 && createLine(nameWalls(segments), 'strong')],
-        plan.products.find(({ id }) => id === productId).name,
+        findProduct(plan, productId).name,
         formatDetailLength(bottomMm, units),
         formatDetailLength(topMm, units),
         formatArea(

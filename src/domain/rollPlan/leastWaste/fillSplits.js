@@ -2,7 +2,7 @@ import { EPSILON_MM, MIN_CROSS_SEAMED_LENGTH_MM } from '../rollRules';
 import { sliceStrip } from '../stripLayout';
 
 const MIN_STEP_DEPTH_MM = 150;
-const MAX_STEP_COUNT = 3;
+const MAX_CANDIDATE_STEP_COUNT = 3;
 const MIN_GAP_MM = 1;
 const SPLIT_RATIOS = [
   [1 / 2],
@@ -29,7 +29,7 @@ function listStepPositions({ edgePoints, minX, maxX }) {
   }
   const positionsMm = steps
     .sort((a, b) => b.depthMm - a.depthMm)
-    .slice(0, MAX_STEP_COUNT)
+    .slice(0, MAX_CANDIDATE_STEP_COUNT)
     .flatMap(({ start, end }) =>
       Math.abs(start.x - end.x) < EPSILON_MM ? [start.x] : [start.x, end.x],
     );

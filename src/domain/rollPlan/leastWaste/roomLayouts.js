@@ -17,7 +17,7 @@ const SEAM_COST_MM = 100;
 const DOORWAY_SEAM_COST_MM = 60;
 const DOORWAY_CLEARANCE_MM = 150;
 const MIN_WALL_LENGTH_MM = 300;
-const MAX_WALL_COUNT = 5;
+const MAX_CANDIDATE_WALL_COUNT = 5;
 
 /** Returns whether no other piece fits beside this one on the roll. */
 export function fillsRollWidth(size, rules) {
@@ -62,7 +62,7 @@ function listWallOffsets({ edgePoints, bounds }, range, rules) {
   }
   return walls
     .sort((a, b) => b.lengthMm - a.lengthMm)
-    .slice(0, MAX_WALL_COUNT)
+    .slice(0, MAX_CANDIDATE_WALL_COUNT)
     .flatMap(wall => wall.offsetsMm);
 }
 

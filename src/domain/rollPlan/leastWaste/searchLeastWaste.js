@@ -1,3 +1,4 @@
+import { sumBy } from '../../../utils/sumBy';
 import { sumLengths } from '../cuts';
 import { findGridAngles, isSameAxis } from '../pileDirections';
 import { resolveRollRules } from '../rollRules';
@@ -63,7 +64,7 @@ function* improveCandidate(candidate, groups, schedule, random, rules) {
       yield* anneal(start, layoutsByItem, schedule, random, rules),
     );
   }
-  const costMm = solutions.reduce((total, item) => total + item.costMm, 0);
+  const costMm = sumBy(solutions, item => item.costMm);
   return { pileAngleRad, solutions, costMm };
 }
 

@@ -1,6 +1,7 @@
 // A solution picks one layout for each item (a room or a stairs piece) and the
 // order in which the skyline takes their pieces. `nests[i]` holds the first i
 // pieces. A draft is a solution that has no `nests` or `costMm` yet.
+import { sumBy } from '../../../utils/sumBy';
 import { addPiece, createEmptyNest } from './skyline';
 
 /**
@@ -31,8 +32,7 @@ export function evaluateDraft(draft, base, maxCostMm, rules) {
 
 /** Returns the solution that nests the layouts' pieces widest first. */
 export function createSolution(layouts, rules) {
-  const sumField = name =>
-    layouts.reduce((total, layout) => total + layout[name], 0);
+  const sumField = name => sumBy(layouts, layout => layout[name]);
   const draft = {
     layouts,
     order: layouts
