@@ -1,11 +1,13 @@
 // What the editor draws over the plan: the selection, guides and new outlines.
 import { colors, planColors, tones } from '../../constants/theme';
+import { computeBounds, getBoundsCenter } from '../geometry/bounds';
 import { getCyclicItem } from '../geometry/polygon';
 import { projectOntoLine } from '../geometry/snapToLines';
 import {
   computeDirection,
   computeDistance,
   computeMidpoint,
+  createUnitVector,
   offsetPoint,
 } from '../geometry/vector';
 import { getCutoutOutline } from '../plan/cutoutGeometry';
@@ -19,6 +21,7 @@ import {
   measureLabel,
 } from './labelLayout';
 import {
+  buildArrowPath,
   buildCirclePath,
   buildPolygonPath,
   buildPolylinePath,
@@ -30,6 +33,8 @@ import { getRoomCenterline, listWallCenterlines } from './wallCenterline';
 const HANDLE_RADIUS_PX = 7;
 const SMALL_HANDLE_RADIUS_PX = 3.5;
 const GUIDE_EXTENSION_PX = 120;
+const ACTIVE_HALO_RADIUS_PX = 18;
+const NEXT_WALL_ARROW_LENGTH_PX = 44;
 const HANDLE_STYLE = {
   fill: colors.card,
   stroke: colors.action,
@@ -72,10 +77,14 @@ function buildHandles(corners, scale) {
 
 function buildActiveHandle(point, scale) {
   return [
-    createShape('active-handle-halo', [buildCirclePath(point, 18 / scale)], {
-      fill: colors.selection,
-      opacity: 0.22,
-    }),
+    createShape(
+      'active-handle-halo',
+      [buildCirclePath(point, ACTIVE_HALO_RADIUS_PX / scale)],
+      {
+        fill: colors.selection,
+        opacity: 0.22,
+      },
+    ),
     createShape('active-handle', [buildCirclePath(point, 8 / scale)], {
       fill: colors.action,
       stroke: colors.card,
@@ -177,11 +186,62 @@ function createLengthBadge({ start, end }, text, tone) {
   };
 }
 
+/** A badge that would cover the gap's handles moves toward the outline's center. */
+function createGapBadge(gap, points, { scale, units }) {
+  const gapMm = computeDistance(gap.start, gap.end);
+  const badge = createLengthBadge(
+    gap,
+    `Gap ${formatLength(gapMm, units)}`,
+    tones.amber,
+  );
+  const clearancePx = measureLabel(badge).width / 2 + ACTIVE_HALO_RADIUS_PX;
+  if (gapMm * scale >= 2 * clearancePx) {
+    return badge;
+  }
+  const center = getBoundsCenter(computeBounds(points));
+  const direction = computeDirection(badge.point, center);
+  return {
+    ...badge,
+    angleRad: 0,
+    point: offsetPoint(badge.point, direction, clearancePx / scale),
+  };
+}
+
+function createStartHint(point, scale) {
+  return {
+    text: 'Start in any corner',
+    point: {
+      x: point.x,
+      y: point.y + (NEXT_WALL_ARROW_LENGTH_PX + 16) / scale,
+    },
+    angleRad: 0,
+    fontSize: 13,
+    fontWeight: '700',
+    color: tones.blue.foreground,
+    badgeColor: tones.blue.background,
+  };
+}
+
+function buildNextWallArrow(point, angleRad, scale) {
+  const direction = createUnitVector(angleRad);
+  const lengthMm = NEXT_WALL_ARROW_LENGTH_PX / scale;
+  const center = offsetPoint(point, direction, lengthMm / 2);
+  return createShape(
+    'next-wall',
+    [buildArrowPath({ center, direction, lengthMm, headMm: 9 / scale })],
+    { stroke: colors.selection, strokeWidthPx: 2.5 },
+  );
+}
+
 /**
  * Returns an unfinished outline through `points`. With `isGapLabeled`, the line
- * back to the start shows its length.
+ * back to the start shows its length. With `nextAngleRad`, an arrow at the last
+ * point shows the direction of the next wall.
  */
-export function buildOutlineMarks({ points, isGapLabeled }, { scale, units }) {
+export function buildOutlineMarks(
+  { points, isGapLabeled, nextAngleRad = null },
+  { scale, units },
+) {
   if (points.length === 0) {
     return {};
   }
@@ -198,9 +258,12 @@ export function buildOutlineMarks({ points, isGapLabeled }, { scale, units }) {
     .filter(
       ({ start, end }) => isGapLabeled && computeDistance(start, end) >= 1,
     )
-    .map(gap =>
-      createLengthBadge(gap, `Gap ${formatSegment(gap)}`, tones.amber),
-    );
+    .map(gap => createGapBadge(gap, points, { scale, units }));
+  const hasNextWall = nextAngleRad !== null;
+  const hints =
+    hasNextWall && walls.length === 0
+      ? [createStartHint(lastPoint, scale)]
+      : [];
   const wallLabels = [...walls].reverse().flatMap(wall => {
     const label = createLengthBadge(wall, formatSegment(wall), tones.blue);
     return isLongEnough(wall, label) ? label : [];
@@ -221,6 +284,9 @@ export function buildOutlineMarks({ points, isGapLabeled }, { scale, units }) {
         stroke: colors.action,
         strokeWidthPx: 4,
       }),
+      ...(hasNextWall
+        ? [buildNextWallArrow(lastPoint, nextAngleRad, scale)]
+        : []),
       createShape(
         'handles',
         points.map((point, index) =>
@@ -230,7 +296,7 @@ export function buildOutlineMarks({ points, isGapLabeled }, { scale, units }) {
       ),
       ...buildActiveHandle(lastPoint, scale),
     ],
-    labels: [...gapLabels, ...wallLabels].filter(label =>
+    labels: [...hints, ...gapLabels, ...wallLabels].filter(label =>
       labelSpace.tryReserve(getLabelBounds(label, scale)),
     ),
   };

@@ -10,15 +10,16 @@ import { useProGate } from '../../hooks/useProGate';
 import { useProject } from '../../hooks/useProject';
 import { useSettingsStore, useStores } from '../../hooks/useStores';
 import { useUnits } from '../../hooks/useUnits';
+import { useWallByWall } from './shape/useWallByWall';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useEditorState } from './useEditorState';
 import { useSketch } from './useSketch';
 import { useWallEntry } from './useWallEntry';
 
-function getOutline(mode, sketchPoints, outlineDraft) {
+function getOutline({ mode, sketchPoints, draft, nextAngleRad }) {
   if (mode === 'wallByWall') {
-    const points = outlineDraft ? getOutlineDraftPoints(outlineDraft) : [];
-    return { points, isGapLabeled: true };
+    const points = getOutlineDraftPoints(draft);
+    return { points, isGapLabeled: true, nextAngleRad };
   }
   return mode === 'draw' ? { points: sketchPoints, isGapLabeled: false } : null;
 }
@@ -72,9 +73,18 @@ export function useEditor({ projectId, selection: routeSelection }) {
     () => getLevelBounds(plan, levelId),
     [levelId, plan],
   );
+  const wallByWall = useWallByWall({
+    projectId,
+    levelId,
+    isActive: mode === 'wallByWall',
+    onRoomAdded: roomId => setSelection({ kind: 'room', roomId }),
+  });
+  const draft = wallByWall?.draft;
+  const nextAngleRad = wallByWall?.nextAngleRad;
   const outline = useMemo(
-    () => getOutline(mode, sketch.points, outlineDraft),
-    [mode, outlineDraft, sketch.points],
+    () =>
+      getOutline({ mode, sketchPoints: sketch.points, draft, nextAngleRad }),
+    [draft, mode, nextAngleRad, sketch.points],
   );
 
   /** Undoing a length selects its wall again, ready for the next attempt. */
@@ -98,6 +108,7 @@ export function useEditor({ projectId, selection: routeSelection }) {
 
   function setMode(nextMode) {
     sketch.clear();
+    wallByWall?.leave();
     const isResumingDraft = nextMode === 'wallByWall' && outlineDraft;
     state.showLevel(isResumingDraft ? outlineDraft.levelId : levelId, nextMode);
   }
@@ -134,7 +145,9 @@ export function useEditor({ projectId, selection: routeSelection }) {
     canStepBack: mode !== 'select' || selection !== null,
     wallEntry,
     sketch,
-    undo,
+    wallByWall,
+    canUndo: wallByWall ? draft.walls.length > 0 : history.canUndo,
+    undo: wallByWall?.stepBack ?? undo,
     setMode,
     stepBack,
     runWithAccess,

@@ -19,6 +19,9 @@ import { listHeightSuggestions } from '../../domain/wallStack/listHeightSuggesti
 import { useUnits } from '../../hooks/useUnits';
 import { getFieldProps } from '../../utils/getFieldProps';
 
+// Refuses a height in meters that was typed without its unit.
+const MIN_HEIGHT_MM = 5;
+
 /** Edits `band`, `{ id, isNew, product, heightMm }`; the last two can be null. */
 export default function BandSheet({
   projectId,
@@ -40,7 +43,11 @@ export default function BandSheet({
     },
     validationSchema: object({
       product: object().required('Choose a tile for this band'),
-      height: createLengthSchema({ ...lengthOptions, maxMm: availableMm }),
+      height: createLengthSchema({
+        ...lengthOptions,
+        minMm: MIN_HEIGHT_MM,
+        maxMm: availableMm,
+      }),
     }),
     onSubmit({ product, height }, { setFieldError }) {
       const heightMm = resolveLengthText(height, exactHeightMm, lengthOptions);

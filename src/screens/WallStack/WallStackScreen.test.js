@@ -92,3 +92,11 @@ it('restores a removed band with Undo', async () => {
   await press('Undo');
   expect(listHeightsInches()).toEqual([48, 8, 16]);
 });
+
+it('refuses a band that is thinner than any tile', async () => {
+  await renderBathWall();
+  await press('Add band');
+  await enterHeight('1.2 mm');
+  await press('Save band');
+  expect(screen.getByText(/^Must be at least/)).toBeOnTheScreen();
+});

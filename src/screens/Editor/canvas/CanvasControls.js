@@ -14,6 +14,12 @@ import {
 } from '../../../constants/theme';
 import { getTool, getToolState } from '../tools/registry';
 
+const HISTORY_TOOL_IDS_BY_MODE = {
+  select: ['undo', 'redo'],
+  wallByWall: ['undo'],
+  draw: [],
+};
+
 function ToolGroup({ toolIds, editor }) {
   return (
     <View style={styles.pill}>
@@ -58,11 +64,7 @@ export default function CanvasControls({ editor }) {
   }
   return (
     <View style={styles.controls}>
-      {mode === 'select' ? (
-        <ToolGroup toolIds={['undo', 'redo']} editor={editor} />
-      ) : (
-        <View />
-      )}
+      <ToolGroup toolIds={HISTORY_TOOL_IDS_BY_MODE[mode]} editor={editor} />
       {isBrowsing && plan.levels.length > 1 && <LevelButton editor={editor} />}
       {isWallSelected ? (
         <Button

@@ -12,7 +12,7 @@ import { chooseViewport } from '../../../domain/editing/chooseViewport';
 
 const CONTROLS_HEIGHT = 52;
 // Space around the plan for its dimensions, a wall's badge or an outline's handles.
-const MARGINS = { plan: PLAN_MARGIN_PX, wall: 43, outline: 20 };
+const MARGINS = { plan: PLAN_MARGIN_PX, wall: 43, outline: 28 };
 // On a shorter canvas the room being entered passes between the controls.
 const MIN_CLEAR_HEIGHT = 260;
 const MAX_OUTLINE_SCALE = 0.06;
@@ -65,7 +65,7 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
   function chooseNextViewport(isNewLevel) {
     const screenBounds = getScreenBounds();
     const isUserPositioned = isUserPositionedRef.current;
-    if (mode === 'wallByWall' && outline.points.length > 0) {
+    if (mode === 'wallByWall') {
       const bounds = computeBounds(outline.points);
       return isUserPositioned
         ? revealBounds(viewport, bounds, screenBounds)

@@ -18,12 +18,7 @@ import WallPanel from './WallPanel';
 
 function KeypadPanel({ editor }) {
   return editor.mode === 'wallByWall' ? (
-    <WallByWallPanel
-      projectId={editor.projectId}
-      levelId={editor.levelId}
-      onSelect={editor.select}
-      onClose={() => editor.setMode('select')}
-    />
+    <WallByWallPanel editor={editor} />
   ) : (
     <WallPanel editor={editor} />
   );

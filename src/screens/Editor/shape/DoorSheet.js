@@ -18,6 +18,8 @@ import OffsetField, { createOffsetMark } from './OffsetField';
 import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';
 
+// The minimum refuses meters or feet that were typed without their unit.
+const SIZE_OPTIONS = { lengthKind: 'detail', minMm: 300 };
 const MAX_DEPTH_MM = 1000;
 const KIND_OPTIONS = [
   { value: 'door', label: 'Door' },
@@ -56,8 +58,8 @@ export default function DoorSheet({ projectId, selection, onSelect, onClose }) {
         minMm: 0,
         isOptional: true,
       },
-      widthMm: { initialMm: door.widthMm, lengthKind: 'detail' },
-      heightMm: { initialMm: door.heightMm, lengthKind: 'detail' },
+      widthMm: { initialMm: door.widthMm, ...SIZE_OPTIONS },
+      heightMm: { initialMm: door.heightMm, ...SIZE_OPTIONS },
       depthMm: {
         initialMm: door.depthMm,
         lengthKind: 'detail',

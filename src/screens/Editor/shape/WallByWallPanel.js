@@ -6,29 +6,17 @@ import MeasureButton from '../../../components/meter/MeasureButton';
 import { spacing, tones } from '../../../constants/theme';
 import { findSpreadableGap } from '../../../domain/plan/closeOutline';
 import { formatLength } from '../../../domain/units/formatLength';
-import { useUnits } from '../../../hooks/useUnits';
 import LengthDisplay from '../panels/LengthDisplay';
 import CloseOutlineSheet from './CloseOutlineSheet';
 import DirectionPicker from './DirectionPicker';
 import DraftWallsSheet from './DraftWallsSheet';
 import OutlineHeader from './OutlineHeader';
 import TurnAngleSheet from './TurnAngleSheet';
-import { useWallByWall } from './useWallByWall';
 
 /** Draws a room from one length and direction after another. */
-export default function WallByWallPanel({
-  projectId,
-  levelId,
-  onSelect,
-  onClose,
-}) {
-  const units = useUnits();
-  const outline = useWallByWall({
-    projectId,
-    levelId,
-    onRoomAdded: roomId => onSelect({ kind: 'room', roomId }),
-  });
-  const { plan, draft, entry, correctedWall } = outline;
+export default function WallByWallPanel({ editor }) {
+  const { plan, units, wallByWall: outline } = editor;
+  const { draft, entry, correctedWall } = outline;
   const wallIndex = entry.correctedIndex ?? draft.walls.length;
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
@@ -54,7 +42,7 @@ export default function WallByWallPanel({
         onStepBack={outline.stepBack}
         onListWalls={() => setSheetName('walls')}
         onCloseRoom={requestClosing}
-        onLeave={() => onClose()}
+        onLeave={() => editor.setMode('select')}
       />
       <View style={styles.lengthRow}>
         <LengthDisplay

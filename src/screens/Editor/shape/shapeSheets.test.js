@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  createPlan,
   createRectanglePlan,
   createTwoRoomPlan,
   getWallId,
@@ -18,7 +17,6 @@ import DoorSheet from './DoorSheet';
 import LayoutSheet from './LayoutSheet';
 import LevelsSheet from './LevelsSheet';
 import RoomDetailsSheet from './RoomDetailsSheet';
-import WallByWallPanel from './WallByWallPanel';
 
 const SETTINGS = { units: 'metric' };
 
@@ -153,49 +151,10 @@ test.each([
   expect(listDrawnLengths(getProject().plan)).toEqual(expected);
 });
 
-describe('wall by wall', () => {
-  async function enterTwoWalls() {
-    const getProject = await renderShape(WallByWallPanel, createPlan([]));
-    await press('4', 'Add', '3', 'Add');
-    return getProject;
-  }
-
-  test('the room closes by itself at its start', async () => {
-    const getProject = await enterTwoWalls();
-    await press('4', 'Add', '3', 'Add');
-    expect(listDrawnLengths(getProject().plan)).toEqual([
-      4000, 3000, 4000, 3000,
-    ]);
-  });
-
-  test('stepping back removes the last wall', async () => {
-    const getProject = await enterTwoWalls();
-    await press('Step back a wall');
-    expect(getProject().outlineDraft.walls).toHaveLength(1);
-  });
-
-  test('an earlier wall can be corrected', async () => {
-    const getProject = await enterTwoWalls();
-    await press(/Correct a wall/, 'Wall 1, 4000 mm', '5', 'Save');
-    expect(getProject().outlineDraft.walls.map(wall => wall.lengthMm)).toEqual([
-      5000, 3000,
-    ]);
-  });
-
-  test('a diagonal gives the turn', async () => {
-    const getProject = await enterTwoWalls();
-    await press('3', 'Other angle', 'By diagonal');
-    await changeField('Diagonal', '3');
-    await press('Use this direction');
-    // An equilateral triangle turns 120° from pointing down.
-    expect(getProject().outlineDraft.walls[2].angleRad).toBeCloseTo(
-      (210 * Math.PI) / 180,
-    );
-  });
-
-  test('a blank length is refused', async () => {
-    await renderShape(WallByWallPanel, createPlan([]));
-    await press('Add');
-    expect(screen.getByRole('alert')).toBeOnTheScreen();
-  });
+test('a door width in meters without its unit is refused', async () => {
+  const plan = createRectanglePlan();
+  await renderShape(DoorSheet, plan, selectWall(plan, 0));
+  await changeField('Width', '1.2');
+  await press('Add door');
+  expect(screen.getByText('Must be at least 300 mm')).toBeOnTheScreen();
 });

@@ -6,18 +6,24 @@ import { useProject } from '../../../hooks/useProject';
 import { useProjectsStore } from '../../../hooks/useStores';
 import { useUnits } from '../../../hooks/useUnits';
 
-/** The project's unfinished outline, placed in free space on `levelId`. */
-export function useOutlineDraft(projectId, levelId) {
+/**
+ * The project's unfinished outline, placed in free space on `levelId`. The
+ * search for that space is skipped, and `draft` is null, unless `isActive`.
+ */
+export function useOutlineDraft({ projectId, levelId, isActive }) {
   const units = useUnits();
   const { plan, outlineDraft } = useProject(projectId);
   const updateProject = useProjectsStore(state => state.updateProject);
   const { applyEdit } = usePlanEditor(projectId);
   const draft = useMemo(
-    () => ({
-      ...createOutlineDraft(plan, levelId),
-      walls: outlineDraft?.walls ?? [],
-    }),
-    [levelId, outlineDraft, plan],
+    () =>
+      isActive
+        ? {
+            ...createOutlineDraft(plan, levelId),
+            walls: outlineDraft?.walls ?? [],
+          }
+        : null,
+    [isActive, levelId, outlineDraft, plan],
   );
 
   function saveDraft(nextDraft) {
@@ -38,5 +44,5 @@ export function useOutlineDraft(projectId, levelId) {
     return result;
   }
 
-  return { plan, draft, saveDraft, closeDraft };
+  return { draft, saveDraft, closeDraft };
 }

@@ -1,7 +1,10 @@
 import { useState } from 'react';
+import { showError, showNotice } from '../../../components/messages';
+import { formatCount } from '../../../utils/formatCount';
 import { findSpreadableGap } from '../../../domain/plan/closeOutline';
 import { MAX_UNCHECKED_GAP_MM } from '../../../domain/plan/measurementStatus';
 import {
+  getOutlineDraftGap,
   removeLastDraftWall,
   setDraftWall,
   suggestNextAngle,
@@ -11,25 +14,30 @@ import { parseLength } from '../../../domain/units/parseLength';
 import { useUnits } from '../../../hooks/useUnits';
 import { useOutlineDraft } from './useOutlineDraft';
 
-/** `correctedIndex` is the wall being corrected, or null while adding one. */
-function createEntry(draft, correctedIndex = null) {
-  return {
-    text: '',
-    error: null,
-    correctedIndex,
-    angleRad: draft.walls[correctedIndex]?.angleRad ?? suggestNextAngle(draft),
-  };
-}
+// `correctedIndex` is null while adding a wall, and `angleRad` until one is chosen.
+const EMPTY_ENTRY = {
+  text: '',
+  error: null,
+  correctedIndex: null,
+  angleRad: null,
+};
 
-/** The state and actions of the wall-by-wall panel. */
-export function useWallByWall({ projectId, levelId, onRoomAdded }) {
+/** The state and actions of wall-by-wall drawing, or null unless `isActive`. */
+export function useWallByWall({ onRoomAdded, ...draftOptions }) {
   const units = useUnits();
-  const { plan, draft, saveDraft, closeDraft } = useOutlineDraft(
-    projectId,
-    levelId,
-  );
-  const [entry, setEntry] = useState(() => createEntry(draft));
-  const correctedWall = draft.walls[entry.correctedIndex] ?? null;
+  const { draft, saveDraft, closeDraft } = useOutlineDraft(draftOptions);
+  const [storedEntry, setEntry] = useState(EMPTY_ENTRY);
+  if (draft === null) {
+    return null;
+  }
+  const correctedWall = draft.walls[storedEntry.correctedIndex] ?? null;
+  const entry = {
+    ...storedEntry,
+    angleRad:
+      storedEntry.angleRad ??
+      correctedWall?.angleRad ??
+      suggestNextAngle(draft),
+  };
   const lengthOptions = { units, lengthKind: 'room' };
   const typedLengthMm = parseLength(entry.text, lengthOptions).lengthMm;
   const updateEntry = changes =>
@@ -37,12 +45,13 @@ export function useWallByWall({ projectId, levelId, onRoomAdded }) {
 
   function replaceDraft(nextDraft) {
     saveDraft(nextDraft);
-    setEntry(createEntry(nextDraft));
+    setEntry(EMPTY_ENTRY);
   }
 
   function closeRoom(closedDraft, closing) {
     const result = closeDraft(closedDraft, closing);
     if (result.plan) {
+      setEntry(EMPTY_ENTRY);
       onRoomAdded(result.roomId);
     }
     return result;
@@ -72,32 +81,50 @@ export function useWallByWall({ projectId, levelId, onRoomAdded }) {
     const error = validateLengthText(entry.text, lengthOptions);
     if (error) {
       updateEntry({ angleRad, error });
-      return {};
+      return { errorCode: 'invalidText', message: error };
     }
     return saveWall({ lengthMm: typedLengthMm, angleRad, source: 'typed' });
   }
 
+  /** Saves what was typed before the panel closes. */
+  function leave() {
+    const result = entry.text === '' ? { draft } : submitText();
+    if (result.errorCode) {
+      showError(`The typed length was not saved. ${result.message}`);
+    } else if (result.draft?.walls.length > 0) {
+      showNotice(
+        `Saved ${formatCount(result.draft.walls.length, 'wall')}. Open Wall by wall to finish the room.`,
+      );
+    }
+    setEntry(EMPTY_ENTRY);
+  }
+
   return {
-    plan,
     draft,
     entry,
     correctedWall,
     /** The length of the wall being entered, or null until it is known. */
     lengthMm: typedLengthMm ?? correctedWall?.lengthMm ?? null,
+    /** The direction of the next wall, or null while correcting or ready to close. */
+    nextAngleRad:
+      correctedWall || getOutlineDraftGap(draft)?.canSpread
+        ? null
+        : entry.angleRad,
     submitText,
     closeRoom,
+    leave,
     changeText: text => updateEntry({ text }),
     saveReading: lengthMm =>
       saveWall({ lengthMm, angleRad: entry.angleRad, source: 'meter' }),
     /** A direction after a length adds the wall, which saves a tap. */
     selectAngle: angleRad =>
       entry.text === '' ? updateEntry({ angleRad }) : submitText(angleRad),
-    correctWall: index => setEntry(createEntry(draft, index)),
+    correctWall: index => setEntry({ ...EMPTY_ENTRY, correctedIndex: index }),
     discardDraft: () => replaceDraft({ ...draft, walls: [] }),
     /** Leaves a correction, or removes the last wall and keeps its direction. */
     stepBack() {
       if (correctedWall) {
-        setEntry(createEntry(draft));
+        setEntry(EMPTY_ENTRY);
         return;
       }
       replaceDraft(removeLastDraftWall(draft));
