@@ -8,9 +8,8 @@ import { finalizeEdit } from './finalizeEdit';
 import {
   computeSpanOverlap,
   doesSpanFitWall,
-  findFacingWall,
+  measureWallThickness,
 } from './linkDoors';
-import { WALL_THICKNESS_MM } from './placeRoom';
 import { createRefusal } from './refusals';
 import { FIT_TOLERANCE_MM } from './validateRoom';
 import { findWall } from './walls';
@@ -27,12 +26,6 @@ function findLongestFreeSpan(plan, segment) {
   return starts
     .map((offsetMm, index) => ({ offsetMm, widthMm: ends[index] - offsetMm }))
     .sort((a, b) => b.widthMm - a.widthMm)[0];
-}
-
-/** Returns the thickness of the wall at `door`, as drawn or by default. */
-function measureWallThickness(plan, door) {
-  const thicknessMm = findFacingWall(plan, door)?.thicknessMm;
-  return Math.max(0, thicknessMm ?? WALL_THICKNESS_MM);
 }
 
 /** Returns a standard door centered in the wall's longest free span. */

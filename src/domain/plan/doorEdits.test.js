@@ -29,6 +29,16 @@ test('a new door is as deep as the wall between its rooms', () => {
   expect(addRightDoor(createPlanWithGap(240)).plan.doors[0].depthMm).toBe(240);
 });
 
+test('a door’s depth follows the wall when a room moves', () => {
+  const { plan } = moveSecondRoom(addRightDoor(createTwoRoomPlan()).plan, 200);
+  expect(plan.doors[0].depthMm).toBe(300);
+});
+
+test('a typed depth stays when a room moves', () => {
+  const withDoor = addRightDoor(createTwoRoomPlan(), { depthMm: 150 }).plan;
+  expect(moveSecondRoom(withDoor, 200).plan.doors[0].depthMm).toBe(150);
+});
+
 test('a door parts from a room that moves away', () => {
   const { plan } = moveSecondRoom(addRightDoor(createTwoRoomPlan()).plan, 2000);
   expect(plan.doors[0].adjoiningWallId).toBeNull();

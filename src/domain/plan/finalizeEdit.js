@@ -63,7 +63,7 @@ export function finalizeEdit(previousPlan, plan, extras = {}) {
   if (errorCode) {
     return createRefusal(errorCode);
   }
-  const doors = linkDoors(plan, [
+  const doors = linkDoors(previousPlan, plan, [
     ...changedRooms,
     ...listMissingItems(previousPlan.rooms, plan.rooms),
     ...[...changedDoors, ...listMissingItems(previousPlan.doors, plan.doors)]

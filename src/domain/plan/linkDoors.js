@@ -4,7 +4,8 @@ import {
   computeDotProduct,
   subtractVectors,
 } from '../geometry/vector';
-import { getDoorGeometry, projectOntoWall } from './doorGeometry';
+import { findDoor, getDoorGeometry, projectOntoWall } from './doorGeometry';
+import { WALL_THICKNESS_MM } from './placeRoom';
 import { getRoomBounds } from './roomGeometry';
 import { FIT_TOLERANCE_MM } from './validateRoom';
 import { findWall, listWallSegments } from './walls';
@@ -30,7 +31,7 @@ export function doesSpanFitWall({ offsetMm, widthMm }, { chordMm }) {
  * Returns `{ segment, offsetMm, widthMm, thicknessMm }` for the nearest wall of
  * another room that backs onto the whole of the door, or null.
  */
-export function findFacingWall(plan, door) {
+function findFacingWall(plan, door) {
   const { room, start, end, direction, outwardNormal } = getDoorGeometry(
     plan,
     door,
@@ -72,6 +73,30 @@ export function findFacingWall(plan, door) {
   return candidates.sort((a, b) => a.thicknessMm - b.thicknessMm)[0] ?? null;
 }
 
+function getThickness(facing) {
+  return Math.max(0, facing?.thicknessMm ?? WALL_THICKNESS_MM);
+}
+
+/** Returns the thickness of the wall at `door`, as drawn or by default. */
+export function measureWallThickness(plan, door) {
+  return getThickness(findFacingWall(plan, door));
+}
+
+/** A depth that matched its wall in `previousPlan` follows it; any other was typed. */
+function resolveDepth(previousPlan, door, facing) {
+  const matchesDepth = thicknessMm =>
+    Math.abs(thicknessMm - door.depthMm) <= FIT_TOLERANCE_MM;
+  const thicknessMm = getThickness(facing);
+  if (matchesDepth(thicknessMm)) {
+    return door.depthMm;
+  }
+  const previousDoor = findDoor(previousPlan, door.id);
+  const followsWall =
+    previousDoor?.depthMm === door.depthMm &&
+    matchesDepth(measureWallThickness(previousPlan, previousDoor));
+  return followsWall ? thicknessMm : door.depthMm;
+}
+
 function isDoorNear(plan, door, rooms) {
   const { room } = findWall(plan, door.wallId);
   return rooms.some(
@@ -104,10 +129,10 @@ function isFacingWallFree(doors, facing) {
 }
 
 /**
- * Returns the plan's doors with `adjoiningWallId` updated around
+ * Returns the plan's doors with `adjoiningWallId` and `depthMm` updated around
  * `affectedRooms`. A door that was drawn in both of its rooms becomes one.
  */
-export function linkDoors(plan, affectedRooms) {
+export function linkDoors(previousPlan, plan, affectedRooms) {
   const facingByDoor = new Map(
     plan.doors
       .filter(door => isDoorNear(plan, door, affectedRooms))
@@ -126,9 +151,10 @@ export function linkDoors(plan, affectedRooms) {
     const facing = facingByDoor.get(door);
     const adjoiningWallId =
       facing && isFacingWallFree(doors, facing) ? facing.segment.wall.id : null;
-    return adjoiningWallId === door.adjoiningWallId
+    const depthMm = resolveDepth(previousPlan, door, facing);
+    return adjoiningWallId === door.adjoiningWallId && depthMm === door.depthMm
       ? door
-      : { ...door, adjoiningWallId };
+      : { ...door, adjoiningWallId, depthMm };
   });
   const isUnchanged = plan.doors.every((door, index) => door === linked[index]);
   return isUnchanged ? plan.doors : linked;
