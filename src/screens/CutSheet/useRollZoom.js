@@ -39,17 +39,22 @@ export function useRollZoom({ rollWidthMm, totalLengthMm, cuts }, width) {
 
   const stepRef = useRef(step);
   stepRef.current = step;
-  const pinch = useMemo(() => {
-    let startStep = 0;
-    return Gesture.Pinch()
-      .runOnJS(true)
-      .onStart(() => {
-        startStep = stepRef.current;
-      })
-      .onUpdate(event =>
-        setRequestedStep(startStep + Math.round(countSteps(event.scale))),
-      );
-  }, []);
+  // The worklets plugin copies a callback's variables, so the two share a ref.
+  const startStepRef = useRef(0);
+  const pinch = useMemo(
+    () =>
+      Gesture.Pinch()
+        .runOnJS(true)
+        .onStart(() => {
+          startStepRef.current = stepRef.current;
+        })
+        .onUpdate(event =>
+          setRequestedStep(
+            startStepRef.current + Math.round(countSteps(event.scale)),
+          ),
+        ),
+    [],
+  );
 
   return {
     scale: Math.max(minScale, baseScale * STEP_FACTOR ** step),
