@@ -14,11 +14,15 @@ export default function Banner({
   onAction,
   style,
 }) {
-  const { background, foreground } = tones[tone];
+  const { background, foreground, outline } = tones[tone];
   return (
     <View
       role="alert"
-      style={[styles.banner, { backgroundColor: background }, style]}
+      style={[
+        styles.banner,
+        { backgroundColor: background, borderColor: outline },
+        style,
+      ]}
     >
       <Icon size={20} color={foreground} />
       <View style={styles.texts}>
@@ -54,6 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
+    borderWidth: 1,
     borderRadius: radii.field,
   },
   texts: { flex: 1, gap: 2, paddingVertical: spacing.md },

@@ -8,6 +8,7 @@ import { colors, radii, shadows, spacing } from '../constants/theme';
 import { formatOrderSummary } from '../domain/estimate/formatEstimate';
 import { formatMoney } from '../domain/pricing/money';
 import { useEstimate } from '../hooks/useEstimate';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useUnits } from '../hooks/useUnits';
 import { ROUTES } from '../navigation/routes';
 import { formatCount } from '../utils/formatCount';
@@ -41,6 +42,7 @@ function describeEstimate(estimate, units) {
 function EstimateSummaryCard({ projectId, style }) {
   const navigation = useNavigation();
   const units = useUnits();
+  const isNarrow = useIsNarrowLayout();
   const estimate = useEstimate(projectId);
   if (estimate.locations.length === 0) {
     return null;
@@ -62,9 +64,9 @@ function EstimateSummaryCard({ projectId, style }) {
       }
       style={[styles.card, style]}
     >
-      <IconTile icon={Calculator} />
+      {!isNarrow && <IconTile icon={Calculator} />}
       <View style={styles.texts}>
-        <AppText variant="strong" numberOfLines={1}>
+        <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
         <AppText variant="caption" color={colors.textOnCard} numberOfLines={1}>

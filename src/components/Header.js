@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../constants/theme';
+import { colors, CONSTRAINED_FONT_SCALE, spacing } from '../constants/theme';
 import AppText from './AppText';
 import HeaderGradient from './HeaderGradient';
 import IconButton from './IconButton';
@@ -24,6 +24,7 @@ export default function Header({ title, subtitle, actions, onBack, children }) {
             role="heading"
             variant="heading"
             color={colors.onHeader}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
             numberOfLines={1}
           >
             {title}
@@ -32,6 +33,7 @@ export default function Header({ title, subtitle, actions, onBack, children }) {
             <AppText
               variant="caption"
               color={colors.onHeaderMuted}
+              maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
               numberOfLines={1}
             >
               {subtitle}

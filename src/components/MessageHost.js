@@ -4,7 +4,14 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
+import {
+  colors,
+  CONSTRAINED_FONT_SCALE,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../constants/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -31,12 +38,21 @@ function Message({ message: { message, type, action } }) {
       ]}
     >
       <Icon size={20} color={colors.onAction} />
-      <AppText variant="control" color={colors.onAction} style={styles.text}>
+      <AppText
+        variant="control"
+        color={colors.onAction}
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+        style={styles.text}
+      >
         {message}
       </AppText>
       {action && (
         <Touchable onPress={runAction} style={styles.action}>
-          <AppText variant="strong" color={colors.onAction}>
+          <AppText
+            variant="strong"
+            color={colors.onAction}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          >
             {action.label}
           </AppText>
         </Touchable>

@@ -1,5 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  colors,
+  CONSTRAINED_FONT_SCALE,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../constants/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -11,6 +18,8 @@ export default function SegmentedControl({
   onChange,
   style,
 }) {
+  const { fontScale } = useWindowDimensions();
+  const widthStyle = fontScale > 1 ? styles.contentWidth : styles.equalWidth;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map(option => {
@@ -21,11 +30,12 @@ export default function SegmentedControl({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, widthStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
                 variant="control"
+                maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
                 color={isSelected ? colors.actionText : colors.textSecondary}
                 style={styles.label}
               >
@@ -45,7 +55,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.border,
   },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  target: { minHeight: sizes.touchTarget, padding: 3 },
+  equalWidth: { flex: 1 },
+  // Equal widths would break the longest label mid-word at a large font scale.
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -34,17 +34,20 @@ export const colors = {
   danger: '#DC2626',
 };
 
-/** Background and foreground pairs for chips, icon tiles and banners. */
+/**
+ * The colors of chips, icon tiles and banners. `outline` separates a tint from
+ * the grey screen background.
+ */
 export const tones = {
-  blue: { background: '#EFF6FF', foreground: '#1D4ED8' },
-  green: { background: '#D1FAE5', foreground: '#047857' },
-  amber: { background: '#FEF3C7', foreground: '#92400E' },
-  purple: { background: '#EDE9FE', foreground: '#6D28D9' },
-  pink: { background: '#FCE7F3', foreground: '#BE185D' },
-  teal: { background: '#CFFAFE', foreground: '#0E7490' },
-  orange: { background: '#FFEDD5', foreground: '#9A3412' },
-  red: { background: '#FEF2F2', foreground: '#B91C1C' },
-  grey: { background: '#F3F4F6', foreground: '#374151' },
+  blue: { background: '#EFF6FF', foreground: '#1D4ED8', outline: '#BFDBFE' },
+  green: { background: '#D1FAE5', foreground: '#047857', outline: '#A7F3D0' },
+  amber: { background: '#FEF3C7', foreground: '#92400E', outline: '#FDE68A' },
+  purple: { background: '#EDE9FE', foreground: '#6D28D9', outline: '#DDD6FE' },
+  pink: { background: '#FCE7F3', foreground: '#BE185D', outline: '#FBCFE8' },
+  teal: { background: '#CFFAFE', foreground: '#0E7490', outline: '#A5F3FC' },
+  orange: { background: '#FFEDD5', foreground: '#9A3412', outline: '#FED7AA' },
+  red: { background: '#FEF2F2', foreground: '#B91C1C', outline: '#FECACA' },
+  grey: { background: '#F3F4F6', foreground: '#374151', outline: '#E5E7EB' },
 };
 
 export const planColors = {
@@ -140,6 +143,9 @@ export const typography = {
   section: { fontSize: 12, fontWeight: '700', letterSpacing: 0.5 },
   tool: { fontSize: 11, fontWeight: '600' },
 };
+
+/** Limits the system font scale for headlines, and in bars and overlays that cannot grow. */
+export const CONSTRAINED_FONT_SCALE = 1.15;
 
 export const shadows = {
   card: { boxShadow: '0 1px 3px rgba(17, 24, 39, 0.08)' },

@@ -29,7 +29,7 @@ export default function FieldInput({
       {...inputProps}
       value={shown.text}
       onChangeText={changeText}
-      style={[styles.input, style]}
+      style={[styles.input, style, !shown.text && styles.placeholder]}
     />
   );
 }
@@ -42,4 +42,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // At the weight of a value, a placeholder reads as entered text.
+  placeholder: { fontWeight: '400' },
 });

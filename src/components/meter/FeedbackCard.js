@@ -1,7 +1,14 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { colors, radii, shadows, spacing, tones } from '../../constants/theme';
+import {
+  colors,
+  CONSTRAINED_FONT_SCALE,
+  radii,
+  shadows,
+  spacing,
+  tones,
+} from '../../constants/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 
@@ -27,12 +34,17 @@ export default function FeedbackCard({ content, onConfirm, onDismiss }) {
         <View style={styles.texts}>
           <AppText
             variant={value ? 'figure' : 'strong'}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
             style={value && !message && styles.largeValue}
           >
             {value ?? title}
           </AppText>
           {Boolean(message) && (
-            <AppText variant="caption" color={colors.textSecondary}>
+            <AppText
+              variant="caption"
+              color={colors.textSecondary}
+              maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+            >
               {message}
             </AppText>
           )}

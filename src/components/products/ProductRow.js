@@ -1,6 +1,7 @@
 import { formatUnitPrice } from '../../domain/pricing/productPricing';
 import { describeProduct } from '../../domain/products/describeProduct';
 import { useUnits } from '../../hooks/useUnits';
+import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
 import ListRow from '../ListRow';
 import ProductSwatch from './ProductSwatch';
 
@@ -16,7 +17,7 @@ export default function ProductRow({ product, ...rowProps }) {
     <ListRow
       leading={<ProductSwatch product={product} />}
       title={product?.name ?? 'No product'}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={keepPhrasesTogether(details.filter(Boolean).join(' · '))}
       {...rowProps}
     />
   );

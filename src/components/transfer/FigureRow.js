@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.background,
   },
-  figure: { flex: 1, alignItems: 'center' },
+  figure: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
 });

@@ -106,7 +106,10 @@ const styles = StyleSheet.create({
   diagram: { alignItems: 'center' },
   level: { gap: spacing.xs },
   plan: {
-    height: 260,
+    width: '100%',
+    aspectRatio: 1,
+    maxWidth: 440,
+    alignSelf: 'center',
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.border,

@@ -11,6 +11,7 @@ import {
   listPieceLines,
 } from '../../domain/rollPlan/cutTexts';
 import { useUnits } from '../../hooks/useUnits';
+import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
 import { getFirstCutActionLabel } from './useFirstCut';
 
 const SELECTED_TONE = {
@@ -108,7 +109,7 @@ export default function CutRow({
             </AppText>
             {pattern && (
               <AppText variant="caption" color={colors.textSecondary}>
-                {pattern}
+                {keepPhrasesTogether(pattern)}
               </AppText>
             )}
           </View>

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import { colors, spacing } from '../../constants/theme';
+import { colors, CONSTRAINED_FONT_SCALE, spacing } from '../../constants/theme';
 import {
   formatTradeQuantity,
   formatWastePct,
 } from '../../domain/estimate/formatEstimate';
 import { describeProduct } from '../../domain/products/describeProduct';
 import { formatRollLength } from '../../domain/units/formatLength';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useUnits } from '../../hooks/useUnits';
 import { formatCount } from '../../utils/formatCount';
 import OversizeCutBanner from './OversizeCutBanner';
@@ -18,6 +19,7 @@ export default function RollSummaryCard({ sheet, children }) {
   const { product, rollPlan, netAreaMm2 } = sheet;
   const { totalLengthMm, patternAllowanceMm, cuts, seamCount } = rollPlan;
   const units = useUnits();
+  const isNarrow = useIsNarrowLayout();
   const orderedAreaMm2 = totalLengthMm * rollPlan.rollWidthMm;
   const orderedText = formatTradeQuantity(
     { isRoll: true, orderedAreaMm2 },
@@ -27,16 +29,20 @@ export default function RollSummaryCard({ sheet, children }) {
   return (
     <Card style={styles.card}>
       <View>
-        <View style={styles.totals}>
+        <View style={isNarrow ? null : styles.totals}>
           <View accessible>
             <AppText variant="caption" color={colors.textOnCard}>
               Total roll length
             </AppText>
-            <AppText variant="figure" style={styles.total}>
+            <AppText
+              variant="figure"
+              maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+              style={styles.total}
+            >
               {formatRollLength(totalLengthMm, units)}
             </AppText>
           </View>
-          <View accessible style={styles.statistics}>
+          <View accessible style={isNarrow ? null : styles.statistics}>
             <AppText variant="strong">
               {formatWastePct((orderedAreaMm2 / netAreaMm2 - 1) * 100)} waste
             </AppText>
@@ -73,5 +79,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   total: { fontSize: 30 },
-  statistics: { flexGrow: 1, alignItems: 'flex-end' },
+  statistics: { alignItems: 'flex-end' },
 });

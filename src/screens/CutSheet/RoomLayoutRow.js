@@ -4,6 +4,7 @@ import Chip from '../../components/Chip';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import { getNamesById } from '../../domain/rollPlan/cutTexts';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { formatCount } from '../../utils/formatCount';
 import { getDirectionName } from './pileOptions';
 
@@ -15,6 +16,7 @@ function describeLayout({ pieces, pileAngleRad }) {
 }
 
 export default function RoomLayoutRow({ plan, layout, onPress }) {
+  const isNarrow = useIsNarrowLayout();
   const rotation = { transform: [{ rotate: `${layout.pileAngleRad}rad` }] };
   const warning = layout.isTightFit
     ? 'Tight fit'
@@ -22,13 +24,15 @@ export default function RoomLayoutRow({ plan, layout, onPress }) {
   return (
     <ListRow
       title={getNamesById(plan).get(layout.roomId)}
-      subtitle={describeLayout(layout)}
+      subtitle={[isNarrow && warning, describeLayout(layout)]
+        .filter(Boolean)
+        .join(' · ')}
       leading={
         <View style={rotation}>
           <IconTile icon={ArrowRight} />
         </View>
       }
-      trailing={warning && <Chip label={warning} tone="amber" />}
+      trailing={!isNarrow && warning && <Chip label={warning} tone="amber" />}
       hasChevron
       onPress={onPress}
     />

@@ -1,8 +1,13 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import AppText from '../../components/AppText';
 import IconTile from '../../components/IconTile';
 import Touchable from '../../components/Touchable';
-import { colors, radii, shadows, spacing } from '../../constants/theme';
+import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { getTool } from './tools/registry';
 
 const CHOICES = [
@@ -13,10 +18,13 @@ const CHOICES = [
 ];
 // Leaves the controls at the top of the canvas uncovered.
 const TOP_INSET = 56;
+// On a shorter phone, icon tiles would push the second row out of view.
+const MIN_HEIGHT_FOR_TILES_PX = 640;
 
 /** Offers the ways to add a room on a level that has none. */
 export default function EmptyLevel({ editor, bottomInset }) {
   const isFirstRoom = editor.plan.rooms.length === 0;
+  const { height } = useWindowDimensions();
   return (
     <ScrollView
       style={[styles.area, { bottom: bottomInset }]}
@@ -42,7 +50,11 @@ export default function EmptyLevel({ editor, bottomInset }) {
               onPress={() => tool.run(editor)}
               style={styles.choice}
             >
-              <IconTile icon={tool.icon} size={48} />
+              {height >= MIN_HEIGHT_FOR_TILES_PX ? (
+                <IconTile icon={tool.icon} size={48} />
+              ) : (
+                <tool.icon size={sizes.icon} color={colors.actionText} />
+              )}
               <View>
                 <AppText variant="strong" style={styles.centered}>
                   {tool.label}
@@ -85,7 +97,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '40%',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.card,

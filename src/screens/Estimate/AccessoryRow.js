@@ -1,9 +1,8 @@
 import Layers from 'lucide-react-native/icons/layers';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '../../components/IconButton';
+import Checkbox from '../../components/Checkbox';
+import Touchable from '../../components/Touchable';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { formatAccessoryQuantity } from '../../domain/estimate/formatEstimate';
 import { updateAccessory } from '../../domain/pricing/pricingEdits';
@@ -29,16 +28,17 @@ export default function AccessoryRow({ project, accessory, hasPrices }) {
           <Layers size={sizes.icon} color={colors.action} />
         </View>
       ) : (
-        <IconButton
+        <Touchable
           role="checkbox"
           aria-checked={isEnabled}
-          icon={isEnabled ? SquareCheck : Square}
-          label={`Include ${label}`}
-          color={isEnabled ? colors.action : colors.textOnCard}
+          aria-label={`Include ${label}`}
+          style={styles.icon}
           onPress={() =>
             update(updateAccessory, kind, { isEnabled: !isEnabled })
           }
-        />
+        >
+          <Checkbox isChecked={isEnabled} />
+        </Touchable>
       )}
       <AmountRow
         title={label}
@@ -67,6 +67,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginLeft: -spacing.sm - 2,
   },
-  icon: { width: sizes.touchTarget, alignItems: 'center' },
+  icon: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   details: { flex: 1 },
 });

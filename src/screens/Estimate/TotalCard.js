@@ -13,6 +13,7 @@ import {
 } from '../../domain/estimate/formatEstimate';
 import { formatMoney } from '../../domain/pricing/money';
 import { formatArea } from '../../domain/units/formatArea';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useUnits } from '../../hooks/useUnits';
 import { formatCount } from '../../utils/formatCount';
 import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
@@ -35,6 +36,7 @@ function describeTotal(estimate, units) {
 
 export default function TotalCard({ project: { plan }, estimate }) {
   const units = useUnits();
+  const isNarrow = useIsNarrowLayout();
   const thumbnail = useMemo(() => buildThumbnail(plan), [plan]);
   const { label, figure, detail } = describeTotal(estimate, units);
   const missingCount = estimate.totals?.unpricedCharges.length ?? 0;
@@ -67,7 +69,7 @@ export default function TotalCard({ project: { plan }, estimate }) {
           <Chip label="Still optimizing" style={styles.chip} />
         )}
       </View>
-      <PlanThumbnail thumbnail={thumbnail} />
+      {!isNarrow && <PlanThumbnail thumbnail={thumbnail} />}
     </Card>
   );
 }

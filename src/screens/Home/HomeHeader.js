@@ -15,6 +15,7 @@ import {
   spacing,
   typography,
 } from '../../constants/theme';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { formatCount } from '../../utils/formatCount';
 
 const CONTROL_HEIGHT = 46;
@@ -40,6 +41,7 @@ export default function HomeHeader({
   onImport,
   onOpenSettings,
 }) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <HeaderGradient>
       <View style={styles.column}>
@@ -78,7 +80,7 @@ export default function HomeHeader({
               <FieldInput
                 role="searchbox"
                 aria-label="Search projects"
-                placeholder="Search name or customer"
+                placeholder={isNarrow ? 'Search' : 'Search name or customer'}
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="search"

@@ -7,9 +7,9 @@ const MIN_HEIGHT_FOR_ICON_PX = 700;
 
 function describeFilter(query, tagCount) {
   const conditions = [
-    query.trim() !== '' && `“${query.trim()}” in its name or customer`,
     tagCount > 0 &&
       (tagCount === 1 ? 'the selected tag' : `all ${tagCount} selected tags`),
+    query.trim() !== '' && `“${query.trim()}” in its name or customer`,
   ];
   return `No project has ${conditions.filter(Boolean).join(' and ')}.`;
 }

@@ -1,7 +1,6 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import Checkbox from '../../components/Checkbox';
 import Chip from '../../components/Chip';
 import Touchable from '../../components/Touchable';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
@@ -15,11 +14,7 @@ export default function PlanOption({ plan, savingPct, isSelected, onSelect }) {
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selected]}
     >
-      {isSelected ? (
-        <CircleCheck size={24} color={colors.action} />
-      ) : (
-        <Circle size={24} color={colors.textOnCard} />
-      )}
+      <Checkbox isRound isChecked={isSelected} />
       <View style={styles.texts}>
         <AppText variant="strong">{PLAN_NAMES[plan.id]}</AppText>
         <AppText variant="caption" color={colors.textOnCard}>

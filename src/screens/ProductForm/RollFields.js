@@ -18,7 +18,7 @@ export default function RollFields({ formik }) {
         title="Roll"
         footnote="Enter the usable width, after the selvage. The cut plan already counts waste; an allowance is ordered on top of it."
       >
-        <FieldRow>
+        <FieldRow minFieldWidth={130}>
           <LengthField
             label="Roll width"
             {...getFieldProps(formik, 'rollWidthMm')}
@@ -32,7 +32,7 @@ export default function RollFields({ formik }) {
         </FieldRow>
       </FieldGroup>
       <FieldGroup title="Pattern">
-        <FieldRow>
+        <FieldRow minFieldWidth={130}>
           <LengthField
             label="Length repeat"
             lengthKind="detail"

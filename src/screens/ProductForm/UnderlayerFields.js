@@ -29,7 +29,7 @@ export default function UnderlayerFields({ formik, currency }) {
             label="Underlying product name"
             {...getFieldProps(formik, 'underlayerName')}
           />
-          <FieldRow>
+          <FieldRow minFieldWidth={130}>
             <TextField
               label={`One ${unit} covers`}
               suffix={getAreaUnit(units).symbol}

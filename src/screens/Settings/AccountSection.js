@@ -16,7 +16,7 @@ export default function AccountSection() {
     <Section>
       <ListRow
         icon={UserRound}
-        title="Account and subscription"
+        title="Account"
         subtitle={email}
         trailing={
           <Chip

@@ -7,6 +7,7 @@ import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import SegmentedControl from '../../components/SegmentedControl';
 import { MAX_WASTE_PCT } from '../../constants/limits';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSettingsStore } from '../../hooks/useStores';
 import { useUnits } from '../../hooks/useUnits';
 import { ROUTES } from '../../navigation/routes';
@@ -20,12 +21,13 @@ const UNIT_OPTIONS = [
 export default function EstimatingSection() {
   const navigation = useNavigation();
   const units = useUnits();
+  const isNarrow = useIsNarrowLayout();
   const updateSettings = useSettingsStore(settings => settings.updateSettings);
 
   return (
     <Section title="Estimating">
       <ListRow
-        icon={Ruler}
+        icon={isNarrow ? null : Ruler}
         title="Units"
         trailing={
           <SegmentedControl
@@ -33,7 +35,7 @@ export default function EstimatingSection() {
             options={UNIT_OPTIONS}
             value={units}
             onChange={value => updateSettings({ units: value })}
-            style={styles.units}
+            style={isNarrow ? styles.narrowUnits : styles.units}
           />
         }
       />
@@ -56,4 +58,5 @@ export default function EstimatingSection() {
 
 const styles = StyleSheet.create({
   units: { width: '58%', maxWidth: 220 },
+  narrowUnits: { width: '68%' },
 });

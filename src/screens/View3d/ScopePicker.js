@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
-import Square from 'lucide-react-native/icons/square';
+import VectorSquare from 'lucide-react-native/icons/vector-square';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
@@ -15,7 +15,7 @@ import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
 const APPEARANCES = {
   project: { icon: House, tone: 'blue' },
   level: { icon: Layers, tone: 'purple' },
-  room: { icon: Square, tone: 'grey' },
+  room: { icon: VectorSquare, tone: 'grey' },
 };
 
 export default function ScopePicker({ scopes, selectedScope, onSelect }) {

@@ -1,4 +1,3 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -35,7 +34,6 @@ export default function SketchPanel({ editor }) {
         <Button
           isCompact
           label="Undo corner"
-          icon={Undo2}
           variant="secondary"
           isDisabled={points.length === 0}
           onPress={removeLastCorner}

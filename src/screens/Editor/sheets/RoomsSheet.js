@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import VectorSquare from 'lucide-react-native/icons/vector-square';
 import { computeRoomArea } from '../../../domain/plan/roomGeometry';
 import { findProduct } from '../../../domain/products/productEdits';
 import { computeStairsArea } from '../../../domain/stairs/computeStairsArea';
@@ -21,7 +21,7 @@ function listLevelItems(plan, level, units) {
   return [
     ...plan.rooms.filter(isOnLevel).map(room => ({
       ...createItem(room, computeRoomArea(plan, room)),
-      icon: Square,
+      icon: VectorSquare,
       flag: listRoomFlags(plan, room)[0],
       selection: { kind: 'room', roomId: room.id },
     })),
