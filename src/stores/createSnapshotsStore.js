@@ -4,6 +4,7 @@ import { createProjectFilePath } from '../domain/project/filePaths';
 import { cropToModel, encodeBmp } from '../domain/scene/snapshotImage';
 import { discardFiles, getWriteErrorCode } from '../storage/projectFiles';
 import { createId } from '../utils/createId';
+import { runInSlices } from '../utils/runInSlices';
 
 // Smaller than the rendered image, so that scaling it smooths the edges.
 const MAX_SNAPSHOT_SIDE_PX = 1100;
@@ -16,7 +17,8 @@ export function createSnapshotsStore({ services, accountId, projects }) {
   async function writeImageFile(image, path) {
     const temporaryPaths = [files.createTemporaryPath('snapshot.bmp')];
     try {
-      await files.writeBytes(temporaryPaths[0], encodeBmp(image));
+      const bytes = await runInSlices(encodeBmp(image));
+      await files.writeBytes(temporaryPaths[0], bytes);
       const resizedUri = await images.resizeImage(temporaryPaths[0], {
         maxSidePx: MAX_SNAPSHOT_SIDE_PX,
       });

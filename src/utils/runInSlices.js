@@ -1,4 +1,4 @@
-export const SLICE_BUDGET_MS = 8;
+export const SLICE_BUDGET_MS = 6;
 
 const waitForNextTask = () => new Promise(resolve => setTimeout(resolve, 0));
 
@@ -6,7 +6,7 @@ const waitForNextTask = () => new Promise(resolve => setTimeout(resolve, 0));
  * Steps through `iterator` in short slices, returning to the event loop before
  * each. Resolves to its return value, or to null once `isCancelled()` is true.
  */
-export async function runInSlices(iterator, isCancelled) {
+export async function runInSlices(iterator, isCancelled = () => false) {
   let step = { done: false };
   while (!step.done) {
     await waitForNextTask();

@@ -55,9 +55,10 @@ export function cropToModel(image) {
 
 /**
  * Encodes a 24-bit BMP. Compressing in JavaScript would take seconds on a
- * phone; the platform's image library converts this file instead.
+ * phone; the platform's image library converts this file instead. Yields after
+ * each row and returns the bytes.
  */
-export function encodeBmp({ widthPx, heightPx, pixels }) {
+export function* encodeBmp({ widthPx, heightPx, pixels }) {
   const rowBytes = 4 * Math.ceil((3 * widthPx) / 4);
   const bytes = new Uint8Array(BMP_HEADER_BYTES + rowBytes * heightPx);
   const header = new DataView(bytes.buffer);
@@ -78,6 +79,7 @@ export function encodeBmp({ widthPx, heightPx, pixels }) {
       bytes[target + 1] = pixels[source + 1];
       bytes[target + 2] = pixels[source];
     }
+    yield;
   }
   return bytes;
 }

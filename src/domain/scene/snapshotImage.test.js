@@ -1,4 +1,5 @@
 import { createTestImage } from '../../../test/createTestImage';
+import { runToEnd } from '../../utils/runInSlices';
 import { cropToModel, encodeBmp } from './snapshotImage';
 
 it.each([
@@ -16,10 +17,12 @@ it('keeps the model and a margin of 8% of the width', () => {
 });
 
 it('encodes BMP rows as blue, green and red, padded to four bytes', () => {
-  const bytes = encodeBmp({
-    widthPx: 1,
-    heightPx: 2,
-    pixels: [1, 2, 3, 255, 4, 5, 6, 255],
-  });
+  const bytes = runToEnd(
+    encodeBmp({
+      widthPx: 1,
+      heightPx: 2,
+      pixels: [1, 2, 3, 255, 4, 5, 6, 255],
+    }),
+  );
   expect([...bytes.subarray(54)]).toEqual([3, 2, 1, 0, 6, 5, 4, 0]);
 });

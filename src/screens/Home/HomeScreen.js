@@ -1,4 +1,10 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import ProjectDetailsSheet from '../../components/ProjectDetailsSheet';
 import ProjectMenu from '../../components/ProjectMenu/ProjectMenu';
 import Screen from '../../components/Screen';
@@ -33,13 +39,16 @@ export default function HomeScreen({ navigation }) {
     () => selectTags(tags, selectedTagIds),
     [tags, selectedTagIds],
   );
+  // Typing interrupts the render of the results, so the field never lags.
+  const deferredQuery = useDeferredValue(query);
+  const deferredTags = useDeferredValue(filterTags);
   const results = useMemo(
     () =>
       filterSummaries(summaries, {
-        query,
-        tagIds: filterTags.map(tag => tag.id),
+        query: deferredQuery,
+        tagIds: deferredTags.map(tag => tag.id),
       }),
-    [summaries, query, filterTags],
+    [summaries, deferredQuery, deferredTags],
   );
 
   const openProject = useCallback(
@@ -100,8 +109,8 @@ export default function HomeScreen({ navigation }) {
             <NoProjects onImport={importFlow.pickFile} />
           ) : (
             <NoMatches
-              query={query}
-              tagCount={filterTags.length}
+              query={deferredQuery}
+              tagCount={deferredTags.length}
               onClear={clearFilter}
             />
           )

@@ -127,6 +127,7 @@ test('an edited quote number is printed', async () => {
   await advanceTime();
   fireEvent.changeText(screen.getByLabelText('Quote number'), 'Q-1042');
   await pressButton('Save');
+  await advanceTime();
   expect(listJobs().pop().html).toContain('No. Q-1042');
 });
 

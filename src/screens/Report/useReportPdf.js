@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useSettingsStore, useStores } from '../../hooks/useStores';
 import { printReport } from '../../stores/report/printReport';
+import { waitForPaint } from '../../utils/waitForPaint';
 
 /**
  * Keeps a PDF of the report up to date while the screen is in front. `status` is
@@ -35,18 +36,21 @@ export function useReportPdf(project, kind) {
     }
     const controller = new AbortController();
     const { signal } = controller;
-    printReport({ ...inputs, services, rollPlans, signal }).then(
-      printed =>
-        signal.aborted
-          ? deleteFile(printed.uri)
-          : setResult({ ...printed, inputs, status: 'ready' }),
-      error => {
-        if (!signal.aborted) {
-          services.crashReporter.reportError(error);
-          setResult({ inputs, status: 'failed' });
-        }
-      },
-    );
+    // Building a long report blocks the thread, so its loading state is drawn first.
+    waitForPaint()
+      .then(() => printReport({ ...inputs, services, rollPlans, signal }))
+      .then(
+        printed =>
+          signal.aborted
+            ? deleteFile(printed.uri)
+            : setResult({ ...printed, inputs, status: 'ready' }),
+        error => {
+          if (!signal.aborted) {
+            services.crashReporter.reportError(error);
+            setResult({ inputs, status: 'failed' });
+          }
+        },
+      );
     return () => controller.abort();
   }, [inputs, isCurrent, isFocused, services, rollPlans, deleteFile]);
 

@@ -1,12 +1,15 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import EmptyState from '../../components/EmptyState';
-import { sceneColors } from '../../constants/theme';
+import { colors, sceneColors } from '../../constants/theme';
 import { rotateOrbit, zoomOrbit } from '../../domain/scene/orbit';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import SceneCanvas from './SceneCanvas';
 import { useOrbitGesture } from './useOrbitGesture';
 
+// A smaller model is rebuilt so fast that an indicator would only flicker.
+const MIN_SLOW_ROOM_COUNT = 30;
 const TURN_STEP_POINTS = 100;
 const ZOOM_STEP = 1.5;
 const ORBIT_ACTIONS = {
@@ -37,6 +40,10 @@ export default function SceneViewport({
   size,
   initialOrbit,
   orbitStore,
+  plan,
+  levels,
+  rollPlans,
+  switches,
   ...contentProps
 }) {
   const [viewport, setViewport] = useState(null);
@@ -44,6 +51,15 @@ export default function SceneViewport({
     () => ({ size, viewport, initialOrbit }),
     [size, viewport, initialOrbit],
   );
+  const model = useMemo(
+    () => ({ plan, levels, rollPlans, switches, stage }),
+    [plan, levels, rollPlans, switches, stage],
+  );
+  // Building blocks the thread, so the indicator shows a frame before and after.
+  const buildingModel = useValueAfterPaint(model);
+  const builtModel = useValueAfterPaint(buildingModel);
+  const isRebuildingSlowly =
+    model !== builtModel && plan.rooms.length >= MIN_SLOW_ROOM_COUNT;
   const gesture = useOrbitGesture(orbitStore, stage);
 
   function handleLayout({ nativeEvent: { layout } }) {
@@ -55,14 +71,22 @@ export default function SceneViewport({
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      {viewport && canvas.status !== 'waiting' && (
+      {buildingModel.stage.viewport && canvas.status !== 'waiting' && (
         <SceneCanvas
           {...contentProps}
-          stage={stage}
+          {...buildingModel}
           orbitStore={orbitStore}
           onReady={canvas.markReady}
           onError={canvas.markUnavailable}
           onContextLost={canvas.markLost}
+        />
+      )}
+      {isRebuildingSlowly && (
+        <ActivityIndicator
+          aria-label="Updating the model"
+          size="large"
+          color={colors.action}
+          style={StyleSheet.absoluteFill}
         />
       )}
       {canvas.status === 'ready' ? (

@@ -71,3 +71,21 @@ it('says how to add wall tile when there is none to switch', async () => {
   await advanceTime();
   expect(screen.getByText(/No wall tile here yet/)).toBeOnTheScreen();
 });
+
+describe('a switch on a large model', () => {
+  beforeEach(async () => {
+    await renderView({ project: createLargeProject(30) });
+    await advanceTime();
+    fireEvent.press(screen.getByRole('switch', { name: 'Underlying product' }));
+  });
+
+  it('shows an indicator at once', () => {
+    expect(screen.getByLabelText('Updating the model')).toBeOnTheScreen();
+  });
+
+  it('hides the indicator after the rebuild', async () => {
+    await advanceTime();
+    await advanceTime();
+    expect(screen.queryByLabelText('Updating the model')).toBeNull();
+  });
+});

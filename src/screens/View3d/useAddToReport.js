@@ -4,6 +4,7 @@ import { MAX_SNAPSHOT_COUNT } from '../../constants/limits';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useProGate } from '../../hooks/useProGate';
 import { useStores } from '../../hooks/useStores';
+import { waitForPaint } from '../../utils/waitForPaint';
 
 const ERROR_MESSAGES = {
   blankImage:
@@ -12,9 +13,6 @@ const ERROR_MESSAGES = {
   tooManySnapshots: `A report holds up to ${MAX_SNAPSHOT_COUNT} views. Delete one to add another.`,
   writeFailed: 'The view could not be saved. Try again.',
 };
-
-const waitForNextFrame = () =>
-  new Promise(resolve => requestAnimationFrame(resolve));
 
 /** Returns `[addToReport, isBusy]`. `sceneRef` holds the SceneContent's handle. */
 export function useAddToReport({ projectId, sceneRef, onReview }) {
@@ -34,7 +32,7 @@ export function useAddToReport({ projectId, sceneRef, onReview }) {
 
   const [captureImage, isCapturing] = useAsyncAction(async () => {
     // Rendering blocks the thread, so the busy state is drawn first.
-    await waitForNextFrame();
+    await waitForPaint();
     try {
       // Captured before the Paywall opens, since a covered GL view can be detached.
       const image = sceneRef.current.renderSnapshot();

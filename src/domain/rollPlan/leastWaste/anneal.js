@@ -1,6 +1,6 @@
 import { changeLayout, changeOrder, evaluateDraft } from './solution';
 
-const EVALUATIONS_PER_YIELD = 20;
+const EVALUATIONS_PER_YIELD = 8;
 const LAYOUT_CHANGE_PROBABILITY = 0.45;
 const END_TEMPERATURE_MM = 40;
 

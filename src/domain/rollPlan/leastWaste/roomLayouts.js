@@ -126,7 +126,7 @@ export function createStairsLayout({ lengthMm, widthMm }, rules) {
 
 /**
  * Returns the layouts of an oriented room. `targets` are piece widths and
- * lengths that would fit beside other pieces. Yields between seam offsets.
+ * lengths that would fit beside other pieces. Yields between layouts.
  */
 export function* listRoomLayouts(orientedRoom, targets, rules) {
   const { room, pileAngleRad } = orientedRoom;
@@ -154,6 +154,7 @@ export function* listRoomLayouts(orientedRoom, targets, rules) {
         for (const parts of listFillSplits(fill, targets.lengthsMm, rules)) {
           const regions = others.concat(parts);
           layouts.push(createRoomLayout(regions, doorwayBounds, rules));
+          yield;
         }
         yield;
       }
