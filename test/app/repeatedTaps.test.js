@@ -5,9 +5,9 @@ import { addLevel } from '../../src/domain/plan/levelEdits';
 import { deleteRoom } from '../../src/domain/plan/roomEdits';
 import LevelsSheet from '../../src/screens/Editor/shape/LevelsSheet';
 import SplitSheet from '../../src/screens/Editor/shape/SplitSheet';
-import { createRectanglePlan, getWallId, LEVEL_ID } from '../planFixtures';
+import { createRectanglePlan, getWallId } from '../planFixtures';
 import { advanceTime, renderComponent, renderScreen } from '../renderApp';
-import { createProjectWithPlan } from '../renderEditor';
+import { renderShapeComponent } from '../renderShape';
 import { createCarpetProject } from '../rollPlanFixtures';
 import { enterText, pressButton, pressText } from '../userActions';
 
@@ -21,25 +21,6 @@ function doubleTap(name) {
 
 const getProject = (stores, { id }) =>
   stores.projects.getState().projectsById[id];
-
-async function renderSheet(SheetComponent, plan, props) {
-  const project = createProjectWithPlan(plan);
-  const stores = await renderComponent(
-    <SheetComponent
-      projectId={project.id}
-      levelId={LEVEL_ID}
-      onSelect={jest.fn()}
-      onLevelChange={jest.fn()}
-      onClose={jest.fn()}
-      {...props}
-    />,
-    { projects: [project] },
-  );
-  return {
-    getPlan: () => getProject(stores, project).plan,
-    applyEdit: edit => stores.editor.getState().applyEdit(project.id, edit),
-  };
-}
 
 test('the buttons of a closing sheet are disabled', async () => {
   function Confirmation() {
@@ -65,7 +46,7 @@ describe('a double tap', () => {
   test('splits a wall once, without an error', async () => {
     const plan = createRectanglePlan();
     const wallId = getWallId(plan, 0);
-    const { getPlan } = await renderSheet(SplitSheet, plan, {
+    const { getPlan } = await renderShapeComponent(SplitSheet, plan, {
       selection: { kind: 'wall', roomId: plan.rooms[0].id, wallId },
     });
     await doubleTap('Split wall');
@@ -106,7 +87,7 @@ describe('Undo on the notice of a deleted level', () => {
 
   beforeEach(async () => {
     const { plan } = addLevel(createRectanglePlan(), { name: 'Attic' });
-    sheet = await renderSheet(LevelsSheet, plan);
+    sheet = await renderShapeComponent(LevelsSheet, plan);
     await pressButton('Delete Attic');
   });
 

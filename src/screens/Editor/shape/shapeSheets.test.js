@@ -3,13 +3,12 @@ import {
   createRectanglePlan,
   createTwoRoomPlan,
   getWallId,
-  LEVEL_ID,
   listDrawnLengths,
 } from '../../../../test/planFixtures';
-import { advanceTime, renderComponent } from '../../../../test/renderApp';
+import { advanceTime } from '../../../../test/renderApp';
+import { renderShapeComponent } from '../../../../test/renderShape';
 import { createProduct } from '../../../domain/products/createProduct';
 import { assignProduct } from '../../../domain/products/productEdits';
-import { createProject } from '../../../domain/project/createProject';
 import { setWallLength } from '../../../domain/plan/setWallLength';
 import AlcoveSheet from './AlcoveSheet';
 import DisagreementSheet from './DisagreementSheet';
@@ -17,25 +16,6 @@ import DoorSheet from './DoorSheet';
 import LayoutSheet from './LayoutSheet';
 import LevelsSheet from './LevelsSheet';
 import RoomDetailsSheet from './RoomDetailsSheet';
-
-const SETTINGS = { units: 'metric' };
-
-/** Renders a shape component and returns a getter for the stored project. */
-async function renderShape(Component, plan, props = {}) {
-  const project = { ...createProject({ name: 'Home' }, SETTINGS), plan };
-  const stores = await renderComponent(
-    <Component
-      projectId={project.id}
-      levelId={LEVEL_ID}
-      onSelect={jest.fn()}
-      onLevelChange={jest.fn()}
-      onClose={jest.fn()}
-      {...props}
-    />,
-    { projects: [project], settings: SETTINGS },
-  );
-  return () => stores.projects.getState().projectsById[project.id];
-}
 
 const selectWall = (plan, wallIndex) => ({
   selection: {
@@ -62,7 +42,11 @@ async function changeField(label, text) {
 
 test('a chimney breast goes into the room, measured from the right', async () => {
   const plan = createRectanglePlan();
-  const getProject = await renderShape(AlcoveSheet, plan, selectWall(plan, 0));
+  const { getProject } = await renderShapeComponent(
+    AlcoveSheet,
+    plan,
+    selectWall(plan, 0),
+  );
   await changeField('From left corner', '0.5');
   await press('Chimney breast', 'Measure from the other corner', 'Add to wall');
   expect(getProject().plan.rooms[0].vertices).toContainEqual({
@@ -73,20 +57,20 @@ test('a chimney breast goes into the room, measured from the right', async () =>
 
 test('an impossible edit shows its reason before it is saved', async () => {
   const plan = createRectanglePlan();
-  await renderShape(AlcoveSheet, plan, selectWall(plan, 0));
+  await renderShapeComponent(AlcoveSheet, plan, selectWall(plan, 0));
   await changeField('Width', '5');
   expect(screen.getByText('That doesn’t fit on this wall')).toBeOnTheScreen();
 });
 
 test('the door sheet names the two rooms that the door joins', async () => {
   const plan = createTwoRoomPlan();
-  await renderShape(DoorSheet, plan, selectWall(plan, 1));
+  await renderShapeComponent(DoorSheet, plan, selectWall(plan, 1));
   expect(screen.getByText('Joins Room 1 and Room 2')).toBeOnTheScreen();
 });
 
 test('an 81-character room name is refused at its field', async () => {
   const plan = createRectanglePlan();
-  await renderShape(RoomDetailsSheet, plan, selectRoom(plan));
+  await renderShapeComponent(RoomDetailsSheet, plan, selectRoom(plan));
   await changeField('Name', 'x'.repeat(81));
   await press('Save');
   expect(
@@ -97,7 +81,7 @@ test('an 81-character room name is refused at its field', async () => {
 test('a quick-pick name that is taken gets a number', async () => {
   const { rooms, ...rest } = createTwoRoomPlan();
   const plan = { ...rest, rooms: [rooms[0], { ...rooms[1], name: 'Bedroom' }] };
-  const getProject = await renderShape(
+  const { getProject } = await renderShapeComponent(
     RoomDetailsSheet,
     plan,
     selectRoom(plan),
@@ -121,16 +105,24 @@ test('herringbone gives the room 20% waste', async () => {
     roomIds: [bare.rooms[0].id],
     stairsIds: [],
   });
-  const getProject = await renderShape(LayoutSheet, plan, selectRoom(plan));
+  const { getProject } = await renderShapeComponent(
+    LayoutSheet,
+    plan,
+    selectRoom(plan),
+  );
   await press('Herringbone', 'Save');
   expect(getProject().plan.rooms[0].wastePct).toBe(20);
 });
 
 test('a new level is shown at once', async () => {
   const onLevelChange = jest.fn();
-  const getProject = await renderShape(LevelsSheet, createRectanglePlan(), {
-    onLevelChange,
-  });
+  const { getProject } = await renderShapeComponent(
+    LevelsSheet,
+    createRectanglePlan(),
+    {
+      onLevelChange,
+    },
+  );
   await press('Add level', 'Save');
   expect(onLevelChange).toHaveBeenCalledWith(getProject().plan.levels[1].id);
 });
@@ -144,7 +136,7 @@ test.each([
     wallId: getWallId(plan, 0),
     lengthMm: 5000,
   });
-  const getProject = await renderShape(DisagreementSheet, plan, {
+  const { getProject } = await renderShapeComponent(DisagreementSheet, plan, {
     disagreement,
   });
   await press(name);
@@ -153,7 +145,7 @@ test.each([
 
 test('a door width in meters without its unit is refused', async () => {
   const plan = createRectanglePlan();
-  await renderShape(DoorSheet, plan, selectWall(plan, 0));
+  await renderShapeComponent(DoorSheet, plan, selectWall(plan, 0));
   await changeField('Width', '1.2');
   await press('Add door');
   expect(screen.getByText('Must be at least 300 mm')).toBeOnTheScreen();
