@@ -17,6 +17,7 @@ import { ROUTES } from '../../navigation/routes';
 import AccessoriesSection from './AccessoriesSection';
 import FreeLinesSection from './FreeLinesSection';
 import LocationRow from './LocationRow';
+import MissingPriceButton from './MissingPriceButton';
 import OrderRow from './OrderRow';
 import RoundingSection from './RoundingSection';
 import SavingBanners from './SavingBanners';
@@ -69,13 +70,18 @@ export default function EstimateScreen({ navigation, route: { params } }) {
       subtitle={project.name}
       isScrollable={false}
       footer={
-        <Button
-          label="Create report"
-          icon={FileText}
-          onPress={() =>
-            runWithAccess('report', () => openRoute(ROUTES.report))
-          }
-        />
+        <>
+          {estimate.totals?.isComplete === false && (
+            <MissingPriceButton project={project} estimate={estimate} />
+          )}
+          <Button
+            label="Create report"
+            icon={FileText}
+            onPress={() =>
+              runWithAccess('report', () => openRoute(ROUTES.report))
+            }
+          />
+        </>
       }
     >
       <FlatList

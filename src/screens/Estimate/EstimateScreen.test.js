@@ -68,6 +68,55 @@ test('an accessory without a price makes the total incomplete', async () => {
   expect(screen.getByText('Incomplete total')).toBeOnTheScreen();
 });
 
+describe('a missing price', () => {
+  // Two 12 m² rooms take 12 boxes for $600, and 3 units of backer board.
+  function openWithBackerBoard() {
+    const underlayer = { name: 'Backer board', coverageMm2: 10e6 };
+    const products = ['first', 'second'].map(id => ({
+      ...tile,
+      id,
+      underlayer,
+    }));
+    return openEstimate({
+      products,
+      rooms: products.map((product, index) =>
+        createRectangle(product, { leftMm: index * 5000 }),
+      ),
+    });
+  }
+
+  test('of a shared underlayer is entered once for both products', async () => {
+    await openWithBackerBoard();
+    await pressButton('Add 1 missing price');
+    await enterText('Price', '10');
+    await pressButton('Save');
+    expectTotal(60000 + 3 * 1000);
+  });
+
+  test('no longer counts once the underlayer is left out', async () => {
+    await openWithBackerBoard();
+    await pressButton('Add 1 missing price');
+    await pressButton('Leave out');
+    expect(screen.queryByText('Incomplete total')).toBeNull();
+  });
+
+  test('of a material is entered in the product’s prices', async () => {
+    const unpriced = createTile({ id: 'unpriced', name: 'Quarry tile' });
+    await openEstimate({
+      products: [tile, unpriced],
+      rooms: [
+        createRectangle(tile),
+        createRectangle(unpriced, { leftMm: 5000 }),
+      ],
+    });
+    await pressButton('Add 1 missing price');
+    await enterText('Material price', '10');
+    await pressButton('Save prices');
+    // The 6 boxes hold 15 m².
+    expectTotal(30000 + 15 * 1000);
+  });
+});
+
 test('a priced accessory joins the total', async () => {
   await openEstimate();
   await pressText('Baseboard');

@@ -21,11 +21,11 @@ export default function OrderSheet({ project, order, onClose }) {
   const { product, charges } = order;
   const hasMaterialPrice = charges[0].amountMinor !== null;
 
-  function openRoute(name) {
+  function openRoute(name, params) {
     onClose();
     navigation.navigate(
       name,
-      { projectId: project.id, productId: product.id },
+      { projectId: project.id, productId: product.id, ...params },
       { pop: true },
     );
   }
@@ -43,7 +43,9 @@ export default function OrderSheet({ project, order, onClose }) {
             icon={Pencil}
             variant="secondary"
             isCompact
-            onPress={() => openRoute(ROUTES.productForm)}
+            onPress={() =>
+              openRoute(ROUTES.productForm, { isPriceOnly: !hasMaterialPrice })
+            }
           />
           {order.isRoll && (
             <Button

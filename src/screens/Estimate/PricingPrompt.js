@@ -26,6 +26,7 @@ export default function PricingPrompt({ project, orders }) {
           navigation.navigate(ROUTES.productForm, {
             projectId: project.id,
             productId: orders[0].product.id,
+            isPriceOnly: true,
           })
         }
       />

@@ -1,57 +1,81 @@
-import { useNavigation } from '@react-navigation/native';
-import ProductRow from '../../components/products/ProductRow';
+import { useFormik } from 'formik';
+import { object } from 'yup';
+import Button from '../../components/Button';
+import FieldRow from '../../components/FieldRow';
+import { showNotice } from '../../components/messages';
+import PriceField from '../../components/PriceField';
 import Sheet from '../../components/Sheet';
-import FieldGroup from '../../components/FieldGroup';
 import { explainAccessory } from '../../domain/estimate/explainEstimate';
 import { formatChargeFormula } from '../../domain/estimate/formatEstimate';
-import { formatMoney } from '../../domain/pricing/money';
+import { parseMoney, toMoneyText } from '../../domain/pricing/money';
+import { createMoneySchema } from '../../domain/pricing/moneySchema';
 import { findProduct } from '../../domain/products/productEdits';
+import {
+  removeUnderlayer,
+  setUnderlayerPrice,
+} from '../../domain/products/underlayerEdits';
+import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { useUnits } from '../../hooks/useUnits';
-import { ROUTES } from '../../navigation/routes';
+import { getFieldProps } from '../../utils/getFieldProps';
 import BreakdownPanel from './BreakdownPanel';
 
 export default function UnderlayerSheet({ project, accessory, onClose }) {
-  const navigation = useNavigation();
   const units = useUnits();
+  const { applyEdit } = usePlanEditor(project.id);
   const { currency } = project.pricing;
-  const { label, charge, productIds } = accessory;
-  const rows = explainAccessory(accessory, units);
-  if (charge.amountMinor !== null) {
-    rows.push({
-      label: formatChargeFormula(charge, currency),
-      value: formatMoney(charge.amountMinor, currency),
-    });
-  }
+  const { label, charge, countUnit, productIds } = accessory;
+  const productNames = productIds.map(id => findProduct(project.plan, id).name);
+  const formik = useFormik({
+    initialValues: { price: toMoneyText(charge.unitPriceMinor, currency) },
+    validationSchema: object({ price: createMoneySchema(currency) }),
+    onSubmit({ price }) {
+      const { amountMinor = null } = parseMoney(price, currency);
+      if (amountMinor !== charge.unitPriceMinor) {
+        applyEdit(plan =>
+          setUnderlayerPrice(plan, { productIds, amountMinor, currency }),
+        );
+      }
+      onClose();
+    },
+  });
+  const hasCurrentCharge = charge.amountMinor !== null && !formik.dirty;
 
-  function editProduct(productId) {
+  function removeFromProject() {
     onClose();
-    navigation.navigate(ROUTES.productForm, {
-      projectId: project.id,
-      productId,
-    });
+    applyEdit(plan => removeUnderlayer(plan, { productIds }));
+    showNotice(`${label} left out of this project`);
   }
 
   return (
     <Sheet
       isVisible
       title={label}
-      subtitle="Underlying product"
+      subtitle={`Under ${productNames.join(', ')}`}
+      hasUnsavedChanges={formik.dirty}
       onClose={onClose}
-    >
-      <BreakdownPanel rows={rows} />
-      <FieldGroup
-        title="Goes under"
-        footnote="Open the product to change or price this layer."
-      >
-        {productIds.map(productId => (
-          <ProductRow
-            key={productId}
-            product={findProduct(project.plan, productId)}
-            hasChevron
-            onPress={() => editProduct(productId)}
+      footer={
+        <FieldRow>
+          <Button
+            label="Leave out"
+            variant="neutral"
+            onPress={removeFromProject}
           />
-        ))}
-      </FieldGroup>
+          <Button label="Save" onPress={formik.submitForm} />
+        </FieldRow>
+      }
+    >
+      <BreakdownPanel rows={explainAccessory(accessory, units)} />
+      <PriceField
+        label="Price"
+        currency={currency}
+        unit={countUnit}
+        hint={
+          hasCurrentCharge
+            ? formatChargeFormula(charge, currency)
+            : 'Enter 0 if the price of the flooring includes it'
+        }
+        {...getFieldProps(formik, 'price')}
+      />
     </Sheet>
   );
 }

@@ -25,10 +25,19 @@ import RollFields from './RollFields';
 import UnderlayerFields from './UnderlayerFields';
 import { useProductTarget } from './useProductTarget';
 
+function describeForm({ isNew, isProjectCopy }) {
+  return {
+    title: isNew ? 'New product' : 'Edit product',
+    subtitle: isProjectCopy ? "This project's copy" : 'Product catalog',
+  };
+}
+
+/** With the param `isPriceOnly`, the form shows only what a quote needs. */
 export default function ProductFormScreen({ route: { params = {} } }) {
   const units = useUnits();
   const target = useProductTarget(params);
-  const { product, isNew, isProjectCopy, currency } = target;
+  const { product, isProjectCopy, currency } = target;
+  const { isPriceOnly } = params;
   const context = { units, currency };
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
@@ -48,11 +57,13 @@ export default function ProductFormScreen({ route: { params = {} } }) {
   });
   const { leaveScreen, discardSheetProps } = useDiscardGuard(formik.dirty);
   const { values } = formik;
+  const SizeFields = values.isRoll ? RollFields : BoxFields;
 
   return (
     <Screen
-      title={isNew ? 'New product' : 'Edit product'}
-      subtitle={isProjectCopy ? "This project's copy" : 'Product catalog'}
+      {...(isPriceOnly
+        ? { title: 'Prices', subtitle: product.name }
+        : describeForm(target))}
       actions={
         target.canDelete && (
           <IconButton
@@ -64,17 +75,20 @@ export default function ProductFormScreen({ route: { params = {} } }) {
         )
       }
       footer={
-        <Button label="Save product" onPress={() => submitFormOrWarn(formik)} />
+        <Button
+          label={isPriceOnly ? 'Save prices' : 'Save product'}
+          onPress={() => submitFormOrWarn(formik)}
+        />
       }
     >
-      <IdentityFields
-        formik={formik}
-        isTypeFixed={Boolean(params.requiredType)}
-      />
-      {values.isRoll ? (
-        <RollFields formik={formik} />
-      ) : (
-        <BoxFields formik={formik} />
+      {!isPriceOnly && (
+        <>
+          <IdentityFields
+            formik={formik}
+            isTypeFixed={Boolean(params.requiredType)}
+          />
+          <SizeFields formik={formik} />
+        </>
       )}
       <PriceFields
         formik={formik}
@@ -82,10 +96,12 @@ export default function ProductFormScreen({ route: { params = {} } }) {
         storedPricing={product.pricing}
       />
       <UnderlayerFields formik={formik} currency={currency} />
-      <ColorPicker
-        value={values.color}
-        onChange={color => formik.setFieldValue('color', color)}
-      />
+      {!isPriceOnly && (
+        <ColorPicker
+          value={values.color}
+          onChange={color => formik.setFieldValue('color', color)}
+        />
+      )}
       {isProjectCopy && (
         <Section>
           <SwitchRow

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Store from 'lucide-react-native/icons/store';
+import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
@@ -8,9 +9,11 @@ import {
   formatReportDate,
   getQuoteDetails,
 } from '../../domain/report/quoteDetails';
+import { useEstimate } from '../../hooks/useEstimate';
 import { useServices } from '../../hooks/useServices';
 import { useSettingsStore } from '../../hooks/useStores';
 import { ROUTES } from '../../navigation/routes';
+import { formatCount } from '../../utils/formatCount';
 import QuoteDetailsSheet from './QuoteDetailsSheet';
 
 export default function QuoteOptionsRow({ project }) {
@@ -18,6 +21,7 @@ export default function QuoteOptionsRow({ project }) {
   const { locale } = useServices();
   const businessName = useSettingsStore(state => state.business.name);
   const [isEditing, setIsEditing] = useState(false);
+  const { totals } = useEstimate(project.id);
   const quote = getQuoteDetails(project, new Date());
   const validUntil = formatReportDate(quote.validUntil, locale);
 
@@ -32,6 +36,17 @@ export default function QuoteOptionsRow({ project }) {
           hasChevron
           onPress={() => setIsEditing(true)}
         />
+        {totals && !totals.isComplete && (
+          <ListRow
+            icon={Tag}
+            tone="amber"
+            title={`Add ${formatCount(totals.unpricedCharges.length, 'missing price')}`}
+            hasChevron
+            onPress={() =>
+              navigation.popTo(ROUTES.estimate, { projectId: project.id })
+            }
+          />
+        )}
         {!businessName && (
           <ListRow
             icon={Store}
