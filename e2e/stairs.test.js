@@ -35,6 +35,7 @@ test('a carpeted flight appears on the plan and counts in the estimate', async (
   await app.tapText('Choose a product');
   await app.tapText('Plush carpet');
   await app.tapButton('Add to plan');
+  await app.tapButton('Deselect');
   await app.getText('1.59 m carpet').waitFor();
   await getPlanLabel(app, 'Stairs').waitFor();
   expect((await readPlan(app)).stairs).toMatchObject([

@@ -117,6 +117,7 @@ function dimDrawing({ shapes, labels }) {
  * per millimeter.
  *
  * - `visibleBounds` leaves out what lies outside those plan bounds.
+ * - `areFlagsVisible` shows "Overlaps" and "Check measurements" in rooms.
  * - `focusedRoomId` dims the rest of the level and labels all of its walls.
  * - `selectedWallId` shows that wall's length in a badge.
  * - `highlight`, `{ productId, cutNumber }`, tints the pieces of one cut.
@@ -129,6 +130,7 @@ export function buildPlanDrawing(plan, options) {
     rollPlansByProductId = {},
     areSeamsVisible = true,
     areDimensionsVisible = true,
+    areFlagsVisible = true,
     visibleBounds = null,
     focusedRoomId = null,
     selectedWallId = null,
@@ -152,6 +154,7 @@ export function buildPlanDrawing(plan, options) {
     units,
     areSeamsVisible,
     areDimensionsVisible,
+    areFlagsVisible,
     focusedRoomId,
     selectedWallId,
     highlight,

@@ -163,7 +163,7 @@ function findLabelSpace(room, scale) {
   return { ...space, widthMm: Math.min(space.widthMm, ...clearWidthsMm) };
 }
 
-function listRoomDetails(plan, room, units) {
+function listRoomDetails(room, { plan, units, areFlagsVisible }) {
   const details = [
     {
       text: formatArea(computeRoomArea(plan, room), units),
@@ -171,6 +171,9 @@ function listRoomDetails(plan, room, units) {
       color: planColors.labelSecondary,
     },
   ];
+  if (!areFlagsVisible) {
+    return details;
+  }
   const addFlag = (text, tone) =>
     details.push({ text, fontWeight: '700', color: tone.foreground });
   if (findOverlappingRoomIds(plan).includes(room.id)) {
@@ -183,12 +186,12 @@ function listRoomDetails(plan, room, units) {
 
 /** Returns each room's name, area, flag and pile arrow, as far as they fit. */
 export function buildRoomLabels(rooms, context) {
-  const { plan, units, rollLayoutsByRoomId } = context;
+  const { rollLayoutsByRoomId } = context;
   const blocks = rooms.map(room =>
     placeLabelBlock(
       {
         name: room.name,
-        details: listRoomDetails(plan, room, units),
+        details: listRoomDetails(room, context),
         pileAngleRad: rollLayoutsByRoomId.get(room.id)?.pileAngleRad,
       },
       findLabelSpace(room, context.scale),

@@ -61,6 +61,7 @@ function listQuoteBlocks(context) {
     ...createDiagramsSection(context, {
       title: 'Floor plan',
       areSeamsVisible: false,
+      areFlagsVisible: false,
     }),
     ...createSnapshotsSection(context),
     ...createAcceptanceSection(context),

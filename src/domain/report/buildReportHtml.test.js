@@ -215,3 +215,12 @@ describe('the installer copy', () => {
     );
   });
 });
+
+test('only the installer copy flags a room with "Check measurements"', () => {
+  const project = createTiledProject();
+  const rooms = [{ ...project.plan.rooms[0], closingGapMm: 60 }];
+  const flagged = { ...project, plan: { ...project.plan, rooms } };
+
+  expect(build('installer', flagged)).toContain('Check measurements');
+  expect(build('quote', flagged)).not.toContain('Check measurements');
+});

@@ -34,6 +34,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { useProject } from '../../hooks/useProject';
 import { useUnits } from '../../hooks/useUnits';
+import { ROUTES } from '../../navigation/routes';
 import { collectFormErrors } from '../../utils/collectFormErrors';
 import StairsDetailFields from './StairsDetailFields';
 import StairsPieces from './StairsPieces';
@@ -77,16 +78,25 @@ export default function StairsScreen({ navigation, route: { params } }) {
       return;
     }
     const changes = resolveStairsFormValues(stairs, values, units);
-    const { errorCode } = applyEdit(currentPlan => {
+    const { errorCode, savedId } = applyEdit(currentPlan => {
       const result = isNew
         ? addStairs(currentPlan, { levelId, ...changes })
         : updateStairs(currentPlan, { stairsId, changes });
       return result.errorCode
         ? result
-        : assignProduct(result.plan, { product, stairsIds: [result.stairsId] });
+        : {
+            ...assignProduct(result.plan, {
+              product,
+              stairsIds: [result.stairsId],
+            }),
+            savedId: result.stairsId,
+          };
     });
     if (!errorCode) {
-      leaveScreen();
+      const selection = { kind: 'stairs', stairsId: savedId };
+      leaveScreen(() =>
+        navigation.popTo(ROUTES.editor, { projectId, selection }),
+      );
     }
   }
 

@@ -76,3 +76,9 @@ test('leaving with typed changes asks first', async () => {
   await pressButton('Back');
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
+
+test('a new flight is selected on the plan, ready to be moved', async () => {
+  await openStairs();
+  await pressButton('Add to plan');
+  expect(screen.getByRole('button', { name: 'Deselect' })).toBeOnTheScreen();
+});

@@ -79,14 +79,13 @@ function createEnlargements(context, overview) {
 /** Returns the dimensioned plan of each level that holds anything. */
 export function createDiagramsSection(
   context,
-  { title, detail, areSeamsVisible, hasEnlargements },
+  { title, hasEnlargements, ...options },
 ) {
   const { plan } = context.project;
   return plan.levels
     .map(level => ({
+      ...options,
       title: plan.levels.length > 1 ? `${title}: ${level.name}` : title,
-      detail,
-      areSeamsVisible,
       levelId: level.id,
       bounds: getLevelBounds(plan, level.id),
     }))

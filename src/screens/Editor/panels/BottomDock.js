@@ -14,6 +14,7 @@ import { getToolState, runTool } from '../tools/registry';
 import { useFavoriteTools } from '../tools/useFavoriteTools';
 import SelectionPanel from './SelectionPanel';
 import SketchPanel from './SketchPanel';
+import UnfinishedRoomBanner from './UnfinishedRoomBanner';
 import WallPanel from './WallPanel';
 
 function KeypadPanel({ editor }) {
@@ -31,7 +32,10 @@ function FloatingCard({ editor }) {
   return editor.selection ? (
     <SelectionPanel editor={editor} />
   ) : (
-    <EstimateSummaryCard projectId={editor.projectId} />
+    <>
+      {editor.project.outlineDraft && <UnfinishedRoomBanner editor={editor} />}
+      <EstimateSummaryCard projectId={editor.projectId} />
+    </>
   );
 }
 
@@ -87,6 +91,7 @@ const styles = StyleSheet.create({
   },
   card: {
     ...centeredColumn,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',

@@ -69,3 +69,9 @@ test('"Finish later" reports a typed length that is invalid', async () => {
   await pressButtons('0', 'Finish later');
   expect(screen.getByText(/^The typed length was not saved/)).toBeOnTheScreen();
 });
+
+test('the plan offers to continue an unfinished room', async () => {
+  await enterTwoWalls();
+  await pressButtons('Finish later', 'Continue');
+  expect(screen.getByText('Wall 3')).toBeOnTheScreen();
+});

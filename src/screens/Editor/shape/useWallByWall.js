@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { showError, showNotice } from '../../../components/messages';
-import { formatCount } from '../../../utils/formatCount';
+import { showError } from '../../../components/messages';
 import { findSpreadableGap } from '../../../domain/plan/closeOutline';
 import { MAX_UNCHECKED_GAP_MM } from '../../../domain/plan/measurementStatus';
 import {
@@ -88,13 +87,9 @@ export function useWallByWall({ onRoomAdded, ...draftOptions }) {
 
   /** Saves what was typed before the panel closes. */
   function leave() {
-    const result = entry.text === '' ? { draft } : submitText();
+    const result = entry.text === '' ? {} : submitText();
     if (result.errorCode) {
       showError(`The typed length was not saved. ${result.message}`);
-    } else if (result.draft?.walls.length > 0) {
-      showNotice(
-        `Saved ${formatCount(result.draft.walls.length, 'wall')}. Open Wall by wall to finish the room.`,
-      );
     }
     setEntry(EMPTY_ENTRY);
   }
