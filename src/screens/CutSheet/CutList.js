@@ -106,8 +106,8 @@ export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
           ...listCardItems('room', rollPlan.rooms, room => room.roomId),
         ]}
         renderItem={renderItem}
-        initialNumToRender={8}
-        windowSize={7}
+        initialNumToRender={6}
+        windowSize={3}
         contentContainerStyle={[
           styles.content,
           { paddingBottom: spacing.lg + insets.bottom },

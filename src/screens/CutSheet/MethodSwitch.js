@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import SegmentedControl from '../../components/SegmentedControl';
 import {
   getProductRollOptions,
   setProductRollOptions,
 } from '../../domain/rollPlan/rollOptions';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
+import { waitForPaint } from '../../utils/waitForPaint';
 
 const METHOD_OPTIONS = [
   { value: 'standard', label: 'Standard' },
@@ -12,19 +14,27 @@ const METHOD_OPTIONS = [
 
 export default function MethodSwitch({ sheet: { projectId, product } }) {
   const { applyEdit } = usePlanEditor(projectId);
+  const [requestedMethod, setRequestedMethod] = useState(null);
+
+  /** The control answers first, because the edit renders every cut again. */
+  async function changeMethod(planningMethod) {
+    setRequestedMethod(planningMethod);
+    await waitForPaint();
+    applyEdit(plan =>
+      setProductRollOptions(plan, {
+        productId: product.id,
+        changes: { planningMethod },
+      }),
+    );
+    setRequestedMethod(null);
+  }
+
   return (
     <SegmentedControl
       label="Planning method"
       options={METHOD_OPTIONS}
-      value={getProductRollOptions(product).planningMethod}
-      onChange={planningMethod =>
-        applyEdit(plan =>
-          setProductRollOptions(plan, {
-            productId: product.id,
-            changes: { planningMethod },
-          }),
-        )
-      }
+      value={requestedMethod ?? getProductRollOptions(product).planningMethod}
+      onChange={changeMethod}
     />
   );
 }

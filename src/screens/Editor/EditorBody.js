@@ -21,7 +21,7 @@ export default function EditorBody({ editor, controls, dock }) {
   const [size, setSize] = useState(null);
   const [bottomInset, setBottomInset] = useState(null);
   const viewportState = useViewport();
-  useAutoFraming({ editor, viewportState, size, bottomInset });
+  const isFramed = useAutoFraming({ editor, viewportState, size, bottomInset });
 
   return (
     <View
@@ -31,7 +31,7 @@ export default function EditorBody({ editor, controls, dock }) {
       )}
       style={styles.body}
     >
-      {size !== null && bottomInset !== null && (
+      {isFramed && (
         <PlanCanvas editor={editor} viewportState={viewportState} size={size} />
       )}
       {editor.isLevelEmpty && (

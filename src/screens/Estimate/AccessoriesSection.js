@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import Section from '../../components/Section';
 import AccessoryRow from './AccessoryRow';
 
-export default function AccessoriesSection({ project, estimate }) {
+function AccessoriesSection({ project, estimate }) {
   const { accessories, totals } = estimate;
   return (
     accessories.length > 0 && (
@@ -21,3 +22,5 @@ export default function AccessoriesSection({ project, estimate }) {
     )
   );
 }
+
+export default memo(AccessoriesSection);

@@ -86,6 +86,7 @@ export default function EstimateScreen({ navigation, route: { params } }) {
     >
       <FlatList
         data={rows}
+        windowSize={5}
         keyExtractor={row => row.id ?? row.product.id}
         contentContainerStyle={styles.content}
         renderItem={({ item, index }) => (

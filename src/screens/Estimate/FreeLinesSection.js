@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import { formatChargeFormula } from '../../domain/estimate/formatEstimate';
@@ -23,7 +23,7 @@ function describeLine(charge, { currency, totals }) {
   };
 }
 
-export default function FreeLinesSection({ project, estimate }) {
+function FreeLinesSection({ project, estimate }) {
   const [editedLine, setEditedLine] = useState(null);
   const editLine = lineId =>
     setEditedLine(project.pricing.lines.find(({ id }) => id === lineId));
@@ -65,3 +65,5 @@ export default function FreeLinesSection({ project, estimate }) {
     </>
   );
 }
+
+export default memo(FreeLinesSection);

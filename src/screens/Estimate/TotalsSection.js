@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Breakdown from '../../components/Breakdown';
@@ -36,7 +36,7 @@ function listSubtotalRows(totals, currency) {
   ];
 }
 
-export default function TotalsSection({ project, estimate }) {
+function TotalsSection({ project, estimate }) {
   const update = useProjectUpdate(project.id);
   const [openSheetName, setOpenSheetName] = useState(null);
   const { totals, currency } = estimate;
@@ -111,6 +111,8 @@ export default function TotalsSection({ project, estimate }) {
     </>
   );
 }
+
+export default memo(TotalsSection);
 
 const styles = StyleSheet.create({
   subtotals: { paddingVertical: spacing.sm },

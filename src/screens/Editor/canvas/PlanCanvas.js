@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Chip from '../../../components/Chip';
@@ -21,7 +21,9 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'List the rooms' }];
 
 export default function PlanCanvas({ editor, viewportState, size }) {
   const { plan, levelId, levelBounds } = editor;
-  const { viewport, liveViewport, commitGesture } = viewportState;
+  const { liveViewport, commitGesture } = viewportState;
+  // The last drawing follows `liveViewport`, so the next one can render in the background.
+  const viewport = useDeferredValue(viewportState.viewport);
   const rollPlansByProductId = useRollPlans(editor.projectId);
   const { handlers, preview } = useCanvasTouches(editor);
   const gesture = useCanvasGesture(liveViewport, {

@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { listBoundsCorners } from '../../../domain/drawing/labelLayout';
 import { PLAN_MARGIN_PX } from '../../../domain/drawing/levelBounds';
 import {
@@ -52,12 +58,14 @@ function frameSketch(levelBounds, { minX, minY, maxX, maxY }) {
 
 /**
  * Moves the plan so that the selection or the outline stays visible above the
- * panel, and fits the whole level when the Fit tool asks for it.
+ * panel, and fits the whole level when the Fit tool asks for it. Returns whether
+ * the first viewport has been chosen.
  */
 export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
   const { levelId, levelBounds, selection, mode, outline } = editor;
   const { viewport, moveViewport, isUserPositionedRef } = viewportState;
   const previousRef = useRef({});
+  const [isFramed, setIsFramed] = useState(false);
 
   const getScreenBounds = () =>
     computeScreenBounds(size, bottomInset, getSubject(editor));
@@ -123,6 +131,7 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
   useLayoutEffect(() => {
     if (size && bottomInset !== null) {
       updateViewport();
+      setIsFramed(true);
     }
   }, [bottomInset, levelBounds, levelId, mode, outline, selection, size]);
 
@@ -141,4 +150,6 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
       fitLevel();
     }
   }, [editor.fitRequestCount]);
+
+  return isFramed;
 }

@@ -33,6 +33,7 @@ export default function SelectionListSheet({ editor, items, ...sheetProps }) {
       <FlatList
         data={items}
         renderItem={renderItem}
+        windowSize={5}
         contentContainerStyle={styles.list}
       />
     </Sheet>
