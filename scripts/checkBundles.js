@@ -72,8 +72,12 @@ function assertNoDevCode(bundlePath) {
 /** Returns the size of the bytecode in bytes. */
 function compileBytecode(bundlePath) {
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
+  // The compiler is React Native's dependency, so its version matches the engine.
+  const compilerManifestPath = require.resolve('hermes-compiler/package.json', {
+    paths: [path.dirname(require.resolve('react-native/package.json'))],
+  });
   const hermescPath = path.join(
-    path.dirname(require.resolve('hermes-compiler/package.json')),
+    path.dirname(compilerManifestPath),
     'hermesc',
     HERMESC_PATHS[process.platform],
   );

@@ -4,8 +4,8 @@ const MIN_FREE_SPACE_BYTES = 20 * 2 ** 20;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** Names the cause of a failed write: 'diskFull' or 'writeFailed'. */
-export function getWriteErrorCode(files, requiredBytes = 0) {
-  return hasFreeSpace(files, requiredBytes) ? 'writeFailed' : 'diskFull';
+export function getWriteErrorCode(files) {
+  return hasFreeSpace(files) ? 'writeFailed' : 'diskFull';
 }
 
 export function hasFreeSpace(files, requiredBytes = 0) {

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import { MAX_CATALOG_PRODUCT_COUNT } from '../constants/limits';
-import { SCHEMA_VERSION } from '../constants/storage';
 import { createStarterProducts } from '../domain/products/createStarterProducts';
-import { readAccountRecord } from '../storage/records';
-import { catalogSchema } from '../storage/schemas/catalogSchema';
-
-export const CATALOG_KEY = 'catalog';
+import {
+  readCatalogProducts,
+  toCatalogValues,
+} from '../storage/catalogRepository';
+import { replaceById } from '../utils/replaceById';
 
 /**
  * The account's products. Until the first edit nothing is stored, and the
@@ -27,14 +27,10 @@ export function createCatalogStore({ storage, settings }) {
       isCustomized: false,
 
       async load() {
-        const { products } = await readAccountRecord(
-          storage,
-          CATALOG_KEY,
-          catalogSchema,
-        );
+        const products = await readCatalogProducts(storage);
         set({
           products: products ?? [],
-          isCustomized: products !== undefined,
+          isCustomized: products !== null,
         });
         showStarterProducts();
         unsubscribeFromSettings ??= settings.subscribe((current, previous) => {
@@ -51,9 +47,7 @@ export function createCatalogStore({ storage, settings }) {
 
       replaceProducts(products) {
         set({ products, isCustomized: true });
-        storage.save({
-          [CATALOG_KEY]: { schemaVersion: SCHEMA_VERSION, products },
-        });
+        storage.save(toCatalogValues(products));
       },
 
       /** Adds or replaces a product. Returns `{}` or `{ errorCode, message }`. */
@@ -61,11 +55,7 @@ export function createCatalogStore({ storage, settings }) {
         const { products, replaceProducts } = get();
         const saved = { ...product, rollOptions: null };
         if (products.some(({ id }) => id === saved.id)) {
-          replaceProducts(
-            products.map(existing =>
-              existing.id === saved.id ? saved : existing,
-            ),
-          );
+          replaceProducts(replaceById(products, saved));
           return {};
         }
         if (products.length >= MAX_CATALOG_PRODUCT_COUNT) {

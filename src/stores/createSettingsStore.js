@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { createDefaultSettings } from '../domain/settings/createDefaultSettings';
-import { readAccountRecord } from '../storage/records';
-import { settingsSchema } from '../storage/schemas/settingsSchema';
+import { readSettings, toSettingsValues } from '../storage/settingsRepository';
+import { pickFields } from '../utils/pickFields';
 
-export const SETTINGS_KEY = 'settings';
 /** The settings that follow the account to another phone. */
 export const SYNCED_FIELDS = [
   'units',
@@ -19,20 +18,16 @@ export function createSettingsStore({ services, storage }) {
     ...defaults,
 
     async load() {
-      set(await readAccountRecord(storage, SETTINGS_KEY, settingsSchema));
+      set(await readSettings(storage));
     },
 
     /** Returns the stored fields without the store's actions. */
-    getSettings() {
-      return Object.fromEntries(
-        Object.keys(defaults).map(field => [field, get()[field]]),
-      );
-    },
+    getSettings: () => pickFields(get(), Object.keys(defaults)),
 
     /** Saves `changes` without marking them for upload. */
     saveSettings(changes) {
       set(changes);
-      storage.save({ [SETTINGS_KEY]: get().getSettings() });
+      storage.save(toSettingsValues(get().getSettings()));
     },
 
     /** Saves the user's `changes` and marks the synced ones for upload. */

@@ -1,12 +1,9 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { settingsSchema } from '../storage/schemas/settingsSchema';
+import { pickFields } from '../utils/pickFields';
 import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 import { SYNCED_FIELDS } from './createSettingsStore';
-
-function pickFields(values, fields) {
-  return Object.fromEntries(fields.map(field => [field, values[field]]));
-}
 
 /**
  * Mirrors the synced settings in `users/{uid}`. A field that the user changed

@@ -1,6 +1,6 @@
 import { createCodedError } from './createCodedError';
 
-export const REQUEST_TIMEOUT_MS = 15000;
+const REQUEST_TIMEOUT_MS = 15000;
 
 /** Settles like `promise`, or rejects with the code `timeout` if it is late. */
 export function rejectAfterTimeout(promise, timeoutMs = REQUEST_TIMEOUT_MS) {

@@ -1,3 +1,5 @@
+import { pickFields } from '../../utils/pickFields';
+
 const EVENT_FIELDS = [
   'event_id',
   'timestamp',
@@ -14,12 +16,6 @@ const MECHANISM_FIELDS = ['type', 'handled'];
 const ENGINE_FIELDS = ['js_engine', 'hermes_version', 'react_native_version'];
 // Matches `auth/timeout`, `permission-denied` and `E_NO_SPACE`.
 const ERROR_CODE_PATTERN = /^([a-z]+([/-][a-z]+)*|[A-Z]+(_[A-Z]+)*)$/;
-
-function pickFields(object, fields) {
-  return Object.fromEntries(
-    Object.entries(object).filter(([field]) => fields.includes(field)),
-  );
-}
 
 function scrubException({ type, mechanism, stacktrace }, errorCode) {
   return {

@@ -1,8 +1,4 @@
-function mapValues(object, transform) {
-  return Object.fromEntries(
-    Object.entries(object).map(([key, value]) => [key, transform(value, key)]),
-  );
-}
+import { mapValues } from '../../utils/mapValues';
 
 function mapProductPricing(plan, getPricing) {
   const products = plan.products.map(product => ({

@@ -1,4 +1,5 @@
 import { createId } from '../../utils/createId';
+import { mapValues } from '../../utils/mapValues';
 
 // A field holds references when its name says so: id, wallId, roomIds, firstCutKey.
 const REFERENCE_FIELD_NAME = /^id$|Ids?$|Key$/;
@@ -21,12 +22,7 @@ function replaceIds(value, fieldName, getNewId) {
     return value.map(item => replaceIds(item, fieldName, getNewId));
   }
   if (isContainer(value)) {
-    return Object.fromEntries(
-      Object.entries(value).map(([key, child]) => [
-        key,
-        replaceIds(child, key, getNewId),
-      ]),
-    );
+    return mapValues(value, (child, key) => replaceIds(child, key, getNewId));
   }
   return typeof value === 'string' && REFERENCE_FIELD_NAME.test(fieldName)
     ? value.split(KEY_SEPARATOR).map(getNewId).join(KEY_SEPARATOR)

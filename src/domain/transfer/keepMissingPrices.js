@@ -1,3 +1,4 @@
+import { mapValues } from '../../utils/mapValues';
 import { restorePrices, stripPrices } from '../pricing/projectPrices';
 
 export function hasPrices(project) {
@@ -25,11 +26,8 @@ export function keepMissingPrices(incoming, existing) {
     },
     pricing: {
       ...incoming.pricing,
-      accessories: Object.fromEntries(
-        Object.entries(accessories).map(([kind, accessory]) => [
-          kind,
-          accessory.price ? accessory : restored.pricing.accessories[kind],
-        ]),
+      accessories: mapValues(accessories, (accessory, kind) =>
+        accessory.price ? accessory : restored.pricing.accessories[kind],
       ),
       lines: lines.map((line, index) =>
         line.unitPriceMinor === null ? restored.pricing.lines[index] : line,

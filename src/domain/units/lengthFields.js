@@ -1,14 +1,12 @@
 // A form declares its length fields once, as `{ [recordKey]: options }` with the
 // options of `createLengthSchema`. Its values hold each text under the same key.
+import { mapValues } from '../../utils/mapValues';
 import { createLengthSchema } from './lengthSchema';
 import { resolveLengthText, toLengthText } from './lengthText';
 
 function mapFields(fields, units, transform) {
-  return Object.fromEntries(
-    Object.entries(fields).map(([key, options]) => [
-      key,
-      transform(key, { ...options, units }),
-    ]),
+  return mapValues(fields, (options, key) =>
+    transform(key, { ...options, units }),
   );
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 // Lets the screen show its loading state before three is evaluated.
-export const MOUNT_DELAY_MS = 50;
+const MOUNT_DELAY_MS = 50;
 // expo-gl reports no error when it cannot create a context.
 export const CONTEXT_TIMEOUT_MS = 20000;
 

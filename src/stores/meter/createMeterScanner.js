@@ -1,6 +1,6 @@
 import { identifyMeter } from '../../domain/meter/meterProfiles';
 
-export const SCAN_TIMEOUT_MS = 15000;
+const SCAN_TIMEOUT_MS = 15000;
 const UNKNOWN_RSSI_DBM = -100;
 
 /**

@@ -12,13 +12,13 @@ import {
 } from '../../domain/transfer/planImport';
 import { ArchiveError } from '../../storage/archive/ArchiveError';
 import { extractImages } from '../../storage/archive/extractImages';
-import { toCatalogRecord } from '../../storage/catalogRepository';
+import { toCatalogValues } from '../../storage/catalogRepository';
 import { discardFiles, getWriteErrorCode } from '../../storage/projectFiles';
 import { getResultKey } from '../../storage/rollPlanRepository';
+import { toSettingsValues } from '../../storage/settingsRepository';
 import { toTagValues } from '../../storage/tagRepository';
 import { createId } from '../../utils/createId';
-import { CATALOG_KEY } from '../createCatalogStore';
-import { SETTINGS_KEY, SYNCED_FIELDS } from '../createSettingsStore';
+import { SYNCED_FIELDS } from '../createSettingsStore';
 
 async function planProjects(
   { services, accountId, projects },
@@ -123,8 +123,8 @@ export async function applyImport(
       ...changes.cutPlansByKey,
       ...toTagValues(tags),
       ...(account && {
-        [CATALOG_KEY]: toCatalogRecord(account.products),
-        [SETTINGS_KEY]: account.settings,
+        ...toCatalogValues(account.products),
+        ...toSettingsValues(account.settings),
       }),
     });
   } catch (error) {

@@ -4,7 +4,7 @@ import { sumBy } from '../../../utils/sumBy';
 import { markup } from './markup';
 import { createLine, stackLines } from './text';
 
-export const SECTION_GAP_PX = 22;
+const SECTION_GAP_PX = 22;
 export const CELL_PADDING_PX = 8;
 export const ROW_PADDING_PX = 5;
 const HEADING_PADDING_PX = 6;

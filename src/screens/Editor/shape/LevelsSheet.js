@@ -11,11 +11,12 @@ import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import Sheet from '../../../components/Sheet';
 import { deleteLevel } from '../../../domain/plan/levelEdits';
-import { computeRoomArea } from '../../../domain/plan/roomGeometry';
+import { sumRoomAreas } from '../../../domain/plan/roomGeometry';
 import { formatArea } from '../../../domain/units/formatArea';
 import { usePlanEditor } from '../../../hooks/usePlanEditor';
 import { useProject } from '../../../hooks/useProject';
 import { useUnits } from '../../../hooks/useUnits';
+import { formatCount } from '../../../utils/formatCount';
 import LevelNameSheet from './LevelNameSheet';
 
 function describeLevel(plan, level, units) {
@@ -23,12 +24,8 @@ function describeLevel(plan, level, units) {
   if (rooms.length === 0) {
     return 'No rooms yet';
   }
-  const areaMm2 = rooms.reduce(
-    (sum, room) => sum + computeRoomArea(plan, room),
-    0,
-  );
-  const noun = rooms.length === 1 ? 'room' : 'rooms';
-  return `${rooms.length} ${noun} · ${formatArea(areaMm2, units)}`;
+  const areaMm2 = sumRoomAreas(plan, rooms);
+  return `${formatCount(rooms.length, 'room')} · ${formatArea(areaMm2, units)}`;
 }
 
 export default function LevelsSheet({

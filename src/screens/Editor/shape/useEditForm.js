@@ -9,12 +9,7 @@ import {
 import { usePlanEditor } from '../../../hooks/usePlanEditor';
 import { useUnits } from '../../../hooks/useUnits';
 import { getFieldProps } from '../../../utils/getFieldProps';
-
-function mapValues(record, transform) {
-  return Object.fromEntries(
-    Object.entries(record).map(([key, value]) => [key, transform(value, key)]),
-  );
-}
+import { mapValues } from '../../../utils/mapValues';
 
 /**
  * A form that previews one plan edit while it is typed and applies it on submit.
