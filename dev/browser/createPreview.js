@@ -12,7 +12,7 @@ import { createStores } from '../../src/stores/createStores';
 async function writeAccountData(
   services,
   accountId,
-  { projects = [], tags = [], settings },
+  { projects = [], tags = [], catalogProducts, settings },
 ) {
   const stores = createStores({ services, accountId });
   await stores.load();
@@ -24,6 +24,9 @@ async function writeAccountData(
       const { tags: storedTags, saveTags } = stores.tags.getState();
       const isNew = ({ id }) => storedTags.every(tag => tag.id !== id);
       saveTags([...storedTags, ...tags.filter(isNew)]);
+    }
+    if (catalogProducts) {
+      stores.catalog.getState().replaceProducts(catalogProducts);
     }
     await stores.projects.getState().addProjects(projects);
   } finally {
@@ -72,7 +75,7 @@ export function createPreview({
     callControl: (serviceName, controlName, ...controlArguments) =>
       services[serviceName].controls[controlName](...controlArguments),
 
-    /** Adds `{ projects, tags, settings }` to the signed-in account. */
+    /** Adds `{ projects, tags, catalogProducts, settings }` to the signed-in account. */
     async addData(data) {
       const accountId = await requireAccountId();
       await runUnmounted(() => writeAccountData(services, accountId, data));

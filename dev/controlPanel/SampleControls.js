@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { convertFloorPlan } from '../samples/convertFloorPlan';
 import { createLargeProject } from '../samples/createLargeProject';
 import { createManyProjects } from '../samples/createManyProjects';
-import { SAMPLE_TAGS, createSampleHome } from '../samples/createSampleHome';
+import { createOptimizedHome } from '../samples/createOptimizedHome';
+import { SAMPLE_TAGS } from '../samples/createSampleHome';
 import { createShowcaseProject } from '../samples/createShowcaseProject';
 import ControlButton from './ControlButton';
 
 const SAMPLES = {
   'Load the sample home': () => ({
-    projects: [createSampleHome({ tagIds: SAMPLE_TAGS.map(tag => tag.id) })],
+    projects: [createOptimizedHome({ tagIds: SAMPLE_TAGS.map(tag => tag.id) })],
     tags: SAMPLE_TAGS,
   }),
   'Load curves and two levels': () => ({ projects: [createShowcaseProject()] }),

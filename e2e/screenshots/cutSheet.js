@@ -1,7 +1,9 @@
 import { createLargeProject } from '../../dev/samples/createLargeProject';
-import { createSampleHome } from '../../dev/samples/createSampleHome';
+import { createOptimizedHome } from '../../dev/samples/createOptimizedHome';
+import { ROUTES } from '../../src/navigation/routes';
 import { createCarpetProject } from '../../test/rollPlanFixtures';
 import { getCutRow, openCutSheet } from '../support/openCutSheet';
+import { openRoute } from '../support/openRoute';
 
 const LONG_NAME =
   'Living and dining room with the bay window, the old hearth and the reading nooks';
@@ -19,7 +21,8 @@ async function openSheet(openApp, project, units = 'metric') {
 }
 
 async function captureSampleHome({ openApp, capture }) {
-  const app = await openSheet(openApp, createSampleHome(), 'imperial');
+  const app = await openSheet(openApp, createOptimizedHome(), 'imperial');
+  await app.tapText('Standard');
   await app.page.getByText(/^Least waste saves/).waitFor();
   await capture(app, 'standard');
   await app.longPress(getCutRow(app, 2));
@@ -93,4 +96,9 @@ export default async function captureCutSheet(scenario) {
     { rollWidthMm: null, unitLenMm: 500, unitWidMm: 500, unitsPerBox: 20 },
   );
   await capture(await openSheet(openApp, tiled), 'no-roll-product');
+
+  const empty = createLargeProject(0);
+  const app = await openApp({ projects: [empty] });
+  await openRoute(app, ROUTES.cutSheet, { projectId: empty.id });
+  await capture(app, 'no-rooms');
 }

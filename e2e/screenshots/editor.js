@@ -1,5 +1,5 @@
 import { createLargeProject } from '../../dev/samples/createLargeProject';
-import { createSampleHome } from '../../dev/samples/createSampleHome';
+import { createOptimizedHome } from '../../dev/samples/createOptimizedHome';
 import { computeMidpoint } from '../../src/domain/geometry/vector';
 import { getDoorGeometry } from '../../src/domain/plan/doorGeometry';
 import { getRoomLabelPoint } from '../../src/domain/plan/roomGeometry';
@@ -15,8 +15,19 @@ import {
   waitForViewport,
 } from '../support/editorActions';
 
+const TOOL_IDS = [
+  'draw',
+  'rectangle',
+  'stairs',
+  'product',
+  'duplicateRoom',
+  'cutSheet',
+  'seams',
+  'estimate',
+];
+
 async function captureSampleHome({ openApp, capture }) {
-  const project = createSampleHome();
+  const project = createOptimizedHome();
   const [room] = project.plan.rooms;
   const app = await openApp({
     units: 'imperial',
@@ -98,8 +109,21 @@ async function captureClosingGap({ openApp, capture }) {
   await capture(app, 'closing-gap-sheet');
 }
 
+async function captureToolbars({ openApp, capture }) {
+  for (const toolCount of [0, 3, TOOL_IDS.length]) {
+    const project = createOptimizedHome();
+    const app = await openApp({
+      units: 'imperial',
+      settings: { toolbar: TOOL_IDS.slice(0, toolCount) },
+      projects: [project],
+    });
+    await app.openProject(project.name);
+    await capture(app, `toolbar-${toolCount}-tools`);
+  }
+}
+
 async function captureLevels({ openApp, capture }) {
-  const project = createSampleHome();
+  const project = createOptimizedHome();
   project.plan.levels.push({ id: 'upstairs', name: 'Upstairs' });
   const app = await openApp({ projects: [project] });
   await app.openProject(project.name);
@@ -113,18 +137,6 @@ async function captureLargeProject({ openApp, capture }) {
   const project = createLargeProject(150);
   const app = await openApp({
     projects: [project],
-    settings: {
-      toolbar: [
-        'draw',
-        'rectangle',
-        'stairs',
-        'product',
-        'duplicateRoom',
-        'cutSheet',
-        'seams',
-        'estimate',
-      ],
-    },
   });
   await app.openProject(project.name);
   await capture(app, '150-rooms');
@@ -139,6 +151,7 @@ export default async function captureEditor(tools) {
   await captureSampleHome(tools);
   await captureFirstRooms(tools);
   await captureClosingGap(tools);
+  await captureToolbars(tools);
   await captureLevels(tools);
   await captureLargeProject(tools);
 }

@@ -1,4 +1,5 @@
-import { createSampleHome } from '../../dev/samples/createSampleHome';
+import { createLargeProject } from '../../dev/samples/createLargeProject';
+import { createOptimizedHome } from '../../dev/samples/createOptimizedHome';
 import { stripPrices } from '../../src/domain/pricing/projectPrices';
 import { assignProduct } from '../../src/domain/products/productEdits';
 import { runTool } from '../support/editorActions';
@@ -7,14 +8,14 @@ const LONG_NAME =
   'Hand-scraped engineered European white oak, wide plank, natural matte oil finish';
 
 function createUnfinishedHome() {
-  const project = createSampleHome({ name: 'Unfinished' });
+  const project = createOptimizedHome({ name: 'Unfinished' });
   const [living, kitchen, ...rooms] = project.plan.rooms;
   const [carpet, floorTile, wood, ...products] = project.plan.products;
   const plan = {
     ...project.plan,
     rooms: [{ ...living, closingGapMm: 40 }, kitchen, ...rooms],
     products: [
-      carpet,
+      { ...carpet, rollOptions: null },
       floorTile,
       { ...wood, name: LONG_NAME, pricing: null },
       ...products,
@@ -27,7 +28,7 @@ function createUnfinishedHome() {
 }
 
 function createBareHome() {
-  const project = createSampleHome({ name: 'Bare' });
+  const project = createOptimizedHome({ name: 'Bare' });
   const rooms = project.plan.rooms
     .slice(0, 1)
     .map(room => ({ ...room, productId: null }));
@@ -37,8 +38,17 @@ function createBareHome() {
   };
 }
 
+function createOptimizingProject() {
+  const project = createLargeProject(150, { name: 'Optimizing' });
+  const products = project.plan.products.map(product => ({
+    ...product,
+    rollOptions: { planningMethod: 'leastWaste' },
+  }));
+  return { ...project, plan: { ...project.plan, products } };
+}
+
 async function capturePricedHome(app, capture) {
-  await app.page.getByText(/^Least waste saves/).waitFor();
+  await app.getText('Still optimizing').waitFor({ state: 'hidden' });
   await capture(app, 'by-product');
   await app.page.getByRole('button', { name: /^Trellis loop carpet/ }).tap();
   await capture(app, 'roll-arithmetic');
@@ -79,10 +89,11 @@ export default async function captureEstimate({ openApp, capture }) {
     units: 'imperial',
     isPro: true,
     projects: [
-      createSampleHome(),
+      createOptimizedHome(),
       createUnfinishedHome(),
-      stripPrices(createSampleHome({ name: 'Unpriced' })),
+      stripPrices(createOptimizedHome({ name: 'Unpriced' })),
       createBareHome(),
+      createOptimizingProject(),
     ],
   });
   async function openEstimate(projectName) {
@@ -95,10 +106,16 @@ export default async function captureEstimate({ openApp, capture }) {
   await capturePricedHome(app, capture);
   await openEstimate('Unfinished');
   await capture(app, 'doubts');
+  await app.page.getByText(/^Least waste saves/).scrollIntoViewIfNeeded();
+  await capture(app, 'saving');
   await openEstimate('Unpriced');
   await capture(app, 'quantities-only');
   await app.getText('Add prices').scrollIntoViewIfNeeded();
   await capture(app, 'pricing-prompt');
   await openEstimate('Bare');
   await capture(app, 'empty');
+  await app.restart();
+  await app.openProject('Optimizing');
+  await app.page.getByRole('button', { name: /Still optimizing/ }).tap();
+  await capture(app, 'optimizing');
 }

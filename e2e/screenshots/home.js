@@ -3,7 +3,6 @@ import { createSampleHome } from '../../dev/samples/createSampleHome';
 import { TAG_TONES } from '../../src/domain/tags/tags';
 import { chooseMenuRow, getField } from '../support/projectMenu';
 
-const KEYBOARD_HEIGHT_PX = 260;
 const MS_PER_DAY = 86400000;
 const TAGS = [
   'Retail',
@@ -54,16 +53,6 @@ const createProjects = () => [
   createLargeProject(0, createDetails(30, [], { name: 'Mill Lane' })),
 ];
 
-async function captureWithKeyboard(app, capture, name) {
-  const size = app.page.viewportSize();
-  await app.page.setViewportSize({
-    ...size,
-    height: size.height - KEYBOARD_HEIGHT_PX,
-  });
-  await capture(app, name);
-  await app.page.setViewportSize(size);
-}
-
 async function captureNewProject({ openApp, capture }) {
   const app = await openApp();
   await app.getButton('New project').waitFor();
@@ -71,7 +60,7 @@ async function captureNewProject({ openApp, capture }) {
   await app.tapButton('New project');
   await capture(app, 'new-project');
   await app.tapButton('Create project');
-  await captureWithKeyboard(app, capture, 'new-project-keyboard');
+  await capture(app, 'new-project-invalid');
 }
 
 async function captureFilter(app, capture) {
@@ -82,7 +71,6 @@ async function captureFilter(app, capture) {
   await capture(app, 'filtered');
   await app.page.getByRole('searchbox').fill('oak');
   await capture(app, 'no-matches');
-  await captureWithKeyboard(app, capture, 'no-matches-keyboard');
   await app.tapButton('Clear');
 }
 
@@ -91,8 +79,6 @@ async function captureMenu(app, capture) {
   await capture(app, 'menu');
   await app.tapButton('Rename');
   await capture(app, 'rename');
-  await getField(app, 'Notes (optional)').tap();
-  await captureWithKeyboard(app, capture, 'rename-keyboard');
   await app.tapButton('Close');
   await app.tapButton('Delete');
   await capture(app, 'delete');
@@ -104,7 +90,7 @@ async function captureTags(app, capture) {
   await chooseMenuRow(app, 'Maple Street', 'Tags');
   await capture(app, 'tags');
   await getField(app, 'New tag').fill(' retail');
-  await captureWithKeyboard(app, capture, 'tags-keyboard');
+  await capture(app, 'tags-duplicate');
   await getField(app, 'New tag').fill('');
   await app.tapButton('Manage');
   await capture(app, 'manage-tags');

@@ -13,6 +13,14 @@ export default async function captureMeterPairing({ openApp, capture }) {
   await app.tapText('Meter pairing');
   await captureText('Searching…', 'scanning');
   await captureText('No meter found', 'nothing-found');
+  await app.tapButton('Search again');
+  await app.getText('Searching…').waitFor();
+  await callBluetooth('failScan', 'locationOff');
+  await captureText('Location is off', 'location-off');
+  await app.tapButton('Search again');
+  await app.getText('Searching…').waitFor();
+  await callBluetooth('failScan', 'failed');
+  await captureText('The search stopped', 'scan-failed');
 
   await callBluetooth('setNearbyDeviceIds', ALL_DEVICE_IDS);
   await app.tapButton('Search again');
@@ -39,4 +47,6 @@ export default async function captureMeterPairing({ openApp, capture }) {
   await captureText('Bluetooth is off', 'bluetooth-off');
   await callBluetooth('setAdapterState', 'unauthorized');
   await captureText("can't use Bluetooth", 'permission-denied');
+  await callBluetooth('setAdapterState', 'unsupported');
+  await captureText("Bluetooth isn't available", 'no-bluetooth');
 }

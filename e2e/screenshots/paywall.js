@@ -1,4 +1,6 @@
 import { createManyProjects } from '../../dev/samples/createManyProjects';
+import { ROUTES } from '../../src/navigation/routes';
+import { openRoute } from '../support/openRoute';
 
 export default async function capturePaywall({ openApp, capture }) {
   const app = await openApp({ projects: createManyProjects(2) });
@@ -28,4 +30,11 @@ export default async function capturePaywall({ openApp, capture }) {
   await app.tapButton('Subscribe');
   await app.page.getByText("your plan hasn't changed").waitFor();
   await capture(app, 'purchase-failed');
+
+  const proApp = await openApp({ isPro: true });
+  await proApp.tapButton('Settings');
+  await proApp.getText('Pro').waitFor();
+  await openRoute(proApp, ROUTES.paywall);
+  await proApp.getText('You already have Pro').waitFor();
+  await capture(proApp, 'already-pro');
 }

@@ -1,9 +1,42 @@
+import { createLargeProject } from '../../dev/samples/createLargeProject';
 import { createSampleHome } from '../../dev/samples/createSampleHome';
+import { createSampleProducts } from '../../dev/samples/createSampleProducts';
+import { createStarterProducts } from '../../src/domain/products/createStarterProducts';
+import { ROUTES } from '../../src/navigation/routes';
 import { runTool } from '../support/editorActions';
+import { openRoute } from '../support/openRoute';
 
-async function captureCatalog(app, capture) {
+async function openCatalog(app) {
   await app.tapButton('Settings');
   await app.tapText('Product catalog');
+}
+
+async function captureCatalogSearch({ openApp, capture }) {
+  const app = await openApp({
+    catalogProducts: [
+      ...createStarterProducts({ units: 'metric', defaultWastePct: 10 }),
+      ...Object.values(createSampleProducts()),
+    ],
+  });
+  await openCatalog(app);
+  const searchField = app.page.getByLabel('Search products').last();
+  await searchField.fill('oak');
+  await capture(app, 'catalog-search');
+  await searchField.fill('cork');
+  await capture(app, 'catalog-no-matches');
+}
+
+async function captureEmptyStates({ openApp, capture }) {
+  const project = createLargeProject(0);
+  const app = await openApp({ projects: [project], catalogProducts: [] });
+  await openCatalog(app);
+  await capture(app, 'catalog-empty');
+  await openRoute(app, ROUTES.assignProduct, { projectId: project.id });
+  await capture(app, 'assign-empty-plan');
+}
+
+async function captureCatalog(app, capture) {
+  await openCatalog(app);
   await capture(app, 'catalog');
   await app.tapText('Patterned carpet');
   await capture(app, 'form-roll');
@@ -45,4 +78,6 @@ export default async function captureProducts({ openApp, capture }) {
   await captureCatalog(app, capture);
   await app.restart();
   await captureAssignment(app, capture);
+  await captureCatalogSearch({ openApp, capture });
+  await captureEmptyStates({ openApp, capture });
 }

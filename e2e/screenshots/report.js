@@ -1,5 +1,7 @@
-import { createSampleHome } from '../../dev/samples/createSampleHome';
+import { createOptimizedHome } from '../../dev/samples/createOptimizedHome';
 import { createEmptyPlan } from '../../src/domain/project/createProject';
+import { ROUTES } from '../../src/navigation/routes';
+import { openRoute } from '../support/openRoute';
 import {
   createReportPhotos,
   openReport,
@@ -16,14 +18,14 @@ const BUSINESS_FIELDS = {
 };
 
 function createProjects() {
-  const home = createSampleHome();
-  const doubtful = createSampleHome({ name: 'Harbor View, unit 12' });
+  const home = createOptimizedHome();
+  const doubtful = createOptimizedHome({ name: 'Harbor View, unit 12' });
   const [firstRoom, ...otherRooms] = doubtful.plan.rooms;
   const rooms = [{ ...firstRoom, productId: null }, ...otherRooms];
   return [
     { ...home, photos: createReportPhotos(home, 1) },
     { ...doubtful, plan: { ...doubtful.plan, rooms } },
-    { ...createSampleHome({ name: 'New job' }), plan: createEmptyPlan() },
+    { ...createOptimizedHome({ name: 'New job' }), plan: createEmptyPlan() },
   ];
 }
 
@@ -57,7 +59,7 @@ export default async function captureReport({ openApp, capture }) {
   await app.tapButton('Back');
   await app.callControl('pdf', 'setBehavior', 'fails');
   await openReport(app, 'Maple Street');
-  await app.getButton('Retry').waitFor();
+  await app.getButton('Try again').waitFor();
   await capture(app, 'failed');
 
   await app.callControl('pdf', 'setBehavior', 'prints');
@@ -77,4 +79,9 @@ export default async function captureReport({ openApp, capture }) {
   await app.callControl('share', 'setOutcome', 'dismissed');
   await app.tapButton('Print or share');
   await capture(app, 'share-canceled');
+
+  const project = createOptimizedHome();
+  const freeApp = await openApp({ projects: [project] });
+  await openRoute(freeApp, ROUTES.report, { projectId: project.id });
+  await capture(freeApp, 'locked');
 }

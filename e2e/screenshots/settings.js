@@ -28,7 +28,7 @@ async function captureSettingsScreens({ openApp, capture }) {
   await app.tapText('Euro');
   await capture(app, 'unsaved');
   await app.callControl('keyValueStore', 'setWritesFailing', false);
-  await app.tapButton('Retry');
+  await app.tapButton('Try again');
   await app.tapText('System Settings');
   await capture(app, 'system');
 }

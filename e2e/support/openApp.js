@@ -68,7 +68,8 @@ function createDriver(page, touchInput) {
 
 /**
  * Opens the app in a new browser profile, signed in to a new emulator account
- * that holds `projects`, `tags` and `settings`. Returns the driver.
+ * that holds `projects`, `tags`, `catalogProducts` and `settings`. Returns
+ * the driver.
  */
 export async function openApp({
   viewport = 'phone',
@@ -81,6 +82,7 @@ export async function openApp({
   settings = {},
   projects = [],
   tags = [],
+  catalogProducts = null,
 } = {}) {
   browserPromise ??= startBrowser();
   const { browser, origin } = await browserPromise;
@@ -111,7 +113,12 @@ export async function openApp({
     await driver.callPreview('createAccount', {
       ...login,
       isPro,
-      data: { projects, tags, settings: { units, ...settings } },
+      data: {
+        projects,
+        tags,
+        catalogProducts,
+        settings: { units, ...settings },
+      },
     });
   }
   return { ...driver, cdpSession, errors, login };

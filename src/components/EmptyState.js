@@ -19,7 +19,8 @@ export default function EmptyState({
   return (
     <View style={styles.container}>
       {isBusy && <ActivityIndicator size="large" color={colors.action} />}
-      {illustration ?? (icon && <IconTile icon={icon} tone={tone} size={72} />)}
+      {illustration ??
+        (icon && <IconTile icon={icon} tone={tone} size={72} isOutlined />)}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" style={styles.centered}>
           {title}

@@ -16,7 +16,7 @@ function StorageBanner({ storage }) {
         icon={TriangleAlert}
         title="Changes not saved yet"
         message="Free up storage on this phone and keep Seamline open."
-        actionLabel="Retry"
+        actionLabel="Try again"
         onAction={storage.flush}
         style={styles.banner}
       />

@@ -51,7 +51,7 @@ describe('a double tap', () => {
     });
     await doubleTap('Split wall');
     expect(getPlan().rooms[0].walls).toHaveLength(5);
-    expect(screen.queryByText('That doesn’t fit on this wall')).toBeNull();
+    expect(screen.queryByText("That doesn't fit on this wall")).toBeNull();
   });
 
   test('adds one catalog product', async () => {

@@ -29,7 +29,7 @@ test('a new door is as deep as the wall between its rooms', () => {
   expect(addRightDoor(createPlanWithGap(240)).plan.doors[0].depthMm).toBe(240);
 });
 
-test('a door’s depth follows the wall when a room moves', () => {
+test("a door's depth follows the wall when a room moves", () => {
   const { plan } = moveSecondRoom(addRightDoor(createTwoRoomPlan()).plan, 200);
   expect(plan.doors[0].depthMm).toBe(300);
 });

@@ -20,12 +20,12 @@ const createTextRule = field =>
     .trim()
     .max(
       MAX_LENGTH_BY_FIELD[field],
-      ({ max }) => `Use ${max} characters or fewer.`,
+      ({ max }) => `Use ${max} characters or fewer`,
     );
 
 export const projectDetailsSchema = yup.object({
   ...mapFields(createTextRule),
-  name: createTextRule('name').required('Enter a project name.'),
+  name: createTextRule('name').required('Enter a project name'),
 });
 
 /** Returns the form's text for `project`, or blank text for null. */

@@ -20,13 +20,13 @@ export function findTagByLabel(tags, label) {
 export function validateTagLabel(label, { tags, tagId = null }) {
   const { length } = cleanTagLabel(label);
   if (length === 0) {
-    return 'Enter a tag name.';
+    return 'Enter a tag name';
   }
   if (length > MAX_TAG_LABEL_LENGTH) {
-    return `Use ${MAX_TAG_LABEL_LENGTH} characters or fewer.`;
+    return `Use ${MAX_TAG_LABEL_LENGTH} characters or fewer`;
   }
   const existingTag = findTagByLabel(tags, label);
   return existingTag && existingTag.id !== tagId
-    ? `You already have a tag named “${existingTag.label}”.`
+    ? `You already have a tag named “${existingTag.label}”`
     : null;
 }

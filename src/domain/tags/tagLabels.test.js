@@ -13,7 +13,7 @@ test.each([
   ['full-width letters', 'Ｃafé'],
 ])('refuses a label that differs only in %s', (_, label) => {
   expect(validateTagLabel(label, { tags })).toBe(
-    'You already have a tag named “Café”.',
+    'You already have a tag named “Café”',
   );
 });
 
@@ -30,7 +30,7 @@ test('lets a tag change the case of its own label', () => {
 });
 
 test('refuses a blank label', () => {
-  expect(validateTagLabel('   ', { tags })).toBe('Enter a tag name.');
+  expect(validateTagLabel('   ', { tags })).toBe('Enter a tag name');
 });
 
 test('accepts 30 characters', () => {
@@ -39,7 +39,7 @@ test('accepts 30 characters', () => {
 
 test('refuses 31 characters', () => {
   expect(validateTagLabel('a'.repeat(31), { tags })).toBe(
-    'Use 30 characters or fewer.',
+    'Use 30 characters or fewer',
   );
 });
 

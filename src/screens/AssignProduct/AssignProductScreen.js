@@ -51,7 +51,7 @@ export default function AssignProductScreen({ navigation, route: { params } }) {
           icon={SquareDashed}
           title="Nothing to cover yet"
           message="Draw a room or add stairs, then choose its flooring here."
-          actionLabel="Go to the plan"
+          actionLabel="Draw a room"
           onAction={() =>
             navigation.navigate(ROUTES.editor, { projectId }, { pop: true })
           }

@@ -24,7 +24,7 @@ export default function CutSheetEmptyState({ projectId, plan }) {
       icon={Scissors}
       title="Nothing to cut yet"
       message="Cut sheets are for carpet and sheet vinyl. Give a room or stairs a product that comes on a roll."
-      actionLabel="Assign a product"
+      actionLabel="Assign product"
       onAction={() =>
         navigation.navigate(ROUTES.assignProduct, {
           projectId,

@@ -42,7 +42,7 @@ test('a project without a roll product offers to assign one', async () => {
   const project = createCarpetProject(HOME);
   const rooms = project.plan.rooms.map(room => ({ ...room, productId: null }));
   await renderSheet({ ...project, plan: { ...project.plan, rooms } });
-  expect(screen.getByText('Assign a product')).toBeOnTheScreen();
+  expect(screen.getByText('Assign product')).toBeOnTheScreen();
 });
 
 test('a long press gives haptic feedback', async () => {

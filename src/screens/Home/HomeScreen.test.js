@@ -55,8 +55,8 @@ async function filterByQuoted() {
 
 describe('a new project', () => {
   test.each([
-    ['a blank name', '  ', 'Enter a project name.'],
-    ['an 81-character name', 'a'.repeat(81), 'Use 80 characters or fewer.'],
+    ['a blank name', '  ', 'Enter a project name'],
+    ['an 81-character name', 'a'.repeat(81), 'Use 80 characters or fewer'],
   ])('with %s is refused at the field', async (_, name, expectedMessage) => {
     const stores = await renderScreen('home');
     await pressButton('New project');

@@ -29,7 +29,7 @@ test('refuses a duplicate label at the field', async () => {
   await pressButton('Add tag');
 
   expect(
-    screen.getByText('You already have a tag named “Retail”.'),
+    screen.getByText('You already have a tag named “Retail”'),
   ).toBeOnTheScreen();
   expect(listLabels()).toEqual(['Quoted', 'Retail']);
 });

@@ -16,7 +16,7 @@ const detailsSchema = yup.object({
   caption: yup
     .string()
     .trim()
-    .max(MAX_CAPTION_LENGTH, `Use ${MAX_CAPTION_LENGTH} characters or fewer.`),
+    .max(MAX_CAPTION_LENGTH, `Use ${MAX_CAPTION_LENGTH} characters or fewer`),
 });
 
 function RoomOption({ name, isSelected, onPress }) {

@@ -23,7 +23,7 @@ export default function PhotoBanners({
           icon={CameraOff}
           title={CAMERA_TITLES[cameraStatus]}
           message="You can still import photos from your library."
-          actionLabel="Open settings"
+          actionLabel="Open Settings"
           onAction={onOpenSettings}
         />
       )}

@@ -62,7 +62,7 @@ test('a denied camera links to the system settings', async () => {
   services.permissions.controls.setStatus('camera', 'denied');
   await renderPhotos();
 
-  await pressButton('Open settings');
+  await pressButton('Open Settings');
 
   expect(services.permissions.controls.getOpenSettingsCount()).toBe(1);
 });

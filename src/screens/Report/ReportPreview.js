@@ -86,7 +86,7 @@ export default function ReportPreview({ project, initialKind, headerProps }) {
       }
       footer={
         pdf.status === 'failed' ? (
-          <Button label="Retry" onPress={pdf.retry} />
+          <Button label="Try again" onPress={pdf.retry} />
         ) : (
           <Button
             label="Print or share"

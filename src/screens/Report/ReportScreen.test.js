@@ -70,11 +70,11 @@ test.each([
   expect(listJobs()).toMatchObject([{ widthPt, heightPt }]);
 });
 
-test('Retry prints again after a failure', async () => {
+test('Try again prints again after a failure', async () => {
   services.pdf.controls.setBehavior('fails');
   await openReport();
   services.pdf.controls.setBehavior('prints');
-  await pressButton('Retry');
+  await pressButton('Try again');
   expect(listJobs()).toHaveLength(1);
 });
 

@@ -59,7 +59,7 @@ test('an impossible edit shows its reason before it is saved', async () => {
   const plan = createRectanglePlan();
   await renderShapeComponent(AlcoveSheet, plan, selectWall(plan, 0));
   await changeField('Width', '5');
-  expect(screen.getByText('That doesn’t fit on this wall')).toBeOnTheScreen();
+  expect(screen.getByText("That doesn't fit on this wall")).toBeOnTheScreen();
 });
 
 test('the door sheet names the two rooms that the door joins', async () => {
