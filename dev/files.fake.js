@@ -142,7 +142,6 @@ export function createFakeFiles({
       listPaths: () => [...bytesByPath.keys()].sort(),
       listDocumentPaths: () =>
         [...bytesByPath.keys()].filter(isRelativePath).sort(),
-      getWriteCount: () => writeCount,
       /** Fails one write: the next one for `writeIndex` 0, the one after for 1. */
       failWriteAt(writeIndex) {
         failingWriteNumber = writeCount + writeIndex + 1;

@@ -82,3 +82,9 @@ export function addDoor(plan, wallId, overrides = {}) {
   const door = { ...createDoor(plan, { wallId }), ...overrides };
   return saveDoor(plan, { door });
 }
+
+/** Returns the two-room plan with a door 500 mm along the shared wall. */
+export function createDoorPlan() {
+  const plan = createTwoRoomPlan();
+  return addDoor(plan, getWallId(plan, 1), { offsetMm: 500 }).plan;
+}

@@ -1,16 +1,7 @@
 import { createRoom } from '../src/domain/plan/createRoom';
 import { createProduct } from '../src/domain/products/createProduct';
 import { createProject } from '../src/domain/project/createProject';
-
-export const toPoints = corners => corners.map(([x, y]) => ({ x, y }));
-
-export const listRectangleVertices = (widthMm, depthMm, leftMm = 0) =>
-  toPoints([
-    [leftMm, 0],
-    [leftMm + widthMm, 0],
-    [leftMm + widthMm, depthMm],
-    [leftMm, depthMm],
-  ]);
+import { createRectanglePoints } from './planFixtures';
 
 /**
  * Returns a project whose rectangular rooms stand in a row and share a 4 m
@@ -34,7 +25,7 @@ export function createCarpetProject(sizesByName, productFields) {
       const room = createRoom({
         name,
         levelId: project.plan.levels[0].id,
-        vertices: listRectangleVertices(widthMm, depthMm, leftMm),
+        vertices: createRectanglePoints(widthMm, depthMm, leftMm),
         source: 'typed',
       });
       leftMm += widthMm + 100;

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { advanceTime, renderComponent } from '../../test/renderApp';
+import { renderComponent } from '../../test/renderApp';
+import { pressButton } from '../../test/userActions';
 import Sheet from './Sheet';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function pressClose({ hasUnsavedChanges }) {
   const onClose = jest.fn();

@@ -1,5 +1,6 @@
 import {
   addDoor,
+  createDoorPlan,
   createPlan,
   createPoints,
   createRectanglePlan,
@@ -27,11 +28,6 @@ const editFirstRoom = (edit, plan, args) =>
   edit(plan, { roomId: plan.rooms[0].id, ...args });
 const addRectangle = plan =>
   addTemplateRoom(plan, { levelId: LEVEL_ID, template: 'rectangle' });
-
-function createDoorPlan() {
-  const plan = createTwoRoomPlan();
-  return addDoor(plan, getWallId(plan, 1), { offsetMm: 500 }).plan;
-}
 
 describe('adding a room', () => {
   test('templates never land on another room', () => {

@@ -1,7 +1,7 @@
 import {
   addDoor,
+  createDoorPlan,
   createRectanglePlan,
-  createTwoRoomPlan,
   getWallId,
 } from '../../../test/planFixtures';
 import { computeBounds } from '../geometry/bounds';
@@ -29,11 +29,6 @@ function createCutoutPlan(overrides) {
   const [room] = plan.rooms;
   const cutout = { ...createCutout(room), ...overrides };
   return saveCutout(plan, { roomId: room.id, cutout }).plan;
-}
-
-function createDoorPlan() {
-  const plan = createTwoRoomPlan();
-  return addDoor(plan, getWallId(plan, 1), { offsetMm: 500 }).plan;
 }
 
 test('a semicircular end on a 3 m wall makes 15.54 m²', () => {

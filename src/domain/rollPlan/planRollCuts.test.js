@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { toPoints } from '../../../test/rollPlanFixtures';
+import { createPoints } from '../../../test/planFixtures';
 import * as violations from '../../../test/rollPlanViolations';
 import { rotateVector } from '../geometry/vector';
 import { planRollCuts } from './planRollCuts';
@@ -29,7 +29,7 @@ const arbitraryOutline = fc
       corners.push([x, depthMm], [x + widthMm, depthMm + skewMm]);
       x += widthMm;
     }
-    return toPoints([...corners, [x, 0]]);
+    return createPoints(...corners, [x, 0]);
   });
 
 const arbitraryRoom = fc.record({

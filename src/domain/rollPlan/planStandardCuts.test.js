@@ -1,17 +1,17 @@
 import {
-  listRectangleVertices,
-  toPoints,
-} from '../../../test/rollPlanFixtures';
+  createPoints,
+  createRectanglePoints,
+} from '../../../test/planFixtures';
 import { planRollCuts } from './planRollCuts';
 
-const L_SHAPE = toPoints([
+const L_SHAPE = createPoints(
   [0, 0],
   [6000, 0],
   [6000, 4000],
   [2500, 4000],
   [2500, 5500],
   [0, 5500],
-]);
+);
 const FLIGHT = {
   id: 'flight',
   kind: 'straight',
@@ -45,34 +45,34 @@ const listSizes = ({ cuts }) =>
 
 describe('rooms', () => {
   test('a room that fits the roll is one cut with 75 mm of trim each way', () => {
-    expect(listSizes(planRoom(listRectangleVertices(4000, 3000)))).toEqual([
+    expect(listSizes(planRoom(createRectanglePoints(4000, 3000)))).toEqual([
       [4075, 3075],
     ]);
   });
 
   test('a room exactly as wide as the roll takes one piece', () => {
-    const result = planRoom(listRectangleVertices(4572, 3657.6), {
+    const result = planRoom(createRectanglePoints(4572, 3657.6), {
       product: { rollWidthMm: 3657.6 },
     });
     expect(listSizes(result)).toEqual([[4647, 3658]]);
   });
 
   test('strips run parallel to the longest wall', () => {
-    expect(listSizes(planRoom(listRectangleVertices(4500, 6000)))).toEqual([
+    expect(listSizes(planRoom(createRectanglePoints(4500, 6000)))).toEqual([
       [6075, 4000],
       [6075, 575],
     ]);
   });
 
   test('collinear walls count as one wall', () => {
-    const vertices = toPoints([
+    const vertices = createPoints(
       [0, 0],
       [2500, 0],
       [5000, 0],
       [5000, 3000],
       [2500, 3000],
       [0, 3000],
-    ]);
+    );
     expect(planRoom(vertices).totalLengthMm).toBe(5075);
   });
 
@@ -93,14 +93,14 @@ describe('patterns', () => {
   });
 
   test('a length of exactly ten repeats takes no eleventh', () => {
-    const result = planRoom(listRectangleVertices(4497, 3000), {
+    const result = planRoom(createRectanglePoints(4497, 3000), {
       product: { repeatMm: 457.2 },
     });
     expect(result.totalLengthMm).toBeCloseTo(4572);
   });
 
   test('a bay starts on the pattern line before it', () => {
-    const vertices = toPoints([
+    const vertices = createPoints(
       [0, 0],
       [5925, 0],
       [5925, 4000],
@@ -109,7 +109,7 @@ describe('patterns', () => {
       [2500, 5000],
       [2500, 4000],
       [0, 4000],
-    ]);
+    );
     const result = planRoom(vertices, { product: { repeatMm: 1000 } });
     expect(listSizes(result)).toEqual([
       [6000, 4000],
@@ -118,14 +118,14 @@ describe('patterns', () => {
   });
 
   test('a half drop lengthens alternate strips', () => {
-    const result = planRoom(listRectangleVertices(5925, 5000), {
+    const result = planRoom(createRectanglePoints(5925, 5000), {
       product: { repeatMm: 1000, patternMatch: 'halfDrop' },
     });
     expect(result.totalLengthMm).toBe(6000 + 7000);
   });
 
   test('seamed strips cover only the whole width repeats that fit the roll', () => {
-    const result = planRoom(listRectangleVertices(8000, 7500), {
+    const result = planRoom(createRectanglePoints(8000, 7500), {
       product: { repeatMm: 500, repeatWidthMm: 900 },
     });
     expect(result.cuts).toHaveLength(3);
@@ -134,19 +134,19 @@ describe('patterns', () => {
 
 describe('options', () => {
   test('the trim replaces the default', () => {
-    const result = planRoom(listRectangleVertices(4000, 3000), { trimMm: 150 });
+    const result = planRoom(createRectanglePoints(4000, 3000), { trimMm: 150 });
     expect(listSizes(result)).toEqual([[4150, 3150]]);
   });
 
   test('the product pile direction overrides the longest wall', () => {
-    const result = planRoom(listRectangleVertices(3900, 3000), {
+    const result = planRoom(createRectanglePoints(3900, 3000), {
       pileAngleRad: Math.PI / 2,
     });
     expect(listSizes(result)).toEqual([[3075, 3975]]);
   });
 
   test('a room pile direction overrides the product one', () => {
-    const result = planRoom(listRectangleVertices(3900, 3000), {
+    const result = planRoom(createRectanglePoints(3900, 3000), {
       pileAngleRad: Math.PI / 2,
       room: { pileAngleRad: 0 },
     });
@@ -154,7 +154,7 @@ describe('options', () => {
   });
 
   test('a moved seam sets the widths of both strips', () => {
-    const result = planRoom(listRectangleVertices(6000, 5000), {
+    const result = planRoom(createRectanglePoints(6000, 5000), {
       room: { seam: { pileAngleRad: 0, offsetMm: 2000 } },
     });
     expect(listSizes(result)).toEqual([
@@ -164,7 +164,7 @@ describe('options', () => {
   });
 
   test('a moved seam stops where the other strip fills the roll', () => {
-    const result = planRoom(listRectangleVertices(6000, 5000), {
+    const result = planRoom(createRectanglePoints(6000, 5000), {
       room: { seam: { pileAngleRad: 0, offsetMm: 10 } },
     });
     expect(listSizes(result)).toEqual([
@@ -174,7 +174,7 @@ describe('options', () => {
   });
 
   test('a seam that was moved for another pile direction is ignored', () => {
-    const result = planRoom(listRectangleVertices(6000, 5000), {
+    const result = planRoom(createRectanglePoints(6000, 5000), {
       room: { seam: { pileAngleRad: Math.PI / 2, offsetMm: 2500 } },
     });
     expect(listSizes(result)).toEqual([
@@ -184,7 +184,7 @@ describe('options', () => {
   });
 
   test('an extra fill gives a tight fit a 300 mm strip', () => {
-    const result = planRoom(listRectangleVertices(5000, 3980), {
+    const result = planRoom(createRectanglePoints(5000, 3980), {
       room: { hasExtraFill: true },
     });
     expect(listSizes(result)).toEqual([
@@ -194,7 +194,7 @@ describe('options', () => {
   });
 
   test('an extra fill is dropped once the room has width to spare', () => {
-    const result = planRoom(listRectangleVertices(5000, 3500), {
+    const result = planRoom(createRectanglePoints(5000, 3500), {
       room: { hasExtraFill: true },
     });
     expect(result.cuts).toHaveLength(1);

@@ -3,6 +3,7 @@ import { FAKE_ACCOUNT, FAKE_PASSWORD } from '../../../dev/auth.fake';
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { createSampleHome } from '../../../dev/samples/createSampleHome';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import { ROUTES } from '../../navigation/routes';
 
 let services;
@@ -13,11 +14,6 @@ beforeEach(() => {
 
 const openAccount = options =>
   renderScreen(ROUTES.account, { services, ...options });
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function confirmDeletion(password) {
   await pressButton('Delete account');

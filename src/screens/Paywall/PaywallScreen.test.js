@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { createManyProjects } from '../../../dev/samples/createManyProjects';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import { ROUTES } from '../../navigation/routes';
 
 const DAY_MS = 86400000;
@@ -11,11 +12,6 @@ let services;
 beforeEach(() => {
   services = createFakeServices();
 });
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 const openPaywall = () => renderScreen(ROUTES.paywall, { services });
 const queryProjectForm = () => screen.queryByLabelText('Project name');

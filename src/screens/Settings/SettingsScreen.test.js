@@ -1,20 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
+import {
+  pressButton,
+  pressControl,
+  pressText,
+} from '../../../test/userActions';
 import { ROUTES } from '../../navigation/routes';
 
 async function saveDefaultWaste(text) {
-  fireEvent.press(screen.getByText('Default waste'));
-  await advanceTime();
+  await pressText('Default waste');
   fireEvent.changeText(screen.getByDisplayValue('10'), text);
   await advanceTime();
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await advanceTime();
+  await pressButton('Save');
 }
 
 test('choosing Imperial changes the units', async () => {
   const { settings } = await renderScreen(ROUTES.settings);
-  fireEvent.press(screen.getByRole('radio', { name: 'Imperial' }));
-  await advanceTime();
+  await pressControl('radio', 'Imperial');
   expect(settings.getState().units).toBe('imperial');
 });
 

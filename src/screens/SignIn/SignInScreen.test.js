@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_ACCOUNT, FAKE_PASSWORD } from '../../../dev/auth.fake';
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { advanceTime, renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 
 let services;
 
@@ -9,11 +10,6 @@ beforeEach(async () => {
   services = createFakeServices({ account: null });
   await renderApp({ services });
 });
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function enterLogin(email, password) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestStores } from '../../../test/createTestStores';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import { DEFAULT_TOOLBAR } from '../../constants/toolbar';
 import { ROUTES } from '../../navigation/routes';
 
@@ -14,11 +15,6 @@ async function openSettings(toolbar) {
   stores = await renderScreen(ROUTES.toolbarSettings, {
     settings: { toolbar },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 async function runRowAction(rowLabel, actionName) {

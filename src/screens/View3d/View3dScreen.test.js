@@ -3,6 +3,7 @@ import { createFakeServices } from '../../../dev/createFakeServices';
 import { createLargeProject } from '../../../dev/samples/createLargeProject';
 import { createSampleHome } from '../../../dev/samples/createSampleHome';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/userActions';
 import { ROUTES } from '../../navigation/routes';
 import { CONTEXT_TIMEOUT_MS } from './useCanvasStatus';
 
@@ -51,8 +52,7 @@ it('offers another try when the GL context never arrives', async () => {
   const services = await renderView({ glBehavior: 'hang' });
   await advanceTime(CONTEXT_TIMEOUT_MS);
   services.gl.controls.setBehavior('succeed');
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await advanceTime();
+  await pressButton('Try again');
   await layOutViewport();
   expect(screen.getByLabelText('3D model')).toBeOnTheScreen();
 });
@@ -67,8 +67,7 @@ it('names the underlayers that it reveals', async () => {
 
 it('says how to add wall tile when there is none to switch', async () => {
   await renderView({ project: createLargeProject(1) });
-  fireEvent.press(screen.getByRole('switch', { name: 'Wall tiles' }));
-  await advanceTime();
+  await pressControl('switch', 'Wall tiles');
   expect(screen.getByText(/No wall tile here yet/)).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSampleHome } from '../../../dev/samples/createSampleHome';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import { ROUTES } from '../../navigation/routes';
 
 // The sample bath is 96" high. Each wall has bands of 48", 8" and 16".
@@ -22,11 +23,6 @@ async function renderBathWall() {
   };
 }
 
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function enterHeight(text) {
   fireEvent.changeText(screen.getByLabelText('Band height'), text);
   await advanceTime();
@@ -34,43 +30,43 @@ async function enterHeight(text) {
 
 it('adds a band on top of the stack', async () => {
   const listHeightsInches = await renderBathWall();
-  await press('Add band');
+  await pressButton('Add band');
   await enterHeight('12');
-  await press('Save band');
+  await pressButton('Save band');
   expect(listHeightsInches()).toEqual([48, 8, 16, 12]);
 });
 
 it('adds one band when Save is tapped twice', async () => {
   const listHeightsInches = await renderBathWall();
-  await press('Add band');
+  await pressButton('Add band');
   await enterHeight('12');
   fireEvent.press(screen.getByRole('button', { name: 'Save band' }));
-  await press('Save band');
+  await pressButton('Save band');
   expect(listHeightsInches()).toHaveLength(4);
 });
 
 it('refuses a band above the ceiling at its field', async () => {
   const listHeightsInches = await renderBathWall();
-  await press('Add band');
+  await pressButton('Add band');
   await enterHeight('25');
-  await press('Save band');
+  await pressButton('Save band');
   expect(screen.getByText(/^Must be at most/)).toBeOnTheScreen();
   expect(listHeightsInches()).toEqual([48, 8, 16]);
 });
 
 it('says why a wall tiled to the ceiling takes no more bands', async () => {
   await renderBathWall();
-  await press('Add band');
-  await press('To ceiling');
-  await press('Save band');
-  await press('Add band');
+  await pressButton('Add band');
+  await pressButton('To ceiling');
+  await pressButton('Save band');
+  await pressButton('Add band');
   expect(screen.getByText(/tiled to the ceiling/)).toBeOnTheScreen();
 });
 
 it('changes only the shown wall', async () => {
   const listHeightsInches = await renderBathWall();
-  await press('Next wall');
-  await press('Move band 2 up');
+  await pressButton('Next wall');
+  await pressButton('Move band 2 up');
   expect([listHeightsInches(0), listHeightsInches(1)]).toEqual([
     [48, 8, 16],
     [48, 16, 8],
@@ -79,24 +75,24 @@ it('changes only the shown wall', async () => {
 
 it('applies the stack to the whole room', async () => {
   const listHeightsInches = await renderBathWall();
-  await press('Move band 2 up');
-  await press('Apply to the whole room');
+  await pressButton('Move band 2 up');
+  await pressButton('Apply to the whole room');
   expect(listHeightsInches(3)).toEqual([48, 16, 8]);
 });
 
 it('restores a removed band with Undo', async () => {
   const listHeightsInches = await renderBathWall();
-  await press(/^Band 2:/);
-  await press('Remove band');
+  await pressButton(/^Band 2:/);
+  await pressButton('Remove band');
   expect(listHeightsInches()).toEqual([48, 16]);
-  await press('Undo');
+  await pressButton('Undo');
   expect(listHeightsInches()).toEqual([48, 8, 16]);
 });
 
 it('refuses a band that is thinner than any tile', async () => {
   await renderBathWall();
-  await press('Add band');
+  await pressButton('Add band');
   await enterHeight('1.2 mm');
-  await press('Save band');
+  await pressButton('Save band');
   expect(screen.getByText(/^Must be at least/)).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
-import { listRectangleVertices } from '../../../../test/rollPlanFixtures';
+import { createRectanglePoints } from '../../../../test/planFixtures';
 import { planRollCuts } from '../planRollCuts';
 
 const createRoom = (id, widthMm, depthMm, fields) => ({
   id,
-  vertices: listRectangleVertices(widthMm, depthMm),
+  vertices: createRectanglePoints(widthMm, depthMm),
   ...fields,
 });
 
