@@ -42,6 +42,9 @@ async function captureWallByWall(app, capture) {
   await submitSheet(app, 'Wall 2, 3600 mm');
   await capture(app, 'outline-correcting');
   await app.tapButton('Cancel correction');
+  await app.tapButton('Finish later');
+  await capture(app, 'outline-unfinished');
+  await app.tapButton('Continue');
   await enterOutlineWalls(app, [
     ['5.1', 'Left'],
     ['3.6', 'Up'],

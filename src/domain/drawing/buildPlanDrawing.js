@@ -24,6 +24,7 @@ import {
 } from './rollMarks';
 import { buildRoomLabels } from './roomLabels';
 import { mergeDrawings } from './shapes';
+import { buildStairsCutNumbers } from './stairsCutNumbers';
 import { buildStairsLabels, buildStairsShapes } from './stairsShapes';
 import { CENTERLINE_OFFSET_MM, getRoomCenterline } from './wallCenterline';
 
@@ -86,7 +87,14 @@ function buildAnnotations(allRooms, flights, context) {
   return mergeDrawings([
     buildRoomLabels(rooms, context),
     { labels: buildStairsLabels(flights, context) },
-    { labels: context.areSeamsVisible ? buildCutNumbers(rooms, context) : [] },
+    {
+      labels: context.areSeamsVisible
+        ? [
+            ...buildCutNumbers(rooms, context),
+            ...buildStairsCutNumbers(flights, context),
+          ]
+        : [],
+    },
     context.areDimensionsVisible ? buildDimensions(rooms, context) : {},
   ]);
 }

@@ -17,6 +17,11 @@ const BADGE_OFFSETS_PX = [
   [-54, 0],
   [54, 0],
 ];
+export const CUT_BADGE_FONT = { fontSize: 10, fontWeight: '700' };
+export const FIRST_CUT_BADGE_COLORS = {
+  color: colors.text,
+  badgeColor: colors.warning,
+};
 const HIGHLIGHT_STYLE = { fill: colors.selection, opacity: 0.35 };
 
 /** Maps each room's id to its seams, pieces and pile direction. */
@@ -77,7 +82,7 @@ export function buildSeamShapes(rooms, context) {
 
 function getBadgeColors(piece, roomId, context) {
   if (piece.isFirstCut) {
-    return { color: colors.text, badgeColor: colors.warning };
+    return FIRST_CUT_BADGE_COLORS;
   }
   return isHighlighted(piece, roomId, context)
     ? { color: colors.onAction, badgeColor: colors.action }
@@ -89,8 +94,7 @@ function placeBadge(piece, roomId, context) {
   const candidates = BADGE_OFFSETS_PX.map(([x, y]) => ({
     text: piece.isFirstCut ? `★ ${piece.label}` : piece.label,
     point: offsetPoint(piece.labelPoint, { x, y }, 1 / scale),
-    fontSize: 10,
-    fontWeight: '700',
+    ...CUT_BADGE_FONT,
     ...getBadgeColors(piece, roomId, context),
   }));
   const tryReserve = label =>

@@ -29,6 +29,11 @@ const MIN_TREAD_PX = 3;
 const NAME_FONT_SIZE = 11;
 const NAME_OFFSET_PX = 11;
 
+/** Returns the flights whose steps are large enough to draw and label. */
+export function listDetailedFlights(flights, scale) {
+  return flights.filter(stairs => stairs.treadMm * scale >= MIN_TREAD_PX);
+}
+
 function buildWalkArrowPath(stairs, scale) {
   const { start, end } = getStairsWalkLine(stairs);
   return buildArrowPath({
@@ -41,9 +46,7 @@ function buildWalkArrowPath(stairs, scale) {
 
 /** Returns each flight with its steps and an arrow that points upstairs. */
 export function buildStairsShapes(plan, flights, scale) {
-  const detailedFlights = flights.filter(
-    stairs => stairs.treadMm * scale >= MIN_TREAD_PX,
-  );
+  const detailedFlights = listDetailedFlights(flights, scale);
   const footprints = flights.map(stairs => {
     const type = findProduct(plan, stairs.productId)?.type ?? 'none';
     return createShape(
@@ -105,7 +108,7 @@ function placeName(stairs, { scale, labelSpace, isClearOfFloors }) {
 
 /** Returns each flight's name beside it or, among rooms, on it. */
 export function buildStairsLabels(flights, context) {
-  return flights
-    .filter(stairs => stairs.treadMm * context.scale >= MIN_TREAD_PX)
-    .flatMap(stairs => placeName(stairs, context));
+  return listDetailedFlights(flights, context.scale).flatMap(stairs =>
+    placeName(stairs, context),
+  );
 }

@@ -2,7 +2,6 @@ import { useFormik } from 'formik';
 import { object } from 'yup';
 import Button from '../../components/Button';
 import FieldRow from '../../components/FieldRow';
-import { showNotice } from '../../components/messages';
 import PriceField from '../../components/PriceField';
 import Sheet from '../../components/Sheet';
 import { explainAccessory } from '../../domain/estimate/explainEstimate';
@@ -21,7 +20,7 @@ import BreakdownPanel from './BreakdownPanel';
 
 export default function UnderlayerSheet({ project, accessory, onClose }) {
   const units = useUnits();
-  const { applyEdit } = usePlanEditor(project.id);
+  const { applyEdit, offerUndo } = usePlanEditor(project.id);
   const { currency } = project.pricing;
   const { label, charge, countUnit, productIds } = accessory;
   const productNames = productIds.map(id => findProduct(project.plan, id).name);
@@ -43,7 +42,7 @@ export default function UnderlayerSheet({ project, accessory, onClose }) {
   function removeFromProject() {
     onClose();
     applyEdit(plan => removeUnderlayer(plan, { productIds }));
-    showNotice(`${label} left out of this project`);
+    offerUndo(`${label} left out of this project`);
   }
 
   return (
