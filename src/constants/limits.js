@@ -1,5 +1,7 @@
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_ADDRESS_LENGTH = 200;
+export const MAX_PHONE_LENGTH = 40;
 export const MAX_TAG_LABEL_LENGTH = 30;
 export const MAX_TOOLBAR_TOOL_COUNT = 8;
 export const MAX_ROOM_COUNT = 200;
@@ -11,6 +13,7 @@ export const MAX_STAIRS_COUNT = 50;
 export const MAX_PHOTO_COUNT = 500;
 export const MAX_CATALOG_PRODUCT_COUNT = 1000;
 export const MAX_WASTE_PCT = 100;
+export const MAX_TAX_PCT = 100;
 export const MAX_UNDO_STEP_COUNT = 100;
 export const MAX_FREE_PROJECT_COUNT = 2;
 export const MAX_WALL_BAND_COUNT = 8;

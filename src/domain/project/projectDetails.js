@@ -1,31 +1,28 @@
 import * as yup from 'yup';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_PHONE_LENGTH,
+} from '../../constants/limits';
+import { createNameSchema } from '../../utils/createNameSchema';
+import { createTextSchema } from '../../utils/createTextSchema';
+import { mapValues } from '../../utils/mapValues';
 
 const MAX_LENGTH_BY_FIELD = {
   name: MAX_NAME_LENGTH,
   customerName: MAX_NAME_LENGTH,
-  siteAddress: 200,
-  phone: 40,
+  siteAddress: MAX_ADDRESS_LENGTH,
+  phone: MAX_PHONE_LENGTH,
   notes: MAX_NOTE_LENGTH,
 };
 
 const mapFields = getValue =>
-  Object.fromEntries(
-    Object.keys(MAX_LENGTH_BY_FIELD).map(field => [field, getValue(field)]),
-  );
-
-const createTextRule = field =>
-  yup
-    .string()
-    .trim()
-    .max(
-      MAX_LENGTH_BY_FIELD[field],
-      ({ max }) => `Use ${max} characters or fewer`,
-    );
+  mapValues(MAX_LENGTH_BY_FIELD, (_, field) => getValue(field));
 
 export const projectDetailsSchema = yup.object({
-  ...mapFields(createTextRule),
-  name: createTextRule('name').required('Enter a project name'),
+  ...mapValues(MAX_LENGTH_BY_FIELD, createTextSchema),
+  name: createNameSchema('Enter a project name'),
 });
 
 /** Returns the form's text for `project`, or blank text for null. */

@@ -1,16 +1,18 @@
-import { object, string } from 'yup';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
+import { object } from 'yup';
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_PHONE_LENGTH,
+} from '../../constants/limits';
+import { createTextSchema } from '../../utils/createTextSchema';
+import { mapValues } from '../../utils/mapValues';
 import { createNumberSchema } from '../units/numberSchema';
 import { MAX_VALID_DAY_COUNT } from './quoteDetails';
 
 export const LOGO_IMAGE_OPTIONS = { maxSidePx: 480, format: 'png' };
 const MAX_QUOTE_NUMBER_LENGTH = 20;
-const MAX_PHONE_LENGTH = 40;
-const MAX_ADDRESS_LENGTH = 200;
 const MAX_ADDRESS_LINE_COUNT = 5;
-
-const createTextSchema = maxLength =>
-  string().trim().max(maxLength, `Use ${maxLength} characters or fewer`);
 
 export const quoteFormSchema = object({
   number: createTextSchema(MAX_QUOTE_NUMBER_LENGTH).required(
@@ -40,9 +42,7 @@ const BUSINESS_TEXT_SCHEMAS = {
 export const businessFormSchema = object(BUSINESS_TEXT_SCHEMAS);
 
 const mapTextFields = getValue =>
-  Object.fromEntries(
-    Object.keys(BUSINESS_TEXT_SCHEMAS).map(field => [field, getValue(field)]),
-  );
+  mapValues(BUSINESS_TEXT_SCHEMAS, (_, field) => getValue(field));
 
 export function toBusinessFormValues({ business, paperSize }) {
   const texts = mapTextFields(field => business[field] ?? '');

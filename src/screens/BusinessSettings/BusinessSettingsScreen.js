@@ -15,6 +15,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import { useSettingsStore, useStores } from '../../hooks/useStores';
 import { saveBusinessDetails } from '../../stores/report/saveBusinessDetails';
+import { getChoiceProps } from '../../utils/getChoiceProps';
 import { getFieldProps } from '../../utils/getFieldProps';
 import LogoPicker from './LogoPicker';
 
@@ -90,8 +91,7 @@ export default function BusinessSettingsScreen() {
       <SegmentedControl
         label="Paper size"
         options={PAPER_OPTIONS}
-        value={formik.values.paperSize}
-        onChange={value => formik.setFieldValue('paperSize', value)}
+        {...getChoiceProps(formik, 'paperSize')}
       />
       <DiscardSheet {...discardSheetProps} />
     </Screen>

@@ -19,6 +19,7 @@ import { createLengthSchema } from '../../domain/units/lengthSchema';
 import { resolveLengthText, toLengthText } from '../../domain/units/lengthText';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { useUnits } from '../../hooks/useUnits';
+import { getChoiceProps } from '../../utils/getChoiceProps';
 import { getFieldProps } from '../../utils/getFieldProps';
 import { runToEnd } from '../../utils/runInSlices';
 import ChoiceField from './ChoiceField';
@@ -87,10 +88,6 @@ export default function CutOptionsSheet({ sheet, onClose }) {
       onClose();
     },
   });
-  const getChoiceProps = name => ({
-    value: formik.values[name],
-    onChange: value => formik.setFieldValue(name, value),
-  });
 
   return (
     <Sheet
@@ -105,13 +102,13 @@ export default function CutOptionsSheet({ sheet, onClose }) {
         label="Pile direction on the plan"
         hint="For every room that you have not turned yourself."
         options={PILE_OPTIONS}
-        {...getChoiceProps('pileChoice')}
+        {...getChoiceProps(formik, 'pileChoice')}
       />
       <ChoiceField
         label="Cross seams per room"
         hint="Least waste may piece a narrow fill together."
         options={CROSS_SEAM_OPTIONS}
-        {...getChoiceProps('maxCrossSeamCount')}
+        {...getChoiceProps(formik, 'maxCrossSeamCount')}
       />
       <LengthField
         label="Trim"

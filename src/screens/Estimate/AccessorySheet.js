@@ -12,6 +12,7 @@ import { listAccessoryPriceUnits } from '../../domain/pricing/priceUnits';
 import { updateAccessory } from '../../domain/pricing/pricingEdits';
 import { toPrice } from '../../domain/pricing/productPriceForm';
 import { useUnits } from '../../hooks/useUnits';
+import { getChoiceProps } from '../../utils/getChoiceProps';
 import { getFieldProps } from '../../utils/getFieldProps';
 import BreakdownPanel from './BreakdownPanel';
 import { useProjectUpdate } from './useProjectUpdate';
@@ -74,8 +75,7 @@ export default function AccessorySheet({ project, accessory, onClose }) {
         label="Price unit"
         priceUnits={priceUnits}
         storedUnit={formik.initialValues.unit}
-        value={formik.values.unit}
-        onChange={unit => formik.setFieldValue('unit', unit)}
+        {...getChoiceProps(formik, 'unit')}
       />
     </Sheet>
   );

@@ -10,6 +10,7 @@ import {
   toDiscountValues,
 } from '../../domain/pricing/pricingForms';
 import { collectFormErrors } from '../../utils/collectFormErrors';
+import { getChoiceProps } from '../../utils/getChoiceProps';
 import { getFieldProps } from '../../utils/getFieldProps';
 
 const KIND_OPTIONS = [
@@ -44,8 +45,7 @@ export default function DiscountSheet({
       <SegmentedControl
         label="Kind of discount"
         options={KIND_OPTIONS}
-        value={formik.values.kind}
-        onChange={kind => formik.setFieldValue('kind', kind)}
+        {...getChoiceProps(formik, 'kind')}
       />
       {formik.values.kind === 'percent' ? (
         <TextField

@@ -5,14 +5,13 @@ import Breakdown from '../../components/Breakdown';
 import ListRow from '../../components/ListRow';
 import PercentSheet from '../../components/PercentSheet';
 import Section from '../../components/Section';
+import { MAX_TAX_PCT } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
 import { formatMoney } from '../../domain/pricing/money';
 import { updatePricing } from '../../domain/pricing/pricingEdits';
 import DiscountSheet from './DiscountSheet';
 import PricingPrompt from './PricingPrompt';
 import { useProjectUpdate } from './useProjectUpdate';
-
-const MAX_TAX_PCT = 100;
 
 function listSubtotalRows(totals, currency) {
   const groupRows = [

@@ -8,15 +8,13 @@ import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { createTextSchema } from '../../utils/createTextSchema';
 import { getFieldProps } from '../../utils/getFieldProps';
 
 const MAX_CAPTION_LENGTH = 200;
 const NO_ROOM = { id: null, name: 'No room' };
 const detailsSchema = yup.object({
-  caption: yup
-    .string()
-    .trim()
-    .max(MAX_CAPTION_LENGTH, `Use ${MAX_CAPTION_LENGTH} characters or fewer`),
+  caption: createTextSchema(MAX_CAPTION_LENGTH),
 });
 
 function RoomOption({ name, isSelected, onPress }) {

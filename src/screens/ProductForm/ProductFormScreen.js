@@ -17,6 +17,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUnits } from '../../hooks/useUnits';
 import { submitFormOrWarn } from '../../components/form/submitFormOrWarn';
 import { collectFormErrors } from '../../utils/collectFormErrors';
+import { getChoiceProps } from '../../utils/getChoiceProps';
 import BoxFields from './BoxFields';
 import ColorPicker from './ColorPicker';
 import IdentityFields from './IdentityFields';
@@ -96,12 +97,7 @@ export default function ProductFormScreen({ route: { params = {} } }) {
         storedPricing={product.pricing}
       />
       <UnderlayerFields formik={formik} currency={currency} />
-      {!isPriceOnly && (
-        <ColorPicker
-          value={values.color}
-          onChange={color => formik.setFieldValue('color', color)}
-        />
-      )}
+      {!isPriceOnly && <ColorPicker {...getChoiceProps(formik, 'color')} />}
       {isProjectCopy && (
         <Section>
           <SwitchRow

@@ -3,6 +3,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Store from 'lucide-react-native/icons/store';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
+import { MAX_TAX_PCT } from '../../constants/limits';
 import { useSettingsStore } from '../../hooks/useStores';
 import { ROUTES } from '../../navigation/routes';
 import CurrencyRow from './CurrencyRow';
@@ -32,7 +33,7 @@ export default function QuotesSection() {
         tone="green"
         title="Tax rate"
         description="Added to the total of each new project."
-        maxPct={100}
+        maxPct={MAX_TAX_PCT}
       />
     </Section>
   );

@@ -8,6 +8,7 @@ import {
 } from '../../domain/stairs/listStairsPieces';
 import { formatDetailLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
+import { getChoiceProps } from '../../utils/getChoiceProps';
 import { getFieldProps } from '../../utils/getFieldProps';
 
 const OPEN_SIDE_OPTIONS = [
@@ -37,8 +38,7 @@ export default function StairsDetailFields({ formik }) {
       <SegmentedControl
         label="Open sides"
         options={OPEN_SIDE_OPTIONS}
-        value={formik.values.openSideCount}
-        onChange={count => formik.setFieldValue('openSideCount', count)}
+        {...getChoiceProps(formik, 'openSideCount')}
       />
     </FieldGroup>
   );

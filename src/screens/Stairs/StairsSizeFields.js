@@ -3,6 +3,7 @@ import FieldRow from '../../components/FieldRow';
 import LengthField from '../../components/LengthField';
 import SegmentedControl from '../../components/SegmentedControl';
 import TextField from '../../components/TextField';
+import { getChoiceProps } from '../../utils/getChoiceProps';
 import { getFieldProps } from '../../utils/getFieldProps';
 
 const KIND_OPTIONS = [
@@ -23,8 +24,7 @@ export default function StairsSizeFields({ formik }) {
       <SegmentedControl
         label="Type"
         options={KIND_OPTIONS}
-        value={formik.values.kind}
-        onChange={kind => formik.setFieldValue('kind', kind)}
+        {...getChoiceProps(formik, 'kind')}
       />
       <FieldRow>
         <TextField

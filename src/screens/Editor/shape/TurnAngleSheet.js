@@ -16,6 +16,7 @@ import { createLengthSchema } from '../../../domain/units/lengthSchema';
 import { createNumberSchema } from '../../../domain/units/numberSchema';
 import { parseLength } from '../../../domain/units/parseLength';
 import { useUnits } from '../../../hooks/useUnits';
+import { getChoiceProps } from '../../../utils/getChoiceProps';
 import { getFieldProps } from '../../../utils/getFieldProps';
 import {
   ANGLE_METHOD_OPTIONS,
@@ -98,15 +99,13 @@ export default function TurnAngleSheet({
       <SegmentedControl
         label="Side"
         options={SIDE_OPTIONS}
-        value={formik.values.side}
-        onChange={side => formik.setFieldValue('side', side)}
+        {...getChoiceProps(formik, 'side')}
       />
       {previousWall !== null && lengthMm !== null && (
         <SegmentedControl
           label="Set the turn"
           options={ANGLE_METHOD_OPTIONS}
-          value={formik.values.method}
-          onChange={method => formik.setFieldValue('method', method)}
+          {...getChoiceProps(formik, 'method')}
         />
       )}
       {formik.values.method === 'angle' ? (

@@ -8,6 +8,7 @@ import {
 } from '../../../domain/units/lengthText';
 import { usePlanEditor } from '../../../hooks/usePlanEditor';
 import { useUnits } from '../../../hooks/useUnits';
+import { getChoiceProps } from '../../../utils/getChoiceProps';
 import { getFieldProps } from '../../../utils/getFieldProps';
 import { mapValues } from '../../../utils/mapValues';
 
@@ -84,9 +85,6 @@ export function useEditForm({
       ...getFieldProps(formik, name),
       lengthKind: lengthOptions[name].lengthKind,
     }),
-    getChoiceProps: name => ({
-      value: formik.values[name],
-      onChange: value => formik.setFieldValue(name, value),
-    }),
+    getChoiceProps: name => getChoiceProps(formik, name),
   };
 }
