@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { getPieceOwnerId } from '../domain/rollPlan/cuts';
 import { clearFirstCut, isFirstCutMissing } from '../domain/rollPlan/firstCut';
 import {
   getRollPlans,
@@ -17,9 +18,7 @@ const usesLeastWaste = ({ input }) => input.planningMethod === 'leastWaste';
 /** A stored result may come from an imported file, so its hash is not enough. */
 function hasEveryRoom({ cuts }, { rooms, stairs }) {
   const ownerIds = new Set(
-    cuts.flatMap(cut =>
-      cut.pieces.map(piece => piece.roomId ?? piece.stairsId),
-    ),
+    cuts.flatMap(cut => cut.pieces.map(getPieceOwnerId)),
   );
   return (
     ownerIds.size === rooms.length + stairs.length &&

@@ -10,6 +10,7 @@ import { sumCharges } from '../pricing/charges';
 import { formatMoney } from '../pricing/money';
 import { getBoxCoverageMm2 } from '../products/computeBoxCount';
 import { isRollProduct } from '../products/isRollProduct';
+import { PLANNING_METHOD_LABELS } from '../rollPlan/rollOptions';
 import {
   computeLandingArea,
   getStepLengthMm,
@@ -30,8 +31,6 @@ import {
   formatWastePct,
   listOrderAdjustments,
 } from './formatEstimate';
-
-const METHOD_LABELS = { standard: 'Standard', leastWaste: 'Least waste' };
 
 function explainBoxes(order, units) {
   const { product, fractionalBoxCount, usages } = order;
@@ -57,7 +56,7 @@ function explainBoxes(order, units) {
 
 function explainRoll({ product, rollPlan, wastePct, allowanceMm }, units) {
   const { cuts, totalLengthMm, planningMethod } = rollPlan;
-  const method = METHOD_LABELS[planningMethod];
+  const method = PLANNING_METHOD_LABELS[planningMethod];
   return [
     {
       label: `With ${formatWastePct(wastePct)} waste`,

@@ -1,6 +1,7 @@
 import { formatCount } from '../../utils/formatCount';
 import { memoizeLatest } from '../../utils/memoize';
 import { formatCutLength, formatLength } from '../units/formatLength';
+import { getPieceOwnerId } from './cuts';
 import { EPSILON_MM } from './rollRules';
 
 /** Returns a Map from the id of each room and flight to its name. */
@@ -10,7 +11,7 @@ export const getNamesById = memoizeLatest(
 );
 
 export function getPieceOwnerName(piece, plan) {
-  return getNamesById(plan).get(piece.roomId ?? piece.stairsId);
+  return getNamesById(plan).get(getPieceOwnerId(piece));
 }
 
 /** Formats a cut or a piece as length × width: `4075 × 3075 mm`. */

@@ -13,6 +13,11 @@ export function getPieceKey({ roomId, stairsId, kind, stripIndex, partIndex }) {
   return partIndex > 0 ? `${stripKey}/${partIndex}` : stripKey;
 }
 
+/** Returns the id of the room or the flight that `piece` covers. */
+export function getPieceOwnerId(piece) {
+  return piece.roomId ?? piece.stairsId;
+}
+
 export function comparePieceAreas(a, b) {
   return Math.round(b.lengthMm * b.widthMm - a.lengthMm * a.widthMm);
 }

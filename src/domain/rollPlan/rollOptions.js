@@ -1,5 +1,10 @@
 import { DEFAULT_MAX_CROSS_SEAM_COUNT, DEFAULT_TRIM_MM } from './rollRules';
 
+export const PLANNING_METHOD_LABELS = {
+  standard: 'Standard',
+  leastWaste: 'Least waste',
+};
+
 const DEFAULT_ROOM_OPTIONS = {
   pileAngleRad: null,
   seam: null,

@@ -7,7 +7,7 @@ import Card from '../../components/Card';
 import ProductSwatch from '../../components/products/ProductSwatch';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { computeRoomArea } from '../../domain/plan/roomGeometry';
+import { sumRoomAreas } from '../../domain/plan/roomGeometry';
 import { findProduct } from '../../domain/products/productEdits';
 import { computeStairsArea } from '../../domain/stairs/computeStairsArea';
 import { formatArea } from '../../domain/units/formatArea';
@@ -57,7 +57,7 @@ export default function TargetPicker({ plan, selectedIds, onChange }) {
   const isCollapsed = !isExpanded && targets.length > COLLAPSED_TARGET_COUNT;
   const isAllSelected = targets.every(isSelected);
   const areaMm2 =
-    sumBy(plan.rooms.filter(isSelected), room => computeRoomArea(plan, room)) +
+    sumRoomAreas(plan, plan.rooms.filter(isSelected)) +
     sumBy(plan.stairs.filter(isSelected), computeStairsArea);
 
   const toggleTarget = target =>

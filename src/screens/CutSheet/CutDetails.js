@@ -9,6 +9,7 @@ import PlanView from '../../components/PlanView';
 import { colors, radii, spacing } from '../../constants/theme';
 import { buildRollDrawing } from '../../domain/rollPlan/buildRollDrawing';
 import { describeCut, formatCutSize } from '../../domain/rollPlan/cutTexts';
+import { getPieceOwnerId } from '../../domain/rollPlan/cuts';
 import { useUnits } from '../../hooks/useUnits';
 import { getFirstCutActionLabel } from './useFirstCut';
 
@@ -37,7 +38,7 @@ function CutDiagram({ plan, rollPlan, cut }) {
 }
 
 function listLevels(plan, cut) {
-  const ownerIds = cut.pieces.map(piece => piece.roomId ?? piece.stairsId);
+  const ownerIds = cut.pieces.map(getPieceOwnerId);
   const owners = [...plan.rooms, ...plan.stairs].filter(({ id }) =>
     ownerIds.includes(id),
   );

@@ -33,12 +33,12 @@ export default function CutSheetScreen({ navigation, route }) {
     );
   }
 
-  const { netAreaMm2 } = orders.find(order => order.product.id === product.id);
+  const { wastePct } = orders.find(order => order.product.id === product.id);
   const sheet = {
     projectId,
     plan,
     product,
-    netAreaMm2,
+    wastePct,
     ...rollPlans[product.id],
   };
   const openLayout = sheet.rollPlan.rooms.find(room => room.roomId === roomId);

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import SegmentedControl from '../../components/SegmentedControl';
 import {
+  PLANNING_METHOD_LABELS,
   getProductRollOptions,
   setProductRollOptions,
 } from '../../domain/rollPlan/rollOptions';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { waitForPaint } from '../../utils/waitForPaint';
 
-const METHOD_OPTIONS = [
-  { value: 'standard', label: 'Standard' },
-  { value: 'leastWaste', label: 'Least waste' },
-];
+const METHOD_OPTIONS = Object.entries(PLANNING_METHOD_LABELS).map(
+  ([value, label]) => ({ value, label }),
+);
 
 export default function MethodSwitch({ sheet: { projectId, product } }) {
   const { applyEdit } = usePlanEditor(projectId);

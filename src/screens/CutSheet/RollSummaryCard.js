@@ -16,7 +16,7 @@ import SavingStatus from './SavingStatus';
 
 /** The roll's totals, above `children`. */
 export default function RollSummaryCard({ sheet, children }) {
-  const { product, rollPlan, netAreaMm2 } = sheet;
+  const { product, rollPlan, wastePct } = sheet;
   const { totalLengthMm, patternAllowanceMm, cuts, seamCount } = rollPlan;
   const units = useUnits();
   const isNarrow = useIsNarrowLayout();
@@ -43,9 +43,7 @@ export default function RollSummaryCard({ sheet, children }) {
             </AppText>
           </View>
           <View accessible style={isNarrow ? null : styles.statistics}>
-            <AppText variant="strong">
-              {formatWastePct((orderedAreaMm2 / netAreaMm2 - 1) * 100)} waste
-            </AppText>
+            <AppText variant="strong">{formatWastePct(wastePct)} waste</AppText>
             <AppText variant="caption" color={colors.textSecondary}>
               {formatCount(cuts.length, 'cut')} ·{' '}
               {formatCount(seamCount, 'seam')}

@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { clamp } from '../../utils/clamp';
 
 const MIN_ROLL_HEIGHT = 32;
 const MIN_FITTED_ROLL_HEIGHT = 76;
@@ -12,7 +13,6 @@ const MAX_CUT_WIDTH = MAX_BITMAP_WIDTH_PX / PixelRatio.get();
 const STEP_FACTOR = 1.2;
 const STEPS_PER_PRESS = 2;
 
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 const countSteps = factor => Math.log(factor) / Math.log(STEP_FACTOR);
 
 /**
