@@ -1,3 +1,4 @@
+import FieldRow from '../../../components/FieldRow';
 import LengthField from '../../../components/LengthField';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { pushWallSection } from '../../../domain/plan/divideWall';
@@ -6,7 +7,6 @@ import { findWall } from '../../../domain/plan/walls';
 import { useUnits } from '../../../hooks/useUnits';
 import { describeWall } from './describeWall';
 import EditSheet from './EditSheet';
-import FieldRow from './FieldRow';
 import OffsetField, { createOffsetMark } from './OffsetField';
 import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';

@@ -1,4 +1,5 @@
 import { Fragment, useState } from 'react';
+import FieldRow from '../../../components/FieldRow';
 import LengthField from '../../../components/LengthField';
 import SegmentedControl from '../../../components/SegmentedControl';
 import TextField from '../../../components/TextField';
@@ -16,7 +17,6 @@ import { usePlanEditor } from '../../../hooks/usePlanEditor';
 import { useUnits } from '../../../hooks/useUnits';
 import { resolveAngleText, toAngleText } from './angleText';
 import EditSheet from './EditSheet';
-import FieldRow from './FieldRow';
 import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import FieldRow from '../../../components/FieldRow';
 import { showNotice } from '../../../components/messages';
 import Sheet from '../../../components/Sheet';
 import { colors } from '../../../constants/theme';
@@ -10,7 +11,6 @@ import { formatLength } from '../../../domain/units/formatLength';
 import { usePlanEditor } from '../../../hooks/usePlanEditor';
 import { useUnits } from '../../../hooks/useUnits';
 import ChoiceCard from './ChoiceCard';
-import FieldRow from './FieldRow';
 import RoomPreview from './RoomPreview';
 import { useInitialPlan } from './useInitialPlan';
 

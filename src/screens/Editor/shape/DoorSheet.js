@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import FieldRow from '../../../components/FieldRow';
 import LengthField from '../../../components/LengthField';
 import SegmentedControl from '../../../components/SegmentedControl';
 import {
@@ -13,7 +14,6 @@ import { usePlanEditor } from '../../../hooks/usePlanEditor';
 import { useUnits } from '../../../hooks/useUnits';
 import { describeWall } from './describeWall';
 import EditSheet from './EditSheet';
-import FieldRow from './FieldRow';
 import OffsetField, { createOffsetMark } from './OffsetField';
 import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';

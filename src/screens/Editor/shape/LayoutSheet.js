@@ -1,4 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import FieldRow from '../../../components/FieldRow';
 import IconButton from '../../../components/IconButton';
 import TextField from '../../../components/TextField';
 import { MAX_WASTE_PCT } from '../../../constants/limits';
@@ -14,7 +15,6 @@ import { createNumberSchema } from '../../../domain/units/numberSchema';
 import { parseNumber } from '../../../domain/units/parseNumber';
 import { resolveAngleText, toAngleText } from './angleText';
 import EditSheet from './EditSheet';
-import FieldRow from './FieldRow';
 import PatternPicker from './PatternPicker';
 import { useEditForm } from './useEditForm';
 import { useInitialPlan } from './useInitialPlan';
