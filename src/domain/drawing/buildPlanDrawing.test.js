@@ -44,8 +44,8 @@ function createRoomGrid(sizesMm) {
   );
 }
 
-function createCarpetedPlan() {
-  const bare = createPlan([createRectanglePoints(6000, 5000)]);
+function createCarpetedPlan(points = createRectanglePoints(6000, 5000)) {
+  const bare = createPlan([points]);
   const { plan } = assignProduct(bare, {
     product: createProduct({ name: 'Loop', type: 'carpet', rollWidthMm: 4000 }),
     roomIds: [bare.rooms[0].id],
@@ -202,6 +202,18 @@ describe('roll goods', () => {
 
     expect(findShape(drawing, 'seams')).toBeDefined();
     expect(listTexts(drawing)).toEqual(expect.arrayContaining(['1', '2']));
+  });
+
+  test('a room name is placed beside a seam near the center', () => {
+    const plan = createCarpetedPlan(createRectanglePoints(7400, 12000));
+    const [{ rollPlan }] = Object.values(getRollPlans(plan));
+    const seamX = rollPlan.rooms[0].seams[0].start.x;
+
+    const { labels } = drawCarpet({}, plan);
+
+    const name = labels.find(label => label.text === 'Room 1');
+    const { minX, maxX } = getLabelBounds(name, 0.06);
+    expect(maxX < seamX || minX > seamX).toBe(true);
   });
 
   test('the first cut has a star', () => {

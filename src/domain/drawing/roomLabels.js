@@ -29,6 +29,8 @@ const NAME_STYLES = [
 const LINE_HEIGHT_EM = 1.25;
 const PADDING_PX = 5;
 const BLOCK_HEIGHT_PX = 48;
+// Fits a typical name and area at full size.
+const BLOCK_WIDTH_PX = 90;
 const ARROW_LENGTH_PX = 20;
 const VERTICAL_RAD = -Math.PI / 2;
 
@@ -163,6 +165,29 @@ function findLabelSpace(room, scale) {
   return { ...space, widthMm: Math.min(space.widthMm, ...clearWidthsMm) };
 }
 
+/**
+ * Returns the wider side of `space` when a vertical seam would cross the label,
+ * provided that a label fits on that side.
+ */
+function avoidSeams(space, seams, scale) {
+  const blockWidthMm = BLOCK_WIDTH_PX / scale;
+  const seam = seams.find(
+    ({ start, end }) =>
+      Math.abs(start.x - end.x) < 1 &&
+      Math.abs(start.x - space.x) < blockWidthMm / 2 &&
+      (start.y - space.y) * (end.y - space.y) < 0,
+  );
+  if (!seam) {
+    return space;
+  }
+  const seamX = seam.start.x;
+  const edgeX = space.x + (seamX < space.x ? 1 : -1) * (space.widthMm / 2);
+  const widthMm = Math.abs(edgeX - seamX);
+  return widthMm < blockWidthMm
+    ? space
+    : { ...space, x: (seamX + edgeX) / 2, widthMm };
+}
+
 function listRoomDetails(room, { plan, units, areFlagsVisible }) {
   const details = [
     {
@@ -186,18 +211,20 @@ function listRoomDetails(room, { plan, units, areFlagsVisible }) {
 
 /** Returns each room's name, area, flag and pile arrow, as far as they fit. */
 export function buildRoomLabels(rooms, context) {
-  const { rollLayoutsByRoomId } = context;
-  const blocks = rooms.map(room =>
-    placeLabelBlock(
+  const { rollLayoutsByRoomId, areSeamsVisible, scale } = context;
+  const blocks = rooms.map(room => {
+    const layout = rollLayoutsByRoomId.get(room.id);
+    const seams = areSeamsVisible && layout ? layout.seams : [];
+    return placeLabelBlock(
       {
         name: room.name,
         details: listRoomDetails(room, context),
-        pileAngleRad: rollLayoutsByRoomId.get(room.id)?.pileAngleRad,
+        pileAngleRad: layout?.pileAngleRad,
       },
-      findLabelSpace(room, context.scale),
+      avoidSeams(findLabelSpace(room, scale), seams, scale),
       context,
-    ),
-  );
+    );
+  });
   return {
     shapes: [
       createShape(
