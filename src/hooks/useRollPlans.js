@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { showNotice } from '../components/messages';
+import { FIRST_CUT_CLEARED_NOTICE } from '../domain/rollPlan/firstCut';
 import { getRollPlans } from '../domain/rollPlan/getRollPlans';
 import { useProject } from './useProject';
 import { useRollPlansStore, useStores } from './useStores';
@@ -23,9 +24,7 @@ export function useRollPlans(projectId, { shouldCompareMethods = false } = {}) {
     const { requestSearches, clearMissingFirstCut } = store.getState();
     requestSearches(projectId, { shouldCompareMethods });
     if (clearMissingFirstCut(projectId)) {
-      showNotice(
-        'The first cut is no longer in the plan, so its star was cleared.',
-      );
+      showNotice(FIRST_CUT_CLEARED_NOTICE);
     }
   }, [store, projectId, shouldCompareMethods, rollPlans]);
 

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_UNDO_STEP_COUNT } from '../constants/limits';
+import { trackFirstCut } from '../domain/rollPlan/trackFirstCut';
 
 const EMPTY_HISTORY = { projectId: null, pastPlans: [], futurePlans: [] };
 
@@ -28,15 +29,17 @@ export function createEditorStore({ projects }) {
       applyEdit(projectId, edit) {
         const plan = getPlan(projectId);
         const result = edit(plan);
-        if (!result.errorCode && result.plan !== plan) {
-          savePlan(projectId, result.plan, {
-            pastPlans: [...getHistory(projectId).pastPlans, plan].slice(
-              -MAX_UNDO_STEP_COUNT,
-            ),
-            futurePlans: [],
-          });
+        if (result.errorCode || result.plan === plan) {
+          return result;
         }
-        return result;
+        const tracked = trackFirstCut(plan, result.plan);
+        savePlan(projectId, tracked.plan, {
+          pastPlans: [...getHistory(projectId).pastPlans, plan].slice(
+            -MAX_UNDO_STEP_COUNT,
+          ),
+          futurePlans: [],
+        });
+        return { ...result, ...tracked };
       },
 
       undo(projectId) {

@@ -1,5 +1,8 @@
 import { getPieceKey } from './cuts';
 
+export const FIRST_CUT_CLEARED_NOTICE =
+  'The first cut is no longer in the plan, so its star was cleared.';
+
 /** Stars a cut by the key of its largest piece, replacing any other star. */
 export function setFirstCut(plan, { productId, cutId }) {
   return { plan: { ...plan, firstCutKey: `${productId}/${cutId}` } };

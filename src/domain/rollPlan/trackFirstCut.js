@@ -1,0 +1,98 @@
+// A star's key holds its strip's rank by width, and the strips beside a moved
+// seam can change ranks when the room is edited or the seam is reset.
+import { buildRollPlanInput } from './buildRollPlanInput';
+import { clearFirstCut, FIRST_CUT_CLEARED_NOTICE } from './firstCut';
+import { isSameAxis, isSameDirection } from './pileDirections';
+import { planStandardCuts } from './planStandardCuts';
+import { getProductRollOptions, getRoomRollOptions } from './rollOptions';
+
+function findStarredRoom(plan) {
+  const [productId, roomId] = plan.firstCutKey.split('/');
+  const room = plan.rooms.find(({ id }) => id === roomId);
+  const product = plan.products.find(({ id }) => id === productId);
+  return product && room?.productId === productId
+    ? {
+        plan,
+        product,
+        roomId,
+        seam: getRoomRollOptions(room).seam,
+        isLeastWaste:
+          getProductRollOptions(product).planningMethod === 'leastWaste',
+      }
+    : null;
+}
+
+/**
+ * Returns the room's strips in order across `seamAngleRad`, or null if its pile
+ * runs along another axis. A moved seam gives both methods the same strips.
+ */
+function listStrips({ plan, product, roomId, isLeastWaste }, seamAngleRad) {
+  const input = buildRollPlanInput(plan, product);
+  const { cuts } = planStandardCuts({
+    ...input,
+    rooms: input.rooms.filter(({ id }) => id === roomId),
+    stairs: [],
+    pileAngleRad: input.pileAngleRad ?? (isLeastWaste ? seamAngleRad : null),
+  });
+  const strips = cuts.map(({ pieces: [{ stripIndex, coveredBounds }] }) => ({
+    stripIndex,
+    widthMm: Math.round(coveredBounds.maxAcrossMm - coveredBounds.minAcrossMm),
+  }));
+  const { pileAngleRad } = cuts[0].pieces[0];
+  if (!isSameAxis(pileAngleRad, seamAngleRad)) {
+    return null;
+  }
+  return isSameDirection(pileAngleRad, seamAngleRad)
+    ? strips
+    : strips.reverse();
+}
+
+const hasSameWidths = (strips, otherStrips) =>
+  strips.length === otherStrips.length &&
+  strips.every(({ stripIndex, widthMm }) =>
+    otherStrips.some(
+      other => other.stripIndex === stripIndex && other.widthMm === widthMm,
+    ),
+  );
+
+const clearWithNotice = plan => ({
+  ...clearFirstCut(plan),
+  notice: FIRST_CUT_CLEARED_NOTICE,
+});
+
+/**
+ * Returns `{ plan, notice? }`, in which the star of the edited `plan` is on the
+ * strip that had it in `previousPlan`, or is cleared if that strip is gone.
+ */
+export function trackFirstCut(previousPlan, plan) {
+  const { firstCutKey } = plan;
+  if (firstCutKey === null || firstCutKey !== previousPlan.firstCutKey) {
+    return { plan };
+  }
+  const previous = findStarredRoom(previousPlan);
+  const next = findStarredRoom(plan);
+  // An edit that sets or transforms the seam updates the key itself.
+  if (!previous?.seam || !next || (next.seam && next.seam !== previous.seam)) {
+    return { plan };
+  }
+  if (next.isLeastWaste && !next.seam) {
+    // The search replaces the room's strips with ones that are not known yet.
+    return clearWithNotice(plan);
+  }
+  const previousStrips = listStrips(previous, previous.seam.pileAngleRad);
+  const strips = listStrips(next, previous.seam.pileAngleRad);
+  if (!previousStrips || !strips || hasSameWidths(previousStrips, strips)) {
+    return { plan };
+  }
+  const [productId, roomId, stripIndex, ...partIndexes] =
+    firstCutKey.split('/');
+  const strip =
+    strips[
+      previousStrips.findIndex(each => each.stripIndex === Number(stripIndex))
+    ];
+  if (!strip) {
+    return clearWithNotice(plan);
+  }
+  const key = [productId, roomId, strip.stripIndex, ...partIndexes].join('/');
+  return { plan: key === firstCutKey ? plan : { ...plan, firstCutKey: key } };
+}
