@@ -11,18 +11,18 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const MIN_TOOL_WIDTH = 51;
-const MAX_TOOL_WIDTH = 88;
-const MORE_WIDTH = 48;
+const MIN_TOOL_WIDTH_PX = 51;
+const MAX_TOOL_WIDTH_PX = 88;
+const MORE_WIDTH_PX = 48;
 
 /**
  * Returns the width of each tool. When the tools cannot all fit, the row ends in
  * the middle of one, which shows that it scrolls.
  */
 export function computeToolWidth(rowWidth, toolCount) {
-  const fittingCount = rowWidth / MIN_TOOL_WIDTH;
+  const fittingCount = rowWidth / MIN_TOOL_WIDTH_PX;
   return toolCount <= fittingCount
-    ? Math.min(MAX_TOOL_WIDTH, rowWidth / toolCount)
+    ? Math.min(MAX_TOOL_WIDTH_PX, rowWidth / toolCount)
     : rowWidth / (Math.round(fittingCount) - 0.5);
 }
 
@@ -65,7 +65,7 @@ export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
   // The window's width is right in the editor, so the first frame needs no layout.
   const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(windowWidth);
-  const rowWidth = Math.max(MIN_TOOL_WIDTH, width - MORE_WIDTH);
+  const rowWidth = Math.max(MIN_TOOL_WIDTH_PX, width - MORE_WIDTH_PX);
   const toolWidth = computeToolWidth(rowWidth, tools.length);
   const doesScroll = toolWidth * tools.length > rowWidth + 1;
   const spareWidth = width - toolWidth * tools.length;
@@ -93,7 +93,7 @@ export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
       </ScrollView>
       <ToolButton
         tool={{ label: 'More', icon: Ellipsis }}
-        width={Math.max(MORE_WIDTH, Math.min(MAX_TOOL_WIDTH, spareWidth))}
+        width={Math.max(MORE_WIDTH_PX, Math.min(MAX_TOOL_WIDTH_PX, spareWidth))}
         onPress={() => onPressMore?.()}
       />
     </View>

@@ -25,7 +25,7 @@ import { CENTERLINE_OFFSET_MM } from './wallCenterline';
 
 const MARGIN_PX = 28;
 const NO_OFFSET = { x: 0, y: 0 };
-const BADGE_FONT_SIZE = 11;
+const BADGE_FONT_SIZE_PX = 11;
 const BADGE_HALF_HEIGHT_PX = 15;
 const BADGE_CHARACTER_WIDTH_PX = 7;
 
@@ -47,7 +47,7 @@ function createBadge(mark, { units, size, viewport }) {
   return {
     point: convertToPlanPoint(point, viewport),
     text,
-    fontSize: BADGE_FONT_SIZE,
+    fontSize: BADGE_FONT_SIZE_PX,
     fontWeight: '700',
     color: colors.onAction,
     badgeColor: colors.action,

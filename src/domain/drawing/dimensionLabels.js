@@ -19,7 +19,7 @@ import { buildSegmentsPath } from './pathData';
 import { createShape } from './shapes';
 import { CENTERLINE_OFFSET_MM, listWallCenterlines } from './wallCenterline';
 
-const FONT_SIZE = 11;
+const FONT_SIZE_PX = 11;
 const OUTSIDE_OFFSET_PX = 15;
 const INSIDE_OFFSET_PX = -11;
 const BADGE_OFFSET_PX = 25;
@@ -51,7 +51,7 @@ function createDimensionLabel(segment, offsetPx, { scale, units }) {
     text: formatWallLength(segment, units),
     point: getPointBesideWall(segment, offsetPx / scale),
     angleRad: computeUprightAngle(segment.direction),
-    fontSize: FONT_SIZE,
+    fontSize: FONT_SIZE_PX,
     fontWeight: isMeasured ? '600' : '400',
     color: isMeasured ? planColors.labelSecondary : planColors.dimension,
   };

@@ -26,7 +26,7 @@ import {
 import { createShape } from './shapes';
 
 const MIN_TREAD_PX = 3;
-const NAME_FONT_SIZE = 11;
+const NAME_FONT_SIZE_PX = 11;
 const NAME_OFFSET_PX = 11;
 
 /** Returns the flights whose steps are large enough to draw and label. */
@@ -80,8 +80,8 @@ function placeName(stairs, { scale, labelSpace, isClearOfFloors }) {
   const normal = computeOutwardNormal(direction);
   const lengthPx = stairs.steps * stairs.treadMm * scale;
   const label = {
-    text: shortenText(stairs.name, NAME_FONT_SIZE, lengthPx),
-    fontSize: NAME_FONT_SIZE,
+    text: shortenText(stairs.name, NAME_FONT_SIZE_PX, lengthPx),
+    fontSize: NAME_FONT_SIZE_PX,
     fontWeight: '700',
     color: planColors.label,
     angleRad: computeUprightAngle(direction),
@@ -95,7 +95,7 @@ function placeName(stairs, { scale, labelSpace, isClearOfFloors }) {
     .filter(isClearOfFloors);
   const centeredLabel = {
     ...label,
-    fontSize: NAME_FONT_SIZE - 2,
+    fontSize: NAME_FONT_SIZE_PX - 2,
     point: getBoundsCenter(computeBounds([start, end])),
     badgeColor: colors.card,
   };

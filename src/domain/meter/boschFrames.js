@@ -7,7 +7,7 @@ const COMMAND_HEADER = 0xc0;
 const EVENT_COMMAND = 0x55;
 const HEARTBEAT_COMMAND = 0x11;
 const SUCCESS_STATUS = 0x00;
-const EVENT_PAYLOAD_LENGTH = 16;
+const EVENT_PAYLOAD_BYTES = 16;
 const EVENT_OFFSETS = { mode: 3, flags: 4, counter: 5, result: 7 };
 const LOW_BATTERY_FLAG = 0b100;
 const MODES = { laser: 0, singleDistance: 1, modeChanged: 60, failed: 63 };
@@ -59,10 +59,10 @@ export function classifyBoschFrame(bytes) {
   }
   if (bytes[0] !== COMMAND_HEADER) {
     const isEnableResponse =
-      bytes[0] === SUCCESS_STATUS && bytes[1] === EVENT_PAYLOAD_LENGTH;
+      bytes[0] === SUCCESS_STATUS && bytes[1] === EVENT_PAYLOAD_BYTES;
     return { kind: isEnableResponse ? 'eventsEnabled' : 'status' };
   }
-  if (bytes[1] === EVENT_COMMAND && bytes[2] === EVENT_PAYLOAD_LENGTH) {
+  if (bytes[1] === EVENT_COMMAND && bytes[2] === EVENT_PAYLOAD_BYTES) {
     return classifyEvent(bytes);
   }
   return { kind: bytes[1] === HEARTBEAT_COMMAND ? 'heartbeat' : 'status' };

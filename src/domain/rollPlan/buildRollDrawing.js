@@ -16,9 +16,9 @@ const HATCH_SPACING_PX = 7;
 const MIN_PATTERN_SPACING_PX = 5;
 const TEXT_PADDING_PX = 3;
 const LINE_HEIGHT_PX = 14;
-const NUMBER_FONT_SIZE = 13;
-const PIECE_FONT_SIZE = 11;
-const MIN_FONT_SIZE = 8;
+const NUMBER_FONT_SIZE_PX = 13;
+const PIECE_FONT_SIZE_PX = 11;
+const MIN_FONT_SIZE_PX = 8;
 
 const PIECE_STYLES = {
   plain: { fill: floorColors.carpet.fill, text: colors.headerEnd },
@@ -63,19 +63,19 @@ function listPieceTexts(piece, cut, { plan, units, scale }) {
   const name = getPieceOwnerName(piece, plan);
   const letters = piece.label.replace(/^\d+/, '');
   const label = [
-    { text: piece.label, fontSize: PIECE_FONT_SIZE, fontWeight: '700' },
-    { text: letters, fontSize: MIN_FONT_SIZE, fontWeight: '700' },
+    { text: piece.label, fontSize: PIECE_FONT_SIZE_PX, fontWeight: '700' },
+    { text: letters, fontSize: MIN_FONT_SIZE_PX, fontWeight: '700' },
   ].filter(fits);
   const details = [
     {
-      text: shortenText(name, PIECE_FONT_SIZE, widthPx),
-      fontSize: PIECE_FONT_SIZE,
+      text: shortenText(name, PIECE_FONT_SIZE_PX, widthPx),
+      fontSize: PIECE_FONT_SIZE_PX,
       fontWeight: isShared ? '500' : '700',
     },
     {
       // A lone piece shows the length to cut, which is in whole repeats.
       text: formatCutSize(isShared ? piece : cut, units),
-      fontSize: PIECE_FONT_SIZE - 1,
+      fontSize: PIECE_FONT_SIZE_PX - 1,
       fontWeight: '500',
     },
   ].filter(fits);
@@ -89,8 +89,8 @@ function listPieceTexts(piece, cut, { plan, units, scale }) {
 function buildNumberLabels(cut, startMm, scale) {
   const candidates = [
     { text: `${cut.number}${cut.isFirstCut ? ' ★' : ''}` },
-    { text: `${cut.number}`, fontSize: MIN_FONT_SIZE + 1 },
-  ].map(candidate => ({ fontSize: NUMBER_FONT_SIZE, ...candidate }));
+    { text: `${cut.number}`, fontSize: MIN_FONT_SIZE_PX + 1 },
+  ].map(candidate => ({ fontSize: NUMBER_FONT_SIZE_PX, ...candidate }));
   const label = candidates.find(
     ({ text, fontSize }) =>
       estimateTextWidth(text, fontSize) <= cut.lengthMm * scale,

@@ -14,16 +14,15 @@ import { listTiledSegments } from './buildWallTileMesh';
 import { parseColor } from './finishes';
 import { layOutText } from './strokeFont';
 
-// Screen sizes are in points.
-const TEXT_HEIGHT = 9;
-const TEXT_RADIUS = 0.8;
-const LABEL_RADIUS = 9.5;
-const LABEL_PADDING = 8;
-const LABEL_PITCH = 2 * LABEL_RADIUS + 2;
-const LABEL_OFFSET = 14;
-const LINE_RADIUS = 0.8;
-const HALO_RADIUS = 2;
-const TICK_HALF_LENGTH = 4;
+const TEXT_HEIGHT_PX = 9;
+const TEXT_RADIUS_PX = 0.8;
+const LABEL_RADIUS_PX = 9.5;
+const LABEL_PADDING_PX = 8;
+const LABEL_PITCH_PX = 2 * LABEL_RADIUS_PX + 2;
+const LABEL_OFFSET_PX = 14;
+const LINE_RADIUS_PX = 0.8;
+const HALO_RADIUS_PX = 2;
+const TICK_HALF_LENGTH_PX = 4;
 const MAX_LABEL_COUNT = 24;
 // A shorter wall is a worse place for a dimension.
 const AMPLE_WALL_LENGTH_MM = 1500;
@@ -61,7 +60,7 @@ export function listDimensionGroups(plan, levels, units) {
     ...band,
     text: layOutText(
       formatDetailLength(band.topMm - band.bottomMm, units),
-      TEXT_HEIGHT,
+      TEXT_HEIGHT_PX,
     ),
   });
   const groupsByKey = new Map();
@@ -108,20 +107,22 @@ function placeGroup({ bands, anchors }, pose, viewport) {
     return null;
   }
   const width =
-    Math.max(...bands.map(({ text }) => text.width)) + 2 * LABEL_PADDING;
+    Math.max(...bands.map(({ text }) => text.width)) + 2 * LABEL_PADDING_PX;
   const { minX, maxX } = computeBounds(ticks);
-  const isOnRight = maxX + LABEL_OFFSET + width <= viewport.width;
-  const left = isOnRight ? maxX + LABEL_OFFSET : minX - LABEL_OFFSET - width;
+  const isOnRight = maxX + LABEL_OFFSET_PX + width <= viewport.width;
+  const left = isOnRight
+    ? maxX + LABEL_OFFSET_PX
+    : minX - LABEL_OFFSET_PX - width;
   let previousY = Infinity;
   const labels = bands.map(({ text }, index) => {
     const leaderStart = computeMidpoint(ticks[index], ticks[index + 1]);
-    previousY = Math.min(leaderStart.y, previousY - LABEL_PITCH);
+    previousY = Math.min(leaderStart.y, previousY - LABEL_PITCH_PX);
     const leaderEnd = { x: isOnRight ? left : left + width, y: previousY };
     return { text, left, width, y: previousY, leaderStart, leaderEnd };
   });
   const corners = labels.flatMap(({ y }) => [
-    { x: left, y: y - LABEL_RADIUS },
-    { x: left + width, y: y + LABEL_RADIUS },
+    { x: left, y: y - LABEL_RADIUS_PX },
+    { x: left + width, y: y + LABEL_RADIUS_PX },
   ]);
   return { ticks, labels, bounds: computeBounds([...ticks, ...corners]) };
 }
@@ -133,9 +134,9 @@ function listGroupStrokes({ ticks, labels }) {
   const lines = [
     toSegment(ticks[0], ticks[ticks.length - 1]),
     ...ticks.map(({ x, y }) => [
-      x - TICK_HALF_LENGTH,
+      x - TICK_HALF_LENGTH_PX,
       y,
-      x + TICK_HALF_LENGTH,
+      x + TICK_HALF_LENGTH_PX,
       y,
     ]),
     ...labels.map(({ leaderStart, leaderEnd }) =>
@@ -143,9 +144,9 @@ function listGroupStrokes({ ticks, labels }) {
     ),
   ];
   const backgrounds = labels.map(({ left, width, y }) => [
-    left + LABEL_RADIUS,
+    left + LABEL_RADIUS_PX,
     y,
-    left + width - LABEL_RADIUS,
+    left + width - LABEL_RADIUS_PX,
     y,
   ]);
   const letters = labels.flatMap(({ text, left, width, y }) => {
@@ -158,10 +159,10 @@ function listGroupStrokes({ ticks, labels }) {
     ]);
   });
   return [
-    ...toStrokes(lines, HALO_RADIUS, CONTRAST_COLOR),
-    ...toStrokes(lines, LINE_RADIUS, ACCENT_COLOR),
-    ...toStrokes(backgrounds, LABEL_RADIUS, ACCENT_COLOR),
-    ...toStrokes(letters, TEXT_RADIUS, CONTRAST_COLOR),
+    ...toStrokes(lines, HALO_RADIUS_PX, CONTRAST_COLOR),
+    ...toStrokes(lines, LINE_RADIUS_PX, ACCENT_COLOR),
+    ...toStrokes(backgrounds, LABEL_RADIUS_PX, ACCENT_COLOR),
+    ...toStrokes(letters, TEXT_RADIUS_PX, CONTRAST_COLOR),
   ];
 }
 

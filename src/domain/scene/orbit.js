@@ -23,7 +23,7 @@ const FIT_MARGIN_MM = 300;
 const FIT_WIDTH_RATIO = 0.96;
 const MIN_FIT_HEIGHT_RATIO = 0.5;
 // The points that the buttons above the model and the caption below it take.
-const OVERLAY_HEIGHT = 80;
+const OVERLAY_HEIGHT_PX = 80;
 // Below this, a vertical drag would move the target without bound.
 const MIN_FORESHORTENING = 0.4;
 
@@ -44,7 +44,7 @@ function computeFitDistance({ size, viewport, initialOrbit }) {
   const { right, up, back } = computeAxes(initialOrbit);
   const verticalTangent =
     HALF_VIEW_TANGENT *
-    Math.max(MIN_FIT_HEIGHT_RATIO, 1 - OVERLAY_HEIGHT / viewport.height);
+    Math.max(MIN_FIT_HEIGHT_RATIO, 1 - OVERLAY_HEIGHT_PX / viewport.height);
   const horizontalTangent =
     (HALF_VIEW_TANGENT * FIT_WIDTH_RATIO * viewport.width) / viewport.height;
   const listEnds = lengthMm =>

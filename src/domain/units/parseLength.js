@@ -18,7 +18,7 @@ const MM_PER_UNIT = {
   mm: 1,
 };
 const SUBUNITS = { yd: ['ft', 'in'], ft: ['in'], m: ['cm', 'mm'], cm: ['mm'] };
-const BARE_METER_LIMIT = 50;
+const BARE_NUMBER_LIMIT_M = 50;
 const THOUSANDS = /^[1-9]\d{0,2}[., ]\d{3}$/;
 const FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
 const UNREADABLE = { errorCode: 'unreadable' };
@@ -49,7 +49,7 @@ function inferSoleUnit(numberText, { units, lengthKind }) {
     return 'mm';
   }
   const { value } = parseTermNumber({ numberText, unit: 'm' });
-  return value < BARE_METER_LIMIT ? 'm' : 'mm';
+  return value < BARE_NUMBER_LIMIT_M ? 'm' : 'mm';
 }
 
 /** Infers the unit of a bare number that follows another term: 12'6, 3m20. */

@@ -3,16 +3,16 @@ import { BONDS, getWallTileLayout } from '../scene/finishes';
 import { formatDetailLength, formatLength } from '../units/formatLength';
 import { computeStackHeight } from './wallElevation';
 
-const MARGIN_TOP = 30;
-const MARGIN_BOTTOM = 8;
-const MARGIN_LEFT = 6;
-const LABEL_COLUMN_WIDTH = 80;
-const LENGTH_LABEL_WIDTH = 120;
-const DIMENSION_OFFSET = 12;
-const TICK_HALF_LENGTH = 4;
-const LABEL_PITCH = 16;
-const MIN_WALL_HEIGHT = 96;
-const MIN_TILE_SIZE = 3;
+const MARGIN_TOP_PX = 30;
+const MARGIN_BOTTOM_PX = 8;
+const MARGIN_LEFT_PX = 6;
+const LABEL_COLUMN_WIDTH_PX = 80;
+const LENGTH_LABEL_WIDTH_PX = 120;
+const DIMENSION_OFFSET_PX = 12;
+const TICK_HALF_LENGTH_PX = 4;
+const LABEL_PITCH_PX = 16;
+const MIN_WALL_HEIGHT_PX = 96;
+const MIN_TILE_SIZE_PX = 3;
 
 const toLine = (x, y, endX, endY) =>
   `M${x.toFixed(1)} ${y.toFixed(1)}L${endX.toFixed(1)} ${endY.toFixed(1)}`;
@@ -20,7 +20,7 @@ const toLine = (x, y, endX, endY) =>
 function listGroutLines(frame, { lengthMm, widthMm, bond }, scale) {
   const tileLength = lengthMm * scale.x;
   const tileHeight = widthMm * scale.y;
-  if (Math.min(tileLength, tileHeight) < MIN_TILE_SIZE) {
+  if (Math.min(tileLength, tileHeight) < MIN_TILE_SIZE_PX) {
     return [];
   }
   const right = frame.x + frame.width;
@@ -44,8 +44,11 @@ function listGroutLines(frame, { lengthMm, widthMm, bond }, scale) {
 function spreadLabels(centersY, minY) {
   let previousY = Infinity;
   return centersY.map((centerY, index) => {
-    const highestY = minY + (centersY.length - 1 - index) * LABEL_PITCH;
-    previousY = Math.max(Math.min(centerY, previousY - LABEL_PITCH), highestY);
+    const highestY = minY + (centersY.length - 1 - index) * LABEL_PITCH_PX;
+    previousY = Math.max(
+      Math.min(centerY, previousY - LABEL_PITCH_PX),
+      highestY,
+    );
     return previousY;
   });
 }
@@ -56,22 +59,22 @@ export function buildElevationDrawing(
   { products, units, width, maxHeight },
 ) {
   const { lengthMm, heightMm, openings } = elevation;
-  const maxWallWidth = width - MARGIN_LEFT - LABEL_COLUMN_WIDTH;
+  const maxWallWidth = width - MARGIN_LEFT_PX - LABEL_COLUMN_WIDTH_PX;
   const fitScale = Math.min(
     maxWallWidth / lengthMm,
-    (maxHeight - MARGIN_TOP - MARGIN_BOTTOM) / heightMm,
+    (maxHeight - MARGIN_TOP_PX - MARGIN_BOTTOM_PX) / heightMm,
   );
   // A very long wall is drawn taller than to scale, so its bands stay legible.
   const scale = {
     x: fitScale,
-    y: Math.max(fitScale, MIN_WALL_HEIGHT / heightMm),
+    y: Math.max(fitScale, MIN_WALL_HEIGHT_PX / heightMm),
   };
   const wallWidth = lengthMm * scale.x;
   const left = Math.min(
     (width - wallWidth) / 2,
-    width - LABEL_COLUMN_WIDTH - wallWidth,
+    width - LABEL_COLUMN_WIDTH_PX - wallWidth,
   );
-  const floorY = MARGIN_TOP + heightMm * scale.y;
+  const floorY = MARGIN_TOP_PX + heightMm * scale.y;
   const toY = levelMm => floorY - levelMm * scale.y;
   const toFrame = ({ startMm = 0, endMm = lengthMm, bottomMm = 0, topMm }) => ({
     x: left + startMm * scale.x,
@@ -81,7 +84,7 @@ export function buildElevationDrawing(
   });
   const wall = toFrame({ topMm: heightMm });
   const right = left + wall.width;
-  const dimensionX = right + DIMENSION_OFFSET;
+  const dimensionX = right + DIMENSION_OFFSET_PX;
 
   const visibleBands = elevation.bands.filter(
     band => band.topMm > band.bottomMm,
@@ -102,12 +105,12 @@ export function buildElevationDrawing(
       : visibleBands;
   const labelsY = spreadLabels(
     spans.map(span => toY((span.bottomMm + span.topMm) / 2)),
-    MARGIN_TOP,
+    MARGIN_TOP_PX,
   );
-  const lengthY = MARGIN_TOP - DIMENSION_OFFSET + 2;
+  const lengthY = MARGIN_TOP_PX - DIMENSION_OFFSET_PX + 2;
 
   return {
-    height: floorY + MARGIN_BOTTOM,
+    height: floorY + MARGIN_BOTTOM_PX,
     wall,
     bands,
     openings: openings.map(opening => ({
@@ -121,22 +124,27 @@ export function buildElevationDrawing(
       .map(({ frame }) => toLine(left, frame.y, right, frame.y))
       .join(''),
     floorPath: toLine(
-      left - TICK_HALF_LENGTH,
+      left - TICK_HALF_LENGTH_PX,
       floorY,
-      right + TICK_HALF_LENGTH,
+      right + TICK_HALF_LENGTH_PX,
       floorY,
     ),
     dimensionPath: [
       toLine(left, lengthY, right, lengthY),
       ...[left, right].map(x =>
-        toLine(x, lengthY - TICK_HALF_LENGTH, x, lengthY + TICK_HALF_LENGTH),
+        toLine(
+          x,
+          lengthY - TICK_HALF_LENGTH_PX,
+          x,
+          lengthY + TICK_HALF_LENGTH_PX,
+        ),
       ),
-      toLine(dimensionX, floorY, dimensionX, MARGIN_TOP),
+      toLine(dimensionX, floorY, dimensionX, MARGIN_TOP_PX),
       ...[floorY, ...spans.map(span => toY(span.topMm))].map(y =>
         toLine(
-          dimensionX - TICK_HALF_LENGTH,
+          dimensionX - TICK_HALF_LENGTH_PX,
           y,
-          dimensionX + TICK_HALF_LENGTH,
+          dimensionX + TICK_HALF_LENGTH_PX,
           y,
         ),
       ),
@@ -145,17 +153,18 @@ export function buildElevationDrawing(
       {
         key: 'length',
         text: formatLength(lengthMm, units),
-        x: (left + right - LENGTH_LABEL_WIDTH) / 2,
-        y: lengthY - LABEL_PITCH * 0.7,
-        width: LENGTH_LABEL_WIDTH,
+        x: (left + right - LENGTH_LABEL_WIDTH_PX) / 2,
+        y: lengthY - LABEL_PITCH_PX * 0.7,
+        width: LENGTH_LABEL_WIDTH_PX,
         textAlign: 'center',
       },
       ...spans.map((span, index) => ({
         key: span.id ?? 'untiled',
         text: formatDetailLength(span.topMm - span.bottomMm, units),
-        x: dimensionX + 2 * TICK_HALF_LENGTH,
+        x: dimensionX + 2 * TICK_HALF_LENGTH_PX,
         y: labelsY[index],
-        width: LABEL_COLUMN_WIDTH - DIMENSION_OFFSET - 2 * TICK_HALF_LENGTH,
+        width:
+          LABEL_COLUMN_WIDTH_PX - DIMENSION_OFFSET_PX - 2 * TICK_HALF_LENGTH_PX,
         textAlign: 'left',
         isBand: Boolean(span.id),
       })),

@@ -15,7 +15,7 @@ import { useUnits } from '../../hooks/useUnits';
 import { sumBy } from '../../utils/sumBy';
 
 const COLLAPSED_TARGET_COUNT = 9;
-const MARK_SIZE = 20;
+const MARK_SIZE_PX = 20;
 
 function TargetChip({ name, product, isSelected, onPress }) {
   return (
@@ -27,9 +27,9 @@ function TargetChip({ name, product, isSelected, onPress }) {
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
       {isSelected ? (
-        <Check size={MARK_SIZE} color={colors.actionText} />
+        <Check size={MARK_SIZE_PX} color={colors.actionText} />
       ) : (
-        <ProductSwatch product={product} size={MARK_SIZE} />
+        <ProductSwatch product={product} size={MARK_SIZE_PX} />
       )}
       <AppText
         variant="control"

@@ -13,7 +13,7 @@ import { getPieceOwnerId } from '../../domain/rollPlan/cuts';
 import { useUnits } from '../../hooks/useUnits';
 import { getFirstCutActionLabel } from './useFirstCut';
 
-const MAX_DIAGRAM_HEIGHT = 240;
+const MAX_DIAGRAM_HEIGHT_PX = 240;
 
 /** Shows how the pieces lie in a shared cut, as large as the row allows. */
 function CutDiagram({ plan, rollPlan, cut }) {
@@ -21,7 +21,7 @@ function CutDiagram({ plan, rollPlan, cut }) {
   const [width, setWidth] = useState(0);
   const scale = Math.min(
     width / cut.lengthMm,
-    MAX_DIAGRAM_HEIGHT / rollPlan.rollWidthMm,
+    MAX_DIAGRAM_HEIGHT_PX / rollPlan.rollWidthMm,
   );
   return (
     <View

@@ -16,7 +16,7 @@ import { formatRollLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
 import { useRollZoom } from './useRollZoom';
 
-const ROLL_GAP = 20;
+const ROLL_GAP_PX = 20;
 
 const CutPicture = memo(function CutPicture({
   rollPlan,
@@ -43,7 +43,7 @@ function layOutCuts(cuts, scale) {
     .sort((a, b) => a.rollNumber - b.rollNumber)
     .map((cut, index, sortedCuts) => {
       const isRollStart = cut.rollNumber > sortedCuts[index - 1]?.rollNumber;
-      const length = cut.lengthMm * scale + (isRollStart ? ROLL_GAP : 0);
+      const length = cut.lengthMm * scale + (isRollStart ? ROLL_GAP_PX : 0);
       offset += length;
       return { cut, isRollStart, index, length, offset: offset - length };
     });
@@ -153,7 +153,7 @@ export default function RollDiagram({
 }
 
 const styles = StyleSheet.create({
-  rollStart: { marginLeft: ROLL_GAP },
+  rollStart: { marginLeft: ROLL_GAP_PX },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,7 +8,7 @@ import { formatCount } from '../../utils/formatCount';
 import { getTool, getToolState } from './tools/registry';
 
 // A narrower header has no space for a third button; More has the project menu.
-const MIN_WIDTH_FOR_MENU = 375;
+const MIN_WIDTH_FOR_MENU_PX = 375;
 
 function describeScreen({ project, plan, selection, units }) {
   if (selection?.kind === 'wall') {
@@ -35,7 +35,7 @@ export default function EditorHeader({ editor }) {
   const grid = getToolState(getTool('grid'), editor);
   const projectMenu = getTool('projectMenu');
   const hasMenu =
-    width >= MIN_WIDTH_FOR_MENU && editor.selection?.kind !== 'wall';
+    width >= MIN_WIDTH_FOR_MENU_PX && editor.selection?.kind !== 'wall';
   const isPanelOpen =
     editor.mode !== 'select' || editor.selection?.kind === 'wall';
   return (

@@ -17,7 +17,7 @@ const CHOICES = [
   { toolId: 'wallByWall', hint: 'Measure as you go' },
 ];
 // Leaves the controls at the top of the canvas uncovered.
-const TOP_INSET = 56;
+const TOP_INSET_PX = 56;
 // On a shorter phone, icon tiles would push the second row out of view.
 const MIN_HEIGHT_FOR_TILES_PX = 640;
 
@@ -76,7 +76,7 @@ export default function EmptyLevel({ editor, bottomInset }) {
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', top: TOP_INSET, left: 0, right: 0 },
+  area: { position: 'absolute', top: TOP_INSET_PX, left: 0, right: 0 },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -18,7 +18,7 @@ import {
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { formatCount } from '../../utils/formatCount';
 
-const CONTROL_HEIGHT = 46;
+const CONTROL_HEIGHT_PX = 46;
 
 const Spinner = ({ color }) => <ActivityIndicator color={color} />;
 
@@ -139,10 +139,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.card,
   },
-  input: { ...typography.body, flex: 1, minHeight: CONTROL_HEIGHT },
+  input: { ...typography.body, flex: 1, minHeight: CONTROL_HEIGHT_PX },
   filter: {
-    width: CONTROL_HEIGHT,
-    height: CONTROL_HEIGHT,
+    width: CONTROL_HEIGHT_PX,
+    height: CONTROL_HEIGHT_PX,
     borderRadius: radii.field,
   },
   badge: {

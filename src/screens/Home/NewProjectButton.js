@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Touchable from '../../components/Touchable';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 
-export const NEW_PROJECT_BUTTON_SIZE = 60;
+export const NEW_PROJECT_BUTTON_SIZE_PX = 60;
 
 export default function NewProjectButton({ onPress }) {
   const insets = useSafeAreaInsets();
@@ -28,8 +28,8 @@ export default function NewProjectButton({ onPress }) {
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
-    width: NEW_PROJECT_BUTTON_SIZE,
-    height: NEW_PROJECT_BUTTON_SIZE,
+    width: NEW_PROJECT_BUTTON_SIZE_PX,
+    height: NEW_PROJECT_BUTTON_SIZE_PX,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants/theme';
-import { NEW_PROJECT_BUTTON_SIZE } from './NewProjectButton';
+import { NEW_PROJECT_BUTTON_SIZE_PX } from './NewProjectButton';
 import ProjectCard from './ProjectCard';
 
 export default function ProjectList({
@@ -35,7 +35,8 @@ export default function ProjectList({
       contentContainerStyle={[
         styles.content,
         {
-          paddingBottom: insets.bottom + NEW_PROJECT_BUTTON_SIZE + spacing.xxl,
+          paddingBottom:
+            insets.bottom + NEW_PROJECT_BUTTON_SIZE_PX + spacing.xxl,
         },
       ]}
     />

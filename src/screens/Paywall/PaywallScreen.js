@@ -18,10 +18,10 @@ import ProBenefits from './ProBenefits';
 import { useContinueWhenPro } from './useContinueWhenPro';
 import { usePlans } from './usePlans';
 
-const MIN_TALL_WINDOW_HEIGHT = 780;
+const MIN_TALL_WINDOW_HEIGHT_PX = 780;
 
 export default function PaywallScreen({ navigation, route }) {
-  const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT_PX;
   const entitlement = useEntitlement();
   const isAlreadyPro = useContinueWhenPro();
   const { status, plans, retry } = usePlans();

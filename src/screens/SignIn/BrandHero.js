@@ -5,12 +5,13 @@ import Logo from '../../components/Logo';
 import { colors, sizes, spacing } from '../../constants/theme';
 import PlanIllustration from './PlanIllustration';
 
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 740;
+const MIN_ILLUSTRATED_WINDOW_HEIGHT_PX = 740;
 
 /** `isCompact` leaves only the name, to make room for the keyboard. */
 export default function BrandHero({ isCompact }) {
   const { height } = useWindowDimensions();
-  const hasIllustration = !isCompact && height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const hasIllustration =
+    !isCompact && height >= MIN_ILLUSTRATED_WINDOW_HEIGHT_PX;
 
   return (
     <HeaderGradient>

@@ -10,9 +10,9 @@ import DrawingLabel from './DrawingLabel';
 // A few large steps show tread, riser and nosing; the top view shows them all.
 const MAX_DRAWN_STEP_COUNT = 5;
 const MAX_SCALE = 0.14;
-const LABEL_MARGIN = 84;
-const LABEL_GAP = 7;
-const LINE_HEIGHT = 15;
+const LABEL_MARGIN_PX = 84;
+const LABEL_GAP_PX = 7;
+const LINE_HEIGHT_PX = 15;
 
 /** Draws the profile of the steps to scale, standing on the foot of `frame`. */
 export default function StairsSideView({ stairs, units, frame }) {
@@ -20,7 +20,7 @@ export default function StairsSideView({ stairs, units, frame }) {
   const stepCount = Math.min(steps, MAX_DRAWN_STEP_COUNT);
   const runMm = (stepCount + (stairs.kind === 'landing' ? 1 : 0)) * treadMm;
   const scale = Math.min(
-    (frame.width - LABEL_MARGIN) / (runMm + nosingMm),
+    (frame.width - LABEL_MARGIN_PX) / (runMm + nosingMm),
     frame.height / (stepCount * riserMm),
     MAX_SCALE,
   );
@@ -33,16 +33,17 @@ export default function StairsSideView({ stairs, units, frame }) {
   const stepPath = `v${-riser}h${-nosing}h${nosing + tread}`;
   const profile = `M${left} ${bottom}${stepPath.repeat(stepCount)}H${right}`;
 
-  const getLabelX = stepIndex => left + stepIndex * tread - nosing - LABEL_GAP;
+  const getLabelX = stepIndex =>
+    left + stepIndex * tread - nosing - LABEL_GAP_PX;
   const treadIndex = Math.floor(stepCount / 2);
   const riserY = bottom - riser / 2 + 4;
   const treadY = Math.min(
-    bottom - treadIndex * riser - LABEL_GAP,
-    riserY - LINE_HEIGHT,
+    bottom - treadIndex * riser - LABEL_GAP_PX,
+    riserY - LINE_HEIGHT_PX,
   );
   const nosingY = Math.min(
     bottom - stepCount * riser + 4,
-    treadY - LINE_HEIGHT,
+    treadY - LINE_HEIGHT_PX,
   );
   const labels = [
     { name: 'Riser', lengthMm: riserMm, x: getLabelX(0), y: riserY },

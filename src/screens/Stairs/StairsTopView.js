@@ -10,7 +10,7 @@ import { formatDetailLength } from '../../domain/units/formatLength';
 import DrawingLabel from './DrawingLabel';
 
 const MAX_SCALE = 0.06;
-const OPEN_SIDE_GAP = 4;
+const OPEN_SIDE_GAP_PX = 4;
 
 /** Draws the flight from above, with winders shaded and open sides dashed. */
 export default function StairsTopView({ stairs, units, frame }) {
@@ -28,10 +28,10 @@ export default function StairsTopView({ stairs, units, frame }) {
   const toLinePath = ({ start, end }) =>
     `M${toCoordinates(start)}L${toCoordinates(end)}`;
   const outline = `M${footprint.map(toCoordinates).join('L')}Z`;
-  const openSideXs = [left - OPEN_SIDE_GAP, left + width + OPEN_SIDE_GAP].slice(
-    0,
-    stairs.openSideCount,
-  );
+  const openSideXs = [
+    left - OPEN_SIDE_GAP_PX,
+    left + width + OPEN_SIDE_GAP_PX,
+  ].slice(0, stairs.openSideCount);
 
   return (
     <G>

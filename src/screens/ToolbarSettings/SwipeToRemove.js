@@ -12,9 +12,9 @@ import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import { colors, spacing } from '../../constants/theme';
 
-const ACTION_WIDTH = 112;
+const ACTION_WIDTH_PX = 112;
 const FULL_SWIPE_RATIO = 0.45;
-const ACTIVATION_DISTANCE = 12;
+const ACTIVATION_DISTANCE_PX = 12;
 const ANIMATION = { duration: 160 };
 
 /** A full swipe left calls `onRemove`; a partial one reveals a Remove button. */
@@ -25,8 +25,8 @@ export default function SwipeToRemove({ label, onRemove, children }) {
   const offsetX = useSharedValue(0);
 
   const swipe = Gesture.Pan()
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .activeOffsetX([-ACTIVATION_DISTANCE_PX, ACTIVATION_DISTANCE_PX])
+    .failOffsetY([-ACTIVATION_DISTANCE_PX, ACTIVATION_DISTANCE_PX])
     .onStart(() => {
       startX.value = offsetX.value;
     })
@@ -41,8 +41,11 @@ export default function SwipeToRemove({ label, onRemove, children }) {
         );
         return;
       }
-      const shouldReveal = distance > ACTION_WIDTH / 2;
-      offsetX.value = withTiming(shouldReveal ? -ACTION_WIDTH : 0, ANIMATION);
+      const shouldReveal = distance > ACTION_WIDTH_PX / 2;
+      offsetX.value = withTiming(
+        shouldReveal ? -ACTION_WIDTH_PX : 0,
+        ANIMATION,
+      );
       scheduleOnRN(setIsRevealed, shouldReveal);
     });
 
@@ -90,7 +93,7 @@ const styles = StyleSheet.create({
   },
   action: {
     flex: 1,
-    width: ACTION_WIDTH,
+    width: ACTION_WIDTH_PX,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

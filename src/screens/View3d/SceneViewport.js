@@ -10,16 +10,16 @@ import { useOrbitGesture } from './useOrbitGesture';
 
 // A smaller model is rebuilt so fast that an indicator would only flicker.
 const MIN_SLOW_ROOM_COUNT = 30;
-const TURN_STEP_POINTS = 100;
+const TURN_STEP_PX = 100;
 const ZOOM_STEP = 1.5;
 const ORBIT_ACTIONS = {
   turnLeft: {
     label: 'Turn left',
-    apply: orbit => rotateOrbit(orbit, { x: -TURN_STEP_POINTS, y: 0 }),
+    apply: orbit => rotateOrbit(orbit, { x: -TURN_STEP_PX, y: 0 }),
   },
   turnRight: {
     label: 'Turn right',
-    apply: orbit => rotateOrbit(orbit, { x: TURN_STEP_POINTS, y: 0 }),
+    apply: orbit => rotateOrbit(orbit, { x: TURN_STEP_PX, y: 0 }),
   },
   zoomIn: {
     label: 'Zoom in',

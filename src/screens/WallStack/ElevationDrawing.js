@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import { colors, planColors, sceneColors } from '../../constants/theme';
 import { buildElevationDrawing } from '../../domain/wallStack/buildElevationDrawing';
 
-const LABEL_HEIGHT = 18;
+const LABEL_HEIGHT_PX = 18;
 
 /** The wall as seen from inside its room. A tap on a band calls `onPressBand`. */
 export default function ElevationDrawing({
@@ -83,7 +83,7 @@ export default function ElevationDrawing({
                   styles.label,
                   {
                     left: x,
-                    top: y - LABEL_HEIGHT / 2,
+                    top: y - LABEL_HEIGHT_PX / 2,
                     width: labelWidth,
                     textAlign,
                   },
@@ -119,7 +119,7 @@ export default function ElevationDrawing({
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', lineHeight: LABEL_HEIGHT },
+  label: { position: 'absolute', lineHeight: LABEL_HEIGHT_PX },
   bandTarget: { position: 'absolute' },
   pressedBand: { backgroundColor: colors.selection, opacity: 0.3 },
 });

@@ -9,16 +9,16 @@ import {
 } from '../../../constants/theme';
 import { convertToScreenPoint } from '../../../domain/drawing/viewport';
 
-const DIAMETER = 104;
+const DIAMETER_PX = 104;
 const MAGNIFICATION = 1.6;
-const FINGER_CLEARANCE = 72;
+const FINGER_CLEARANCE_PX = 72;
 
 function computePosition(finger, canvasWidth) {
-  if (finger.y >= DIAMETER + FINGER_CLEARANCE) {
-    return { top: spacing.sm, left: (canvasWidth - DIAMETER) / 2 };
+  if (finger.y >= DIAMETER_PX + FINGER_CLEARANCE_PX) {
+    return { top: spacing.sm, left: (canvasWidth - DIAMETER_PX) / 2 };
   }
   const farSide = finger.x < canvasWidth / 2 ? 'right' : 'left';
-  return { top: finger.y + FINGER_CLEARANCE, [farSide]: spacing.lg };
+  return { top: finger.y + FINGER_CLEARANCE_PX, [farSide]: spacing.lg };
 }
 
 /**
@@ -35,12 +35,12 @@ export default function Loupe({ drawing, point, viewport, canvasWidth }) {
         <PlanDrawing
           drawing={{ shapes: drawing.shapes, labels: [] }}
           viewport={{
-            x: DIAMETER / 2 - point.x * scale,
-            y: DIAMETER / 2 - point.y * scale,
+            x: DIAMETER_PX / 2 - point.x * scale,
+            y: DIAMETER_PX / 2 - point.y * scale,
             scale,
           }}
-          width={DIAMETER}
-          height={DIAMETER}
+          width={DIAMETER_PX}
+          height={DIAMETER_PX}
         />
       </View>
     </View>

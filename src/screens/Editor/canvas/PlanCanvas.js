@@ -15,7 +15,7 @@ import { useCanvasGesture } from './useCanvasGesture';
 import { useCanvasTouches } from './useCanvasTouches';
 
 // Android keeps a bitmap of the whole SVG, which limits this margin.
-const OVERSCAN = 140;
+const OVERSCAN_PX = 140;
 const MAGNIFIED_KINDS = ['corner', 'wall'];
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'List the rooms' }];
 
@@ -34,10 +34,10 @@ export default function PlanCanvas({ editor, viewportState, size }) {
     () =>
       convertToPlanBounds(
         {
-          minX: -OVERSCAN,
-          minY: -OVERSCAN,
-          maxX: size.width + OVERSCAN,
-          maxY: size.height + OVERSCAN,
+          minX: -OVERSCAN_PX,
+          minY: -OVERSCAN_PX,
+          maxX: size.width + OVERSCAN_PX,
+          maxY: size.height + OVERSCAN_PX,
         },
         viewport,
       ),
@@ -77,7 +77,7 @@ export default function PlanCanvas({ editor, viewportState, size }) {
           viewport={viewport}
           liveViewport={liveViewport}
           size={size}
-          margin={OVERSCAN}
+          margin={OVERSCAN_PX}
         />
         {preview?.errorCode && (
           <Chip label={preview.message} tone="red" style={styles.refusal} />

@@ -16,11 +16,11 @@ import {
 import { computeBounds } from '../../../domain/geometry/bounds';
 import { chooseViewport } from '../../../domain/editing/chooseViewport';
 
-const CONTROLS_HEIGHT = 52;
+const CONTROLS_HEIGHT_PX = 52;
 // Space around the plan for its dimensions, a wall's badge or an outline's handles.
 const MARGINS = { plan: PLAN_MARGIN_PX, wall: 43, outline: 28 };
 // On a shorter canvas the room being entered passes between the controls.
-const MIN_CLEAR_HEIGHT = 260;
+const MIN_CLEAR_HEIGHT_PX = 260;
 const MAX_OUTLINE_SCALE = 0.06;
 // Sketching starts with the plan in this share of the screen and the rest free.
 const SKETCH_PLAN_RATIO = 0.6;
@@ -36,11 +36,11 @@ function getSubject({ mode, selection }) {
 function computeScreenBounds({ width, height }, bottomInset, subject) {
   const bottom = height - bottomInset;
   const margin = MARGINS[subject];
-  const isBetweenControls = bottom < MIN_CLEAR_HEIGHT && subject !== 'plan';
-  const sideMargin = isBetweenControls ? CONTROLS_HEIGHT + margin : margin;
+  const isBetweenControls = bottom < MIN_CLEAR_HEIGHT_PX && subject !== 'plan';
+  const sideMargin = isBetweenControls ? CONTROLS_HEIGHT_PX + margin : margin;
   return {
     minX: sideMargin,
-    minY: isBetweenControls ? margin : CONTROLS_HEIGHT + margin,
+    minY: isBetweenControls ? margin : CONTROLS_HEIGHT_PX + margin,
     maxX: width - sideMargin,
     maxY: bottom - margin,
   };

@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MAX_SCALE, MIN_SCALE } from '../../../domain/drawing/viewport';
 
-const TOUCH_SLOP = 8;
+const TOUCH_SLOP_PX = 8;
 const MAX_TAP_DURATION_MS = 1500;
 
 function zoomAboutPoint({ x, y, scale }, focalX, focalY, scaleChange) {
@@ -54,7 +54,7 @@ export function useCanvasGesture(liveViewport, handlers) {
 
     const pan = Gesture.Pan()
       .withTestId('canvas-pan')
-      .minDistance(TOUCH_SLOP)
+      .minDistance(TOUCH_SLOP_PX)
       .averageTouches(true)
       .onBegin(({ x, y }) => {
         isOnDragTarget.set(false);
@@ -99,7 +99,7 @@ export function useCanvasGesture(liveViewport, handlers) {
 
     const tap = Gesture.Tap()
       .withTestId('canvas-tap')
-      .maxDistance(TOUCH_SLOP)
+      .maxDistance(TOUCH_SLOP_PX)
       .maxDuration(MAX_TAP_DURATION_MS)
       .onEnd(({ x, y }, didSucceed) => {
         if (didSucceed) {

@@ -6,8 +6,8 @@ import { subtractVectors } from '../../../domain/geometry/vector';
 import { hitTestPlan } from '../../../domain/plan/hitTestPlan';
 import { dragTarget, findDragTarget } from '../../../domain/editing/dragEdits';
 
-const TAP_RADIUS = sizes.touchTarget / 2;
-const SNAP_RADIUS = 12;
+const TAP_RADIUS_PX = sizes.touchTarget / 2;
+const SNAP_RADIUS_PX = 12;
 
 /**
  * Turns the canvas's touches into selections, corners and drags. Returns the
@@ -24,7 +24,7 @@ export function useCanvasTouches(editor) {
     hitTestPlan(plan, {
       levelId,
       point,
-      toleranceMm: TAP_RADIUS / scale + CENTERLINE_OFFSET_MM,
+      toleranceMm: TAP_RADIUS_PX / scale + CENTERLINE_OFFSET_MM,
       selectedRoomId: selection?.roomId,
     });
 
@@ -33,7 +33,7 @@ export function useCanvasTouches(editor) {
       const { scale } = viewport;
       const point = convertToPlanPoint(screenPoint, viewport);
       if (mode === 'draw') {
-        editor.sketch.addCorner({ point, toleranceMm: TAP_RADIUS / scale });
+        editor.sketch.addCorner({ point, toleranceMm: TAP_RADIUS_PX / scale });
       } else if (mode === 'select') {
         editor.select(hitTest(point, scale));
       }
@@ -56,7 +56,7 @@ export function useCanvasTouches(editor) {
         args: {
           target,
           offset: subtractVectors(point, startPoint),
-          toleranceMm: SNAP_RADIUS / viewport.scale,
+          toleranceMm: SNAP_RADIUS_PX / viewport.scale,
           gridMm,
         },
       };

@@ -5,7 +5,7 @@ import Touchable from '../../../components/Touchable';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { USUAL_WASTE_PCT } from '../../../domain/plan/roomLayout';
 
-const SWATCH_SIZE = 32;
+const SWATCH_SIZE_PX = 32;
 const PATTERNS = [
   {
     pattern: 'straight',
@@ -46,7 +46,7 @@ export default function PatternPicker({ value, onChange }) {
             style={[styles.option, isSelected && styles.selected]}
           >
             <View style={[styles.swatch, { borderColor: color }]}>
-              <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
+              <Svg width={SWATCH_SIZE_PX} height={SWATCH_SIZE_PX}>
                 <Path d={path} stroke={color} strokeWidth={1.25} fill="none" />
               </Svg>
             </View>
