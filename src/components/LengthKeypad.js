@@ -1,8 +1,9 @@
 import Delete from 'lucide-react-native/icons/delete';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing, tones } from '../constants/theme';
 import { useServices } from '../hooks/useServices';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { useUnits } from '../hooks/useUnits';
 import AppText from './AppText';
 import {
@@ -65,36 +66,31 @@ function Key({
   );
 }
 
-/** The app's keypad for lengths. It edits the text `value` in the account's units. */
-export default function LengthKeypad({
-  value,
-  onChangeText,
-  submitLabel = 'Next',
-  onSubmit,
-}) {
+/** `onEditText` receives a function from the current text to the next. */
+const KeyGrid = memo(function KeyGrid({ submitLabel, onEditText, onSubmit }) {
   const units = useUnits();
   const { haptics } = useServices();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const [areFractionsShown, setAreFractionsShown] = useState(false);
 
-  function changeText(text) {
+  function editText(edit) {
     haptics.playSelection();
     setAreFractionsShown(false);
-    onChangeText(text);
+    onEditText(edit);
   }
 
   const toDigitKey = digit => ({
     label: digit,
-    onPress: () => changeText(appendDigit(value, digit)),
+    onPress: () => editText(text => appendDigit(text, digit)),
   });
   const toFractionKey = fraction => ({
     label: fraction,
-    onPress: () => changeText(appendFraction(value, fraction)),
+    onPress: () => editText(text => appendFraction(text, fraction)),
   });
   const toUnitKey = (label, unit = label) => ({
     label,
     kind: 'unit',
-    onPress: () => changeText(appendUnit(value, unit)),
+    onPress: () => editText(text => appendUnit(text, unit)),
   });
   const fractionsKey = {
     label: areFractionsShown ? '123' : '½ ¼',
@@ -117,8 +113,8 @@ export default function LengthKeypad({
       {
         label: 'Backspace',
         icon: Delete,
-        onPress: () => changeText(removeLastKey(value)),
-        onLongPress: () => changeText(''),
+        onPress: () => editText(removeLastKey),
+        onLongPress: () => editText(() => ''),
       },
       { label: submitLabel, kind: 'submit', onPress: () => onSubmit() },
     ],
@@ -139,6 +135,25 @@ export default function LengthKeypad({
         </View>
       ))}
     </View>
+  );
+});
+
+/** The app's keypad for lengths. It edits the text `value` in the account's units. */
+export default function LengthKeypad({
+  value,
+  onChangeText,
+  submitLabel = 'Next',
+  onSubmit,
+}) {
+  // Stable handlers keep the keys from rendering on each press.
+  const editText = useStableCallback(edit => onChangeText(edit(value)));
+  const submit = useStableCallback(onSubmit);
+  return (
+    <KeyGrid
+      submitLabel={submitLabel}
+      onEditText={editText}
+      onSubmit={submit}
+    />
   );
 }
 

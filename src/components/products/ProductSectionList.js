@@ -4,7 +4,7 @@ import CardListItem from '../CardListItem';
 import SectionTitle from '../SectionTitle';
 
 // A section's header and footer each count as a cell.
-const INITIAL_CELL_COUNT = 20;
+const INITIAL_CELL_COUNT = 14;
 
 /** The body of a screen that lists products in titled cards. */
 export default function ProductSectionList({ renderProduct, ...listProps }) {

@@ -4,21 +4,24 @@ const MAX_AMOUNT_MINOR = 1e11;
 const THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 // Includes Arabic-Indic digits, their decimal separator and direction marks.
 const DIGITS_AND_SEPARATORS = /[\d\s.,\u0660-\u066b\u06f0-\u06f9\u200e\u200f]/g;
-const formattersByCurrency = new Map();
+const formatsByCurrency = new Map();
 
-function getFormatter(currency) {
-  if (!formattersByCurrency.has(currency)) {
-    formattersByCurrency.set(
+/** Creating a formatter and resolving its options both call into the platform. */
+function getFormat(currency) {
+  if (!formatsByCurrency.has(currency)) {
+    const formatter = new Intl.NumberFormat(undefined, {
+      style: 'currency',
       currency,
-      new Intl.NumberFormat(undefined, { style: 'currency', currency }),
-    );
+    });
+    const decimalCount = formatter.resolvedOptions().maximumFractionDigits ?? 2;
+    formatsByCurrency.set(currency, { formatter, decimalCount });
   }
-  return formattersByCurrency.get(currency);
+  return formatsByCurrency.get(currency);
 }
 
 /** Returns the digits of the currency's minor unit: 0 (JPY), 2 or 3 (KWD). */
 export function getCurrencyDecimalCount(currency) {
-  return getFormatter(currency).resolvedOptions().maximumFractionDigits ?? 2;
+  return getFormat(currency).decimalCount;
 }
 
 function toMajorUnits(amountMinor, currency) {
@@ -27,7 +30,9 @@ function toMajorUnits(amountMinor, currency) {
 
 /** Formats integer minor units in the device's locale: `$1,234.50`. */
 export function formatMoney(amountMinor, currency) {
-  return getFormatter(currency).format(toMajorUnits(amountMinor, currency));
+  return getFormat(currency).formatter.format(
+    toMajorUnits(amountMinor, currency),
+  );
 }
 
 export function getCurrencySymbol(currency) {

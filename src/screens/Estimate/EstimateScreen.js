@@ -1,6 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import BelowTheFold from '../../components/BelowTheFold';
 import Button from '../../components/Button';
@@ -35,6 +35,8 @@ export default function EstimateScreen({ navigation, route: { params } }) {
   const estimate = useEstimate(projectId, { shouldCompareMethods: true });
   const runWithAccess = useProGate();
   const [view, setView] = useState('product');
+  // The control answers first, and the rows follow.
+  const listedView = useDeferredValue(view);
   const openRoute = name =>
     navigation.navigate(name, { projectId }, { pop: true });
 
@@ -61,7 +63,7 @@ export default function EstimateScreen({ navigation, route: { params } }) {
     );
   }
 
-  const isByProduct = view === 'product';
+  const isByProduct = listedView === 'product';
   const rows = isByProduct ? estimate.orders : estimate.locations;
 
   return (

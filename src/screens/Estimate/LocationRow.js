@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import ProductSwatch from '../../components/products/ProductSwatch';
 import { describeUsage } from '../../domain/estimate/explainEstimate';
 import { formatUsageQuantity } from '../../domain/estimate/formatEstimate';
@@ -8,7 +8,7 @@ import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
 import AmountRow from './AmountRow';
 import LocationSheet from './LocationSheet';
 
-export default function LocationRow({ project, location }) {
+function LocationRow({ project, location }) {
   const units = useUnits();
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = () => setIsOpen(true);
@@ -45,3 +45,5 @@ export default function LocationRow({ project, location }) {
     </>
   );
 }
+
+export default memo(LocationRow);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import ProductSwatch from '../../components/products/ProductSwatch';
 import { describeUsage } from '../../domain/estimate/explainEstimate';
 import {
@@ -11,7 +11,7 @@ import AmountRow from './AmountRow';
 import { describeCharges } from './describeCharges';
 import OrderSheet from './OrderSheet';
 
-export default function OrderRow({ project, order, totals }) {
+function OrderRow({ project, order, totals }) {
   const units = useUnits();
   const [isOpen, setIsOpen] = useState(false);
   const { product, netAreaMm2, wastePct, isOptimizing, charges } = order;
@@ -41,3 +41,5 @@ export default function OrderRow({ project, order, totals }) {
     </>
   );
 }
+
+export default memo(OrderRow);

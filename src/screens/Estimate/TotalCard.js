@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -34,7 +34,7 @@ function describeTotal(estimate, units) {
   };
 }
 
-export default function TotalCard({ project: { plan }, estimate }) {
+function TotalCard({ project: { plan }, estimate }) {
   const units = useUnits();
   const isNarrow = useIsNarrowLayout();
   const thumbnail = useMemo(() => buildThumbnail(plan), [plan]);
@@ -73,6 +73,8 @@ export default function TotalCard({ project: { plan }, estimate }) {
     </Card>
   );
 }
+
+export default memo(TotalCard);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
