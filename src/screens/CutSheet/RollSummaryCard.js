@@ -11,6 +11,7 @@ import { formatRollLength } from '../../domain/units/formatLength';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useUnits } from '../../hooks/useUnits';
 import { formatCount } from '../../utils/formatCount';
+import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
 import OversizeCutBanner from './OversizeCutBanner';
 import SavingStatus from './SavingStatus';
 
@@ -56,7 +57,7 @@ export default function RollSummaryCard({ sheet, children }) {
         {patternAllowanceMm >= 1 && (
           <AppText variant="caption" color={colors.textSecondary}>
             Matching the pattern adds{' '}
-            {formatRollLength(patternAllowanceMm, units)}
+            {keepPhrasesTogether(formatRollLength(patternAllowanceMm, units))}
           </AppText>
         )}
       </View>
