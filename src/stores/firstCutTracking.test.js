@@ -14,8 +14,12 @@ const setSeam = seam => plan =>
   setRoomRollOptions(plan, { roomId, changes: { seam } });
 const resetSeam = setSeam(null);
 const setDepth = depthMm => plan => {
+  const [room] = plan.rooms;
   const vertices = createRectanglePoints(10000, depthMm);
-  return { plan: { ...plan, rooms: [{ ...plan.rooms[0], vertices }] } };
+  const walls = room.walls.map((wall, index) =>
+    index % 2 === 1 ? { ...wall, lengthMm: depthMm } : wall,
+  );
+  return { plan: { ...plan, rooms: [{ ...room, vertices, walls }] } };
 };
 
 /** Opens a 10000 × 5000 mm room on a 4000 mm roll, with a moved seam and a star. */
