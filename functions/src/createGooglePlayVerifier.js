@@ -62,17 +62,28 @@ function createGooglePlayVerifier({
   packageName,
   productIds,
 }) {
-  async function fetchPurchase(token) {
-    const accessToken = await fetchAccessToken(serviceAccount);
+  /** Resolves to null for a token that Google Play does not know. */
+  async function fetchPurchase(token, accessToken) {
     const response = await sendRequest(
       `${apiUrl}/applications/${packageName}/purchases/subscriptionsv2/tokens/${token}`,
       { headers: { Authorization: `Bearer ${accessToken}` } },
     );
-    assertReceipt(
-      !UNKNOWN_TOKEN_STATUSES.includes(response.status),
-      'Google Play has no such purchase for this app',
-    );
-    return readJsonBody(response);
+    return UNKNOWN_TOKEN_STATUSES.includes(response.status)
+      ? null
+      : readJsonBody(response);
+  }
+
+  /**
+   * A plan change or a new sign-up before expiry issues a new token for the
+   * same subscription, linked to the previous one.
+   */
+  async function findOriginalToken(token, purchase, accessToken) {
+    const linkedToken = purchase?.linkedPurchaseToken;
+    if (!linkedToken) {
+      return token;
+    }
+    const linkedPurchase = await fetchPurchase(linkedToken, accessToken);
+    return findOriginalToken(linkedToken, linkedPurchase, accessToken);
   }
 
   return async function verifyGooglePlayReceipt(token) {
@@ -81,19 +92,26 @@ function createGooglePlayVerifier({
       'token is not a purchase token',
     );
     const attestedAtMs = Date.now();
-    const purchase = await fetchPurchase(token);
-    const lineItem = purchase.lineItems?.find(({ productId }) =>
+    const accessToken = await fetchAccessToken(serviceAccount);
+    const purchase = await fetchPurchase(token, accessToken);
+    assertReceipt(purchase, 'Google Play has no such purchase for this app');
+    const lineItems = (purchase.lineItems ?? []).filter(({ productId }) =>
       productIds.includes(productId),
     );
-    assertReceipt(lineItem, 'productId is not a Pro plan');
+    assertReceipt(lineItems.length > 0, 'productId is not a Pro plan');
     const purchasedAtMs = Date.parse(purchase.startTime);
-    const paidUntilMs = Date.parse(lineItem.expiryTime);
+    // A deferred plan change lists both plans, the next one without an expiry.
+    const paidUntilMs = Math.max(
+      ...lineItems
+        .map(({ expiryTime }) => Date.parse(expiryTime))
+        .filter(Number.isFinite),
+    );
     assertReceipt(
       Number.isFinite(purchasedAtMs) && Number.isFinite(paidUntilMs),
       'the purchase is not paid',
     );
     return {
-      subscriptionId: token,
+      subscriptionId: await findOriginalToken(token, purchase, accessToken),
       purchasedAtMs,
       attestedAtMs,
       expiresAtMs: ENTITLED_STATES.includes(purchase.subscriptionState)

@@ -22,6 +22,7 @@ let verifyProStatus;
 let accountId;
 let purchaseToken;
 let sendPurchaseReply;
+const earlierRepliesByUrl = new Map();
 
 async function handleRequest(request, response) {
   if (request.url === '/token') {
@@ -32,6 +33,8 @@ async function handleRequest(request, response) {
     response.writeHead(401).end();
   } else if (request.url === `${TOKENS_PATH}/${purchaseToken}`) {
     sendPurchaseReply(response);
+  } else if (earlierRepliesByUrl.has(request.url)) {
+    earlierRepliesByUrl.get(request.url)(response);
   } else {
     response.writeHead(400).end();
   }
@@ -46,6 +49,13 @@ function setPurchase(state, overrides) {
     ...overrides,
   };
   sendPurchaseReply = response => response.end(JSON.stringify(purchase));
+}
+
+/** Issues a new token for the current subscription, as a plan change does. */
+function replacePurchase() {
+  earlierRepliesByUrl.set(`${TOKENS_PATH}/${purchaseToken}`, sendPurchaseReply);
+  setPurchase('ACTIVE', { linkedPurchaseToken: purchaseToken });
+  purchaseToken = randomUUID();
 }
 
 const sendToken = (token = purchaseToken) =>
@@ -126,4 +136,27 @@ test.each([
   sendPurchaseReply = sendFailure;
   await expect(sendToken()).rejects.toMatchObject({ code: 'unavailable' });
   expect(await readEntitlement(accountId)).toEqual(status);
+});
+
+test('refuses the replacement tokens of a subscription to a second account', async () => {
+  await sendToken();
+  replacePurchase();
+  replacePurchase();
+  accountId = await createAccountId();
+  await expect(sendToken()).rejects.toMatchObject({ code: 'already-exists' });
+});
+
+test('grants Pro when the store has dropped the linked token', async () => {
+  setPurchase('ACTIVE', { linkedPurchaseToken: randomUUID() });
+  expect((await sendToken()).proActive).toBe(true);
+});
+
+test('grants Pro during a deferred plan change', async () => {
+  setPurchase('ACTIVE', {
+    lineItems: [
+      { productId: 'pro' },
+      { productId: 'pro', expiryTime: EXPIRY_TIME },
+    ],
+  });
+  expect((await sendToken()).proExpiresAt).toBe(EXPIRY_TIME);
 });
