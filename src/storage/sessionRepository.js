@@ -4,6 +4,7 @@ import { idField } from './schemas/fields';
 
 const LAST_ACCOUNT_KEY = 'session/lastAccount';
 const DELETED_ACCOUNT_IDS_KEY = 'session/deletedAccountIds';
+const PENDING_DELETIONS_KEY = 'session/pendingDeletions';
 const accountSchema = v.object({ id: idField, email: v.string() });
 
 async function readValue(keyValueStore, key, schema) {
@@ -30,6 +31,29 @@ export function writeLastAccount(keyValueStore, account) {
   return writeValue(keyValueStore, LAST_ACCOUNT_KEY, account);
 }
 
+/** Resolves to the accounts whose deletion was requested and has no known outcome. */
+export async function readPendingDeletions(keyValueStore) {
+  const schema = v.array(accountSchema);
+  return (await readValue(keyValueStore, PENDING_DELETIONS_KEY, schema)) ?? [];
+}
+
+export async function addPendingDeletion(keyValueStore, account) {
+  const accounts = await readPendingDeletions(keyValueStore);
+  await writeValue(keyValueStore, PENDING_DELETIONS_KEY, [
+    ...accounts.filter(({ id }) => id !== account.id),
+    account,
+  ]);
+}
+
+export async function removePendingDeletion(keyValueStore, accountId) {
+  const accounts = await readPendingDeletions(keyValueStore);
+  const others = accounts.filter(({ id }) => id !== accountId);
+  if (others.length < accounts.length) {
+    const value = others.length > 0 ? others : null;
+    await writeValue(keyValueStore, PENDING_DELETIONS_KEY, value);
+  }
+}
+
 function readDeletedAccountIds(keyValueStore) {
   return readValue(keyValueStore, DELETED_ACCOUNT_IDS_KEY, v.array(idField));
 }
@@ -41,6 +65,7 @@ async function removeAccountData({ keyValueStore, files }, accountId) {
   );
   await files.deleteDirectory(accountId);
   await files.deleteTemporaryFiles();
+  await removePendingDeletion(keyValueStore, accountId);
 }
 
 /**

@@ -4,9 +4,12 @@ import {
   describeReauthenticationError,
 } from '../domain/account/authErrors';
 import {
+  addPendingDeletion,
   finishAccountPurges,
   purgeAccount,
   readLastAccount,
+  readPendingDeletions,
+  removePendingDeletion,
   writeLastAccount,
 } from '../storage/sessionRepository';
 import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
@@ -37,32 +40,60 @@ export function createSessionStore({ services }) {
       await writeLastAccount(keyValueStore, account).catch(() => {});
     }
 
-    async function deleteAccount(accountId, password) {
+    async function loadUnconfirmedDeletion() {
+      const [account = null] = await readPendingDeletions(keyValueStore);
+      set({ unconfirmedDeletion: account });
+    }
+
+    async function signIn(email, password) {
+      const { id } = await auth.signIn(email, password);
+      // The sign-in proves that a deletion of this account did not take effect.
+      await removePendingDeletion(keyValueStore, id)
+        .then(loadUnconfirmedDeletion)
+        .catch(crashReporter.reportError);
+    }
+
+    async function deleteAccount(account, password) {
       await auth.reauthenticate(password);
       // The rules need the signed-in owner, so the settings are deleted first.
-      await backend.deleteSettings(accountId);
-      await auth.deleteAccount();
-      await purgeAccount(services, accountId).catch(crashReporter.reportError);
+      await backend.deleteSettings(account.id);
+      // A full disk must not prevent the deletion.
+      await addPendingDeletion(keyValueStore, account).catch(() => {});
+      try {
+        await auth.deleteAccount();
+      } catch (error) {
+        set({ unconfirmedDeletion: account });
+        throw error;
+      }
+      set({ unconfirmedDeletion: null });
+      await purgeAccount(services, account.id).catch(crashReporter.reportError);
     }
 
     return {
       status: 'loading',
       account: null,
+      /**
+       * An account whose deletion got no reply, or null. Firebase reports a
+       * deleted account and a changed password alike, so its local data is
+       * removed only when the user confirms it.
+       */
+      unconfirmedDeletion: null,
 
       /** Opens the last account at once; Firebase confirms or ends it later. */
       async load() {
         setAccount(await readLastAccount(keyValueStore).catch(() => null));
         unsubscribe?.();
         unsubscribe = auth.subscribe(handleAuthChange);
-        finishAccountPurges(services).catch(crashReporter.reportError);
+        finishAccountPurges(services)
+          .then(loadUnconfirmedDeletion)
+          .catch(crashReporter.reportError);
       },
 
       dispose() {
         unsubscribe?.();
       },
 
-      signIn: ({ email, password }) =>
-        toResult(auth.signIn(email.trim(), password)),
+      signIn: ({ email, password }) => toResult(signIn(email.trim(), password)),
 
       signUp: ({ email, password }) =>
         toResult(auth.signUp(email.trim(), password)),
@@ -74,9 +105,18 @@ export function createSessionStore({ services }) {
 
       deleteAccount: ({ password }) =>
         toResult(
-          deleteAccount(get().account.id, password),
+          deleteAccount(get().account, password),
           describeReauthenticationError,
         ),
+
+      /** Removes the local data of `unconfirmedDeletion`, or rejects. */
+      async finishDeletion() {
+        await purgeAccount(services, get().unconfirmedDeletion.id);
+        await loadUnconfirmedDeletion();
+      },
+
+      /** Keeps the local data, and asks again at the next launch. */
+      postponeDeletion: () => set({ unconfirmedDeletion: null }),
     };
   });
 }

@@ -4,6 +4,7 @@ import { ArchiveError } from '../storage/archive/ArchiveError';
 import { ARCHIVE_EXTENSION, ARCHIVE_MIME_TYPE } from '../constants/archive';
 import { readArchive } from '../storage/archive/readArchive';
 import { writeArchive } from '../storage/archive/writeArchive';
+import { discardInterruptedImport } from '../storage/importJournal';
 import { discardFiles, getWriteErrorCode } from '../storage/projectFiles';
 import { createSafeFileName } from '../utils/createSafeFileName';
 import { applyImport } from './transfer/applyImport';
@@ -28,7 +29,8 @@ function rejectOnAbort(signal) {
  * `{ errorCode }`, which is 'cancelled' when the user stopped it.
  */
 export function createTransferStore(context) {
-  const { services, accountId, projects, rollPlans, settings } = context;
+  const { services, accountId, storage, projects, rollPlans, settings } =
+    context;
   const { documentPicker, files, share } = services;
   let abortController = null;
 
@@ -79,6 +81,11 @@ export function createTransferStore(context) {
     return {
       /** The fraction done of the running task. */
       progress: 0,
+
+      load: () =>
+        discardInterruptedImport(storage, files).catch(
+          services.crashReporter.reportError,
+        ),
 
       cancel: () => abortController?.abort(),
       dispose: () => abortController?.abort(),

@@ -22,6 +22,7 @@ import { useSession } from '../../hooks/useSession';
 import BrandHero from './BrandHero';
 import EmailField from './EmailField';
 import PasswordResetSheet from './PasswordResetSheet';
+import UnconfirmedDeletionSheet from './UnconfirmedDeletionSheet';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const MODE_OPTIONS = [
@@ -115,6 +116,7 @@ export default function SignInScreen() {
           onClose={() => setIsResettingPassword(false)}
         />
       )}
+      <UnconfirmedDeletionSheet />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import {
 import { ArchiveError } from '../../storage/archive/ArchiveError';
 import { extractImages } from '../../storage/archive/extractImages';
 import { toCatalogValues } from '../../storage/catalogRepository';
+import { withImportJournal } from '../../storage/importJournal';
 import { discardFiles, getWriteErrorCode } from '../../storage/projectFiles';
 import { getResultKey } from '../../storage/rollPlanRepository';
 import { toSettingsValues } from '../../storage/settingsRepository';
@@ -28,7 +29,12 @@ async function planProjects(
   const { summaries, readProject } = projects.getState();
   const { newIds, conflictIds } = classifyProjects(archive, summaries);
   const names = summaries.map(summary => summary.name);
-  const changes = { projects: [], relocations: [], cutPlansByKey: {} };
+  const changes = {
+    projects: [],
+    relocations: [],
+    journalEntries: [],
+    cutPlansByKey: {},
+  };
   for (const item of archive.items) {
     let incoming = item.project;
     let existing;
@@ -52,6 +58,12 @@ async function planProjects(
     }
     changes.projects.push(project);
     changes.relocations.push(...relocations);
+    if (existing && relocations.length > 0) {
+      changes.journalEntries.push({
+        projectId: project.id,
+        paths: relocations.map(({ destinationPath }) => destinationPath),
+      });
+    }
     for (const [productId, cutPlan] of Object.entries(
       item.cutPlansByProductId,
     )) {
@@ -117,7 +129,7 @@ export async function applyImport(
       : null;
   const relocations = changes.relocations.concat(account?.relocations ?? []);
 
-  try {
+  async function writeChanges() {
     await extractImages(archive, relocations, { files, onProgress, signal });
     await context.projects.getState().commitProjects(changes.projects, {
       ...changes.cutPlansByKey,
@@ -127,6 +139,14 @@ export async function applyImport(
         ...toSettingsValues(account.settings),
       }),
     });
+  }
+
+  try {
+    await withImportJournal(
+      context.storage,
+      changes.journalEntries,
+      writeChanges,
+    );
   } catch (error) {
     // Free space is read before the cleanup raises it again.
     const failure =
