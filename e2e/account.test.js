@@ -49,7 +49,7 @@ test('projects come back after signing in again', async () => {
   const app = await openHomeWithProject();
   await signOut(app);
   await submitLogin(app, app.login, 'Sign in');
-  await app.getText('Upstairs').waitFor();
+  await expect(app.getText('Upstairs')).toAppear();
 });
 
 test('settings follow the account to a new phone', async () => {
@@ -57,7 +57,7 @@ test('settings follow the account to a new phone', async () => {
   const newPhone = await openApp({ isSignedIn: false });
   await submitLogin(newPhone, oldPhone.login, 'Sign in');
   await newPhone.tapButton('Settings');
-  await newPhone.getText('17%').waitFor();
+  await expect(newPhone.getText('17%')).toAppear();
 });
 
 test('a deleted account can no longer sign in', async () => {
@@ -70,5 +70,5 @@ test('a deleted account can no longer sign in', async () => {
   await app.tapButton('Delete account');
   await app.getText('Your account has been deleted.').waitFor();
   await submitLogin(app, app.login, 'Sign in');
-  await app.getText('Wrong e-mail or password.').waitFor();
+  await expect(app.getText('Wrong e-mail or password.')).toAppear();
 });

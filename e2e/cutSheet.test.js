@@ -60,5 +60,6 @@ test('pinching the roll diagram enlarges it', async () => {
 
   await app.pinch(diagram, 2);
 
-  await app.waitUntil(async () => (await getHeight()) > initialHeight);
+  await app.waitUntil(async () => (await getHeight()) !== initialHeight);
+  expect(await getHeight()).toBeGreaterThan(initialHeight);
 });

@@ -10,12 +10,7 @@ import {
   waitForViewport,
 } from './support/editorActions';
 import { openApp } from './support/openApp';
-
-async function openNewProject() {
-  const app = await openApp();
-  await createProject(app, 'Harbor View');
-  return app;
-}
+import { openNewProject } from './support/openNewProject';
 
 async function openSampleHome() {
   const project = createSampleHome();
@@ -32,7 +27,7 @@ test('a rectangle of 4000 × 3000 mm shows an area of 12.00 m²', async () => {
 
   await createRectangle(app, '4000', '3000');
 
-  await getPlanLabel(app, '12.00 m²').waitFor();
+  await expect(getPlanLabel(app, '12.00 m²')).toAppear();
 });
 
 test('the grid icon shows the grid, then hides it', async () => {
@@ -40,7 +35,7 @@ test('the grid icon shows the grid, then hides it', async () => {
   const grid = app.page.getByTestId('plan-grid');
 
   await app.tapButton('Show grid');
-  await grid.waitFor({ state: 'visible' });
+  await expect(grid).toAppear();
 
   await app.tapButton('Hide grid');
   await grid.waitFor({ state: 'detached' });
@@ -56,7 +51,7 @@ test('a project created and edited offline survives a restart', async () => {
   await app.restart();
   await app.openProject('Harbor View');
 
-  await getPlanLabel(app, '16.12 m²').waitFor();
+  await expect(getPlanLabel(app, '16.12 m²')).toAppear();
 });
 
 test('tapped corners snap to right angles and close into a room', async () => {

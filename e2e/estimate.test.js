@@ -30,7 +30,7 @@ test('a room with a new, priced tile has the same total on the editor and the Es
   await app.openProject('Oak Lane');
   await app.tapText('Estimate $504.00');
   await app.getText('Total with labor and tax').waitFor();
-  await app.getText('$504.00').waitFor();
+  await expect(app.getText('$504.00')).toAppear();
 });
 
 test('the doubt about unmeasured walls leads to the first such wall', async () => {
@@ -43,5 +43,7 @@ test('the doubt about unmeasured walls leads to the first such wall', async () =
   await app.tapButton('Assign product');
   await runTool(app, 'Estimate');
   await app.tapText('Walls not measured');
-  await app.page.getByRole('status', { name: /^Wall 1 length/ }).waitFor();
+  await expect(
+    app.page.getByRole('status', { name: /^Wall 1 length/ }),
+  ).toAppear();
 });

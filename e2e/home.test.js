@@ -81,7 +81,7 @@ describe('the photo viewer', () => {
   test('turns to the next photo on a swipe', async () => {
     await app.swipe(pager, { dx: -160 });
 
-    await app.getText('2 of 2').waitFor();
+    await expect(app.getText('2 of 2')).toAppear();
   });
 
   test('enlarges the photo on a pinch', async () => {

@@ -104,5 +104,5 @@ test('one Undo takes back a bad shot, and the next shot replaces it', async () =
   await app.tapButton('Undo');
   await fireShots(app, [3100]);
 
-  await getPlanLabel(app, '13.02 m²').waitFor();
+  await expect(getPlanLabel(app, '13.02 m²')).toAppear();
 });

@@ -7,17 +7,12 @@ import {
   tapWall,
 } from './support/editorActions';
 import { openApp } from './support/openApp';
+import { openNewProject } from './support/openNewProject';
 import {
   enterLengthFields,
   enterOutlineWalls,
   submitSheet,
 } from './support/shapeActions';
-
-async function openNewProject() {
-  const app = await openApp();
-  await createProject(app, 'Harbor View');
-  return app;
-}
 
 test('an unfinished outline survives a restart and closes with two walls', async () => {
   const app = await openNewProject();
@@ -34,7 +29,7 @@ test('an unfinished outline survives a restart and closes with two walls', async
   await app.openProject('Harbor View');
   await app.tapButton('Close room');
   await submitSheet(app, 'Add two walls, 4000 mm and 3000 mm');
-  await getPlanLabel(app, '12.00 m²').waitFor();
+  await expect(getPlanLabel(app, '12.00 m²')).toAppear();
 });
 
 test('a semicircular end on a 4 m × 3 m room shows 15.54 m²', async () => {
@@ -44,7 +39,7 @@ test('a semicircular end on a 4 m × 3 m room shows 15.54 m²', async () => {
   await app.tapButton('Curve');
   await enterLengthFields(app, { Rise: '1.5' });
   await submitSheet(app, 'Save');
-  await getPlanLabel(app, '15.54 m²').waitFor();
+  await expect(getPlanLabel(app, '15.54 m²')).toAppear();
 });
 
 test('a 1 m × 2 m island in a 4 m × 3 m room leaves 10.00 m²', async () => {
@@ -53,12 +48,12 @@ test('a 1 m × 2 m island in a 4 m × 3 m room leaves 10.00 m²', async () => {
   await app.tapButton('Cut-out');
   await enterLengthFields(app, { Width: '1', Depth: '2' });
   await submitSheet(app, 'Add cut-out');
-  await app.getText('1 room · 10.00 m²').waitFor();
+  await expect(app.getText('1 room · 10.00 m²')).toAppear();
 });
 
 test('typing 510 cm with the grid on gives 5100 mm', async () => {
   const app = await openApp({ settings: { isGridVisible: true } });
   await createProject(app, 'Harbor View');
   await createRectangle(app, '510 cm', '3');
-  await getPlanLabel(app, '5100 mm').waitFor();
+  await expect(getPlanLabel(app, '5100 mm')).toAppear();
 });

@@ -26,7 +26,7 @@ async function enterFlight(app) {
 test('12 steps of 250, 180 and 25 mm, 900 mm wide, show 4.92 m²', async () => {
   const app = await openApp();
   await enterFlight(app);
-  await app.getText('4.92 m²').waitFor();
+  await expect(app.getText('4.92 m²')).toAppear();
 });
 
 test('a carpeted flight appears on the plan and counts in the estimate', async () => {

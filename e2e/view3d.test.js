@@ -117,7 +117,7 @@ it('a free account gets its snapshot only after buying Pro', async () => {
   await subscribeButton.waitFor();
   expect((await app.readProjects())[0].snapshots).toEqual([]);
   await subscribeButton.tap();
-  await app.getButton('Views in the report: 1').waitFor();
+  await expect(app.getButton('Views in the report: 1')).toAppear();
 });
 
 it('a lost GL context can be restarted', async () => {

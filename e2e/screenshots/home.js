@@ -1,7 +1,8 @@
 import { createLargeProject } from '../../dev/samples/createLargeProject';
 import { createSampleHome } from '../../dev/samples/createSampleHome';
 import { TAG_TONES } from '../../src/domain/tags/tags';
-import { chooseMenuRow, getField } from '../support/projectMenu';
+import { getField } from '../support/getField';
+import { chooseMenuRow } from '../support/projectMenu';
 
 const MS_PER_DAY = 86400000;
 const TAGS = [

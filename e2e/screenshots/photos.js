@@ -1,5 +1,6 @@
 import { createSampleHome } from '../../dev/samples/createSampleHome';
-import { chooseMenuRow, getField } from '../support/projectMenu';
+import { getField } from '../support/getField';
+import { chooseMenuRow } from '../support/projectMenu';
 
 async function captureCamera(app, capture) {
   await app.tapButton('Capture');

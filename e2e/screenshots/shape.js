@@ -8,10 +8,10 @@ import {
   tapWall,
   typeOnKeypad,
 } from '../support/editorActions';
+import { getField } from '../support/getField';
 import {
   enterLengthFields,
   enterOutlineWalls,
-  getField,
   submitSheet,
   tapOption,
 } from '../support/shapeActions';

@@ -1,6 +1,3 @@
-export const getField = (app, name) =>
-  app.page.getByRole('textbox', { name, exact: true }).last();
-
 /** Opens a project's menu from Home and taps the row `rowName`. */
 export async function chooseMenuRow(app, projectName, rowName) {
   await app.tapButton(`Project menu for ${projectName}`);

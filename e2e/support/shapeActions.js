@@ -1,11 +1,9 @@
 // Actions on the wall-by-wall panel and the sheets that reshape a room.
 import { typeOnKeypad } from './editorActions';
+import { getField } from './getField';
 
 export const tapOption = (app, name) =>
   app.page.getByRole('radio', { name, exact: true }).last().tap();
-
-export const getField = (app, name) =>
-  app.page.getByRole('textbox', { name, exact: true }).last();
 
 /** Enters each `[text, direction]` wall, such as `['3.2', 'Down']`. */
 export async function enterOutlineWalls(app, walls) {
