@@ -76,7 +76,7 @@ export default function LayoutSheet({ projectId, selection, onClose }) {
       onClose={onClose}
     >
       <PatternPicker value={values.pattern} onChange={selectPattern} />
-      <FieldRow>
+      <FieldRow minFieldWidth={130}>
         <TextField
           label="Angle (°)"
           isNumeric

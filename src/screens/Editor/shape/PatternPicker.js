@@ -4,6 +4,7 @@ import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { USUAL_WASTE_PCT } from '../../../domain/plan/roomLayout';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 
 const SWATCH_SIZE_PX = 32;
 const PATTERNS = [
@@ -31,6 +32,7 @@ const PATTERNS = [
 
 /** The four lay patterns, each with its usual waste. */
 export default function PatternPicker({ value, onChange }) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <View role="radiogroup" aria-label="Lay pattern" style={styles.grid}>
       {PATTERNS.map(({ pattern, label, path }) => {
@@ -43,7 +45,11 @@ export default function PatternPicker({ value, onChange }) {
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onChange(pattern)}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[
+              styles.option,
+              isNarrow && styles.fullWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <View style={[styles.swatch, { borderColor: color }]}>
               <Svg width={SWATCH_SIZE_PX} height={SWATCH_SIZE_PX}>
@@ -78,6 +84,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.field,
   },
+  fullWidth: { flexBasis: '100%' },
   selected: { borderColor: colors.action, backgroundColor: colors.tint },
   swatch: { overflow: 'hidden', borderWidth: 1.25, borderRadius: spacing.xs },
   texts: { flex: 1 },
