@@ -34,7 +34,7 @@ function Message({ message: { message, type, action } }) {
       style={[
         styles.message,
         isError && styles.error,
-        !action && styles.passive,
+        action ? styles.belowHeader : styles.passive,
       ]}
     >
       <Icon size={20} color={colors.onAction} />
@@ -61,16 +61,11 @@ function Message({ message: { message, type, action } }) {
   );
 }
 
-/** Shows the messages of `messages.js` just below the header, above any sheet. */
+/** Shows the messages of `messages.js` over the header, above any sheet. */
 export default function MessageHost() {
   const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.host,
-        { top: insets.top + sizes.touchTarget + spacing.xl + spacing.xs },
-      ]}
-    >
+    <View style={[styles.host, { top: insets.top + spacing.xs }]}>
       <FlashMessage position="top" MessageComponent={Message} />
     </View>
   );
@@ -99,6 +94,8 @@ const styles = StyleSheet.create({
   },
   // Measuring goes on under a message that has nothing to press.
   passive: { pointerEvents: 'none' },
+  // A message's button never takes the position of a header button.
+  belowHeader: { marginTop: sizes.touchTarget + spacing.xl },
   error: { backgroundColor: colors.danger },
   text: { flex: 1, paddingVertical: spacing.md },
   action: {
