@@ -1,6 +1,7 @@
 import { createRoom } from '../src/domain/plan/createRoom';
 import { createProduct } from '../src/domain/products/createProduct';
 import { createProject } from '../src/domain/project/createProject';
+import { setFirstCut } from '../src/domain/rollPlan/firstCut';
 import { createRectanglePoints } from './planFixtures';
 
 /**
@@ -34,3 +35,7 @@ export function createCarpetProject(sizesByName, productFields) {
   );
   return { ...project, plan: { ...project.plan, rooms, products: [product] } };
 }
+
+/** Stars the cut `cutId` of the carpet of `createCarpetProject`. */
+export const starCut = (plan, cutId) =>
+  setFirstCut(plan, { productId: 'carpet', cutId }).plan;

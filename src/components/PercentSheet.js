@@ -3,8 +3,7 @@ import { object } from 'yup';
 import { createNumberSchema } from '../domain/units/numberSchema';
 import { parseNumber } from '../domain/units/parseNumber';
 import { getFieldProps } from '../utils/getFieldProps';
-import Button from './Button';
-import Sheet from './Sheet';
+import FormSheet from './FormSheet';
 import TextField from './TextField';
 
 /** Edits a percentage while it is mounted. `children` follow the field. */
@@ -27,13 +26,7 @@ export default function PercentSheet({
   });
 
   return (
-    <Sheet
-      isVisible
-      title={title}
-      hasUnsavedChanges={formik.dirty}
-      onClose={onClose}
-      footer={<Button label="Save" onPress={formik.submitForm} />}
-    >
+    <FormSheet title={title} formik={formik} onClose={onClose}>
       <TextField
         label={title}
         hint={description}
@@ -44,6 +37,6 @@ export default function PercentSheet({
         {...getFieldProps(formik, 'percent')}
       />
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,7 +8,7 @@ import {
 } from '../domain/project/projectDetails';
 import { getFieldProps } from '../utils/getFieldProps';
 import Button from './Button';
-import Sheet from './Sheet';
+import FormSheet from './FormSheet';
 import TextField from './TextField';
 
 /** The form for a new project, or for renaming `project`. Mount it to show it. */
@@ -33,17 +33,11 @@ export default function ProjectDetailsSheet({
   });
 
   return (
-    <Sheet
-      isVisible
+    <FormSheet
       title={isNew ? 'New project' : 'Rename project'}
-      hasUnsavedChanges={formik.dirty}
+      formik={formik}
+      submitLabel={isNew ? 'Create project' : 'Save'}
       onClose={onClose}
-      footer={
-        <Button
-          label={isNew ? 'Create project' : 'Save'}
-          onPress={formik.submitForm}
-        />
-      }
     >
       <TextField
         label="Project name"
@@ -90,6 +84,6 @@ export default function ProjectDetailsSheet({
           onPress={() => setHasAllFields(true)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { createTaskQueue } from '../utils/createTaskQueue';
 import { createChunkedStore } from './createChunkedStore';
 
 export const RETRY_DELAY_MS = 3000;
@@ -28,15 +29,9 @@ export function createAccountStorage({ keyValueStore, accountId }) {
     hasDamagedRecord: false,
   }));
   const unsavedValues = new Map();
-  let lastOperation = Promise.resolve();
+  const enqueue = createTaskQueue();
   let retryTimer = null;
   let isDisposed = false;
-
-  function enqueue(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
 
   function enqueueTransaction(operation) {
     return isDisposed

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { settingsSchema } from '../storage/schemas/settingsSchema';
+import { createTaskQueue } from '../utils/createTaskQueue';
 import { pickFields } from '../utils/pickFields';
 import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 import { SYNCED_FIELDS } from './createSettingsStore';
@@ -12,15 +13,13 @@ import { SYNCED_FIELDS } from './createSettingsStore';
 export function createSettingsSyncStore({ services, accountId, settings }) {
   const { backend, network } = services;
   let unsubscribers = [];
-  let lastRequest = Promise.resolve();
+  const enqueue = createTaskQueue();
   let isDisposed = false;
 
   /** Runs requests one at a time. After a failure the fields stay pending. */
-  function enqueue(request) {
-    lastRequest = lastRequest
-      .then(() => !isDisposed && network.isOnline() && request())
-      .catch(() => {});
-    return lastRequest;
+  function enqueueRequest(request) {
+    const send = () => !isDisposed && network.isOnline() && request();
+    return enqueue(send).catch(() => {});
   }
 
   function saveSettings(changes) {
@@ -59,8 +58,8 @@ export function createSettingsSyncStore({ services, accountId, settings }) {
   }
 
   function syncSettings() {
-    enqueue(uploadPendingFields);
-    return enqueue(downloadFields);
+    enqueueRequest(uploadPendingFields);
+    return enqueueRequest(downloadFields);
   }
 
   function handleSettingsChange(current, previous) {
@@ -70,7 +69,7 @@ export function createSettingsSyncStore({ services, accountId, settings }) {
         !previous.pendingSyncFields.includes(field),
     );
     if (hasNewChange) {
-      enqueue(uploadPendingFields);
+      enqueueRequest(uploadPendingFields);
     }
   }
 

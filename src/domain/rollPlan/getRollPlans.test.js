@@ -1,7 +1,7 @@
-import { createCarpetProject } from '../../../test/rollPlanFixtures';
+import { createCarpetProject, starCut } from '../../../test/rollPlanFixtures';
 import { createStairs, DEFAULT_STAIRS_SIZES } from '../stairs/createStairs';
 import { buildRollPlanInput } from './buildRollPlanInput';
-import { clearFirstCut, isFirstCutMissing, setFirstCut } from './firstCut';
+import { clearFirstCut, isFirstCutMissing } from './firstCut';
 import { getRollPlans } from './getRollPlans';
 import { hashSearchInput } from './hashSearchInput';
 import { planRollCuts } from './planRollCuts';
@@ -12,8 +12,6 @@ const HOME = { Hall: [3000, 1200], Lounge: [6000, 5000], Study: [4500, 3000] };
 const createPlan = (...details) => createCarpetProject(...details).plan;
 const getRollPlan = (plan, results) =>
   getRollPlans(plan, results).carpet.rollPlan;
-const starCut = (plan, cutId) =>
-  setFirstCut(plan, { productId: 'carpet', cutId }).plan;
 const setOptions = (plan, changes) =>
   setProductRollOptions(plan, { productId: 'carpet', changes }).plan;
 const listNumbers = plan => getRollPlan(plan).cuts.map(cut => cut.number);

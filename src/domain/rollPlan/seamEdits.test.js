@@ -1,6 +1,5 @@
-import { createCarpetProject } from '../../../test/rollPlanFixtures';
+import { createCarpetProject, starCut } from '../../../test/rollPlanFixtures';
 import { mirrorRoom, rotateRoom } from '../plan/roomEdits';
-import { setFirstCut } from './firstCut';
 import { getRollPlans } from './getRollPlans';
 import { setRoomRollOptions } from './rollOptions';
 import { moveSeam, swapFillSide } from './seamEdits';
@@ -10,8 +9,6 @@ const getRollPlan = plan => getRollPlans(plan).carpet.rollPlan;
 const getLayout = plan => getRollPlan(plan).rooms[0];
 const createPlan = (widthMm, depthMm) =>
   createCarpetProject({ [roomId]: [widthMm, depthMm] }).plan;
-const starCut = (plan, cutId) =>
-  setFirstCut(plan, { productId: 'carpet', cutId }).plan;
 const moveSeamTo = (plan, offsetMm) =>
   moveSeam(plan, { layout: getLayout(plan), offsetMm }).plan;
 const rotate = plan => rotateRoom(plan, { roomId }).plan;

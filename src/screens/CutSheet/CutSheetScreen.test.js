@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { createCarpetProject } from '../../../test/rollPlanFixtures';
+import { pressText } from '../../../test/userActions';
 
 const HOME = { Lounge: [6000, 5000], Study: [3900, 3000] };
 
@@ -20,11 +21,6 @@ const listCutNumbers = () =>
   screen
     .getAllByRole('button', { name: /^Cut \d+,/ })
     .map(row => Number(row.props.accessibilityLabel.match(/\d+/)[0]));
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime();
-}
 
 async function saveOption(label, text) {
   fireEvent.press(screen.getByRole('button', { name: 'Cutting options' }));

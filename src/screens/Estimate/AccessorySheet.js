@@ -1,9 +1,8 @@
 import { useFormik } from 'formik';
 import { object } from 'yup';
-import Button from '../../components/Button';
+import FormSheet from '../../components/FormSheet';
 import PriceField from '../../components/PriceField';
 import PriceUnitControl from '../../components/PriceUnitControl';
-import Sheet from '../../components/Sheet';
 import { explainAccessory } from '../../domain/estimate/explainEstimate';
 import { formatChargeFormula } from '../../domain/estimate/formatEstimate';
 import { toMoneyText } from '../../domain/pricing/money';
@@ -48,18 +47,12 @@ export default function AccessorySheet({ project, accessory, onClose }) {
   const hasCurrentCharge = charge.amountMinor !== null && !formik.dirty;
 
   return (
-    <Sheet
-      isVisible
+    <FormSheet
       title={label}
       subtitle={DESCRIPTIONS[kind]}
-      hasUnsavedChanges={formik.dirty}
+      formik={formik}
+      submitLabel={isEnabled ? 'Save' : 'Add to estimate'}
       onClose={onClose}
-      footer={
-        <Button
-          label={isEnabled ? 'Save' : 'Add to estimate'}
-          onPress={formik.submitForm}
-        />
-      }
     >
       <BreakdownPanel rows={explainAccessory(accessory, units)} />
       <PriceField
@@ -77,6 +70,6 @@ export default function AccessorySheet({ project, accessory, onClose }) {
         storedUnit={formik.initialValues.unit}
         {...getChoiceProps(formik, 'unit')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

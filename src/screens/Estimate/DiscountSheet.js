@@ -1,8 +1,7 @@
 import { useFormik } from 'formik';
-import Button from '../../components/Button';
+import FormSheet from '../../components/FormSheet';
 import PriceField from '../../components/PriceField';
 import SegmentedControl from '../../components/SegmentedControl';
-import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
 import {
   createDiscountSchema,
@@ -35,13 +34,7 @@ export default function DiscountSheet({
   });
 
   return (
-    <Sheet
-      isVisible
-      title="Discount"
-      hasUnsavedChanges={formik.dirty}
-      onClose={onClose}
-      footer={<Button label="Save" onPress={formik.submitForm} />}
-    >
+    <FormSheet title="Discount" formik={formik} onClose={onClose}>
       <SegmentedControl
         label="Kind of discount"
         options={KIND_OPTIONS}
@@ -65,6 +58,6 @@ export default function DiscountSheet({
           {...getFieldProps(formik, 'amount')}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

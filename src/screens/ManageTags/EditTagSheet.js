@@ -1,9 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import Tag from 'lucide-react-native/icons/tag';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../components/Button';
+import FormSheet from '../../components/FormSheet';
 import IconTile from '../../components/IconTile';
-import Sheet from '../../components/Sheet';
 import { useTagForm } from '../../components/tags/useTagForm';
 import TextField from '../../components/TextField';
 import Touchable from '../../components/Touchable';
@@ -22,13 +21,7 @@ export default function EditTagSheet({ tag, onClose }) {
   });
 
   return (
-    <Sheet
-      isVisible
-      title="Edit tag"
-      hasUnsavedChanges={formik.dirty}
-      onClose={onClose}
-      footer={<Button label="Save" onPress={formik.submitForm} />}
-    >
+    <FormSheet title="Edit tag" formik={formik} onClose={onClose}>
       <TextField label="Tag name" {...labelFieldProps} />
       <View role="radiogroup" aria-label="Tag color" style={styles.tones}>
         {TAG_TONES.map(tone => (
@@ -53,7 +46,7 @@ export default function EditTagSheet({ tag, onClose }) {
           </Touchable>
         ))}
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -2,9 +2,8 @@ import { useFormik } from 'formik';
 import { StyleSheet, View } from 'react-native';
 import * as yup from 'yup';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import FormSheet from '../../components/FormSheet';
 import SectionTitle from '../../components/SectionTitle';
-import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
@@ -51,13 +50,7 @@ export default function PhotoDetailsSheet({
   });
 
   return (
-    <Sheet
-      isVisible
-      title="Photo details"
-      hasUnsavedChanges={formik.dirty}
-      onClose={onClose}
-      footer={<Button label="Save" onPress={formik.submitForm} />}
-    >
+    <FormSheet title="Photo details" formik={formik} onClose={onClose}>
       <TextField
         label="Caption (optional)"
         placeholder="What should the installer notice?"
@@ -79,7 +72,7 @@ export default function PhotoDetailsSheet({
           </View>
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

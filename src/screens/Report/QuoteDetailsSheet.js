@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import Store from 'lucide-react-native/icons/store';
-import Button from '../../components/Button';
+import FormSheet from '../../components/FormSheet';
 import ListRow from '../../components/ListRow';
-import Sheet from '../../components/Sheet';
 import SwitchRow from '../../components/SwitchRow';
 import TextField from '../../components/TextField';
 import {
@@ -46,13 +45,7 @@ export default function QuoteDetailsSheet({ projectId, quote, onClose }) {
   }
 
   return (
-    <Sheet
-      isVisible
-      title="Quote details"
-      hasUnsavedChanges={formik.dirty}
-      onClose={onClose}
-      footer={<Button label="Save" onPress={formik.submitForm} />}
-    >
+    <FormSheet title="Quote details" formik={formik} onClose={onClose}>
       <TextField
         label="Quote number"
         autoCapitalize="characters"
@@ -82,6 +75,6 @@ export default function QuoteDetailsSheet({ projectId, quote, onClose }) {
         isDisabled={formik.dirty}
         onPress={openBusinessDetails}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

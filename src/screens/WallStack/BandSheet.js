@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import FormSheet from '../../components/FormSheet';
 import LengthField from '../../components/LengthField';
 import ListRow from '../../components/ListRow';
 import ProductPickerSheet from '../../components/ProductPickerSheet';
 import ProductSwatch from '../../components/products/ProductSwatch';
-import Sheet from '../../components/Sheet';
 import { colors, radii, spacing } from '../../constants/theme';
 import { describeProduct } from '../../domain/products/describeProduct';
 import { formatDetailLength } from '../../domain/units/formatLength';
@@ -67,12 +67,11 @@ export default function BandSheet({
 
   return (
     <>
-      <Sheet
-        isVisible
+      <FormSheet
         title={band.isNew ? 'Add a band' : 'Edit band'}
-        hasUnsavedChanges={formik.dirty}
+        formik={formik}
+        submitLabel="Save band"
         onClose={onClose}
-        footer={<Button label="Save band" onPress={formik.submitForm} />}
       >
         <View style={styles.productField}>
           <ListRow
@@ -123,7 +122,7 @@ export default function BandSheet({
             onPress={() => onRemove(band.id)}
           />
         )}
-      </Sheet>
+      </FormSheet>
       <ProductPickerSheet
         projectId={projectId}
         type="tile"

@@ -1,5 +1,4 @@
-import Button from '../../../components/Button';
-import Sheet from '../../../components/Sheet';
+import FormSheet from '../../../components/FormSheet';
 import TextField from '../../../components/TextField';
 import { addLevel, renameLevel } from '../../../domain/plan/levelEdits';
 import QuickPicks from './QuickPicks';
@@ -33,12 +32,10 @@ export default function LevelNameSheet({ projectId, level, onSaved, onClose }) {
   });
   const { formik } = form;
   return (
-    <Sheet
-      isVisible
+    <FormSheet
       title={level ? 'Rename level' : 'New level'}
-      hasUnsavedChanges={formik.dirty}
+      formik={formik}
       onClose={onClose}
-      footer={<Button label="Save" onPress={formik.submitForm} />}
     >
       <TextField
         label="Name"
@@ -53,6 +50,6 @@ export default function LevelNameSheet({ projectId, level, onSaved, onClose }) {
         isSelected={name => name === form.values.name}
         onPick={name => formik.setFieldValue('name', name)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { string } from 'yup';
-import Button from '../../../components/Button';
+import FormSheet from '../../../components/FormSheet';
 import LengthField from '../../../components/LengthField';
 import SectionTitle from '../../../components/SectionTitle';
-import Sheet from '../../../components/Sheet';
 import TextField from '../../../components/TextField';
 import { MAX_NOTE_LENGTH } from '../../../constants/limits';
 import { createRoomName } from '../../../domain/plan/addRoom';
@@ -83,13 +82,7 @@ export default function RoomDetailsSheet({
   const findLevel = name => plan.levels.find(level => level.name === name);
   const heightProps = form.getLengthProps('wallHeightMm');
   return (
-    <Sheet
-      isVisible
-      title="Room details"
-      hasUnsavedChanges={formik.dirty}
-      onClose={onClose}
-      footer={<Button label="Save" onPress={formik.submitForm} />}
-    >
+    <FormSheet title="Room details" formik={formik} onClose={onClose}>
       <TextField
         label="Name"
         selectTextOnFocus
@@ -123,6 +116,6 @@ export default function RoomDetailsSheet({
           />
         </View>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

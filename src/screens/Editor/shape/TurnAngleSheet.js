@@ -1,9 +1,8 @@
 import { useFormik } from 'formik';
 import { lazy, object } from 'yup';
-import Button from '../../../components/Button';
+import FormSheet from '../../../components/FormSheet';
 import LengthField from '../../../components/LengthField';
 import SegmentedControl from '../../../components/SegmentedControl';
-import Sheet from '../../../components/Sheet';
 import TextField from '../../../components/TextField';
 import { computeIncludedAngle } from '../../../domain/geometry/computeIncludedAngle';
 import {
@@ -84,17 +83,16 @@ export default function TurnAngleSheet({
     },
   });
   return (
-    <Sheet
-      isVisible
+    <FormSheet
       title="Wall direction"
       subtitle={
         previousWall
           ? 'As you walk along the last wall'
           : 'From pointing right on the plan'
       }
-      hasUnsavedChanges={formik.dirty}
+      formik={formik}
+      submitLabel="Use this direction"
       onClose={onClose}
-      footer={<Button label="Use this direction" onPress={formik.submitForm} />}
     >
       <SegmentedControl
         label="Side"
@@ -126,6 +124,6 @@ export default function TurnAngleSheet({
           {...getFieldProps(formik, 'diagonal')}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
