@@ -22,3 +22,11 @@ export function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   return advanceTime();
 }
+
+/** Both taps arrive before any promise or timer of the first one has run. */
+export function doubleTap(name) {
+  const button = screen.getAllByRole('button', { name }).at(-1);
+  fireEvent.press(button);
+  fireEvent.press(button);
+  return advanceTime();
+}

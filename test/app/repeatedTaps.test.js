@@ -6,18 +6,10 @@ import { deleteRoom } from '../../src/domain/plan/roomEdits';
 import LevelsSheet from '../../src/screens/Editor/shape/LevelsSheet';
 import SplitSheet from '../../src/screens/Editor/shape/SplitSheet';
 import { createRectanglePlan, getWallId } from '../planFixtures';
-import { advanceTime, renderComponent, renderScreen } from '../renderApp';
+import { renderComponent, renderScreen } from '../renderApp';
 import { renderShapeComponent } from '../renderShape';
 import { createCarpetProject } from '../rollPlanFixtures';
-import { enterText, pressButton, pressText } from '../userActions';
-
-/** Both taps arrive before any promise or timer of the first one has run. */
-function doubleTap(name) {
-  const button = screen.getAllByRole('button', { name }).at(-1);
-  fireEvent.press(button);
-  fireEvent.press(button);
-  return advanceTime();
-}
+import { doubleTap, enterText, pressButton, pressText } from '../userActions';
 
 const getProject = (stores, { id }) =>
   stores.projects.getState().projectsById[id];
