@@ -14,7 +14,7 @@ import {
 } from './form/keypadText';
 import Touchable from './Touchable';
 
-const COMPACT_WINDOW_HEIGHT = 700;
+const COMPACT_WINDOW_HEIGHT_PX = 700;
 const DIGIT_ROWS = [
   ['7', '8', '9'],
   ['4', '5', '6'],
@@ -70,7 +70,7 @@ function Key({
 const KeyGrid = memo(function KeyGrid({ submitLabel, onEditText, onSubmit }) {
   const units = useUnits();
   const { haptics } = useServices();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT_PX;
   const [areFractionsShown, setAreFractionsShown] = useState(false);
 
   function editText(edit) {

@@ -1,4 +1,5 @@
 import { formatCount } from '../../utils/formatCount';
+import { joinWithAnd } from '../../utils/joinWithAnd';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -7,8 +8,7 @@ function listNames(names) {
   if (names.length > items.length) {
     items.push(`${names.length - items.length} more`);
   }
-  const lastItem = items.pop();
-  return items.length > 0 ? `${items.join(', ')} and ${lastItem}` : lastItem;
+  return joinWithAnd(items);
 }
 
 /** Returns the confirmation text, which names the local projects that are lost. */

@@ -10,14 +10,14 @@ import {
   getWallId,
   LEVEL_ID,
 } from '../../../test/planFixtures';
-import { doBoundsOverlap } from '../geometry/bounds';
+import { doBoundsOverlap, listBoundsCorners } from '../geometry/bounds';
 import { isPointInPolygon } from '../geometry/polygon';
 import { createProduct } from '../products/createProduct';
 import { assignProduct } from '../products/productEdits';
 import { setFirstCut } from '../rollPlan/firstCut';
 import { getRollPlans } from '../rollPlan/getRollPlans';
 import { buildPlanDrawing } from './buildPlanDrawing';
-import { getLabelBounds, listBoundsCorners } from './labelLayout';
+import { getLabelBounds } from './labelLayout';
 import { listWallCenterlines } from './wallCenterline';
 
 const draw = (plan, options) =>

@@ -1,4 +1,8 @@
-import { computeBounds, getBoundsCenter } from '../geometry/bounds';
+import {
+  computeBounds,
+  getBoundsCenter,
+  getLongerSideMm,
+} from '../geometry/bounds';
 import { findProduct } from '../products/productEdits';
 import { getStairsFootprint } from '../stairs/getStairsFootprint';
 import { buildPolygonPath } from './pathData';
@@ -34,9 +38,7 @@ export function buildThumbnail(plan) {
   }
   const bounds = computeBounds(outlines.flatMap(({ points }) => points));
   const center = getBoundsCenter(bounds);
-  const scale =
-    THUMBNAIL_SIZE /
-    Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  const scale = THUMBNAIL_SIZE / getLongerSideMm(bounds);
   const projectPoint = ({ x, y }) => ({
     x: THUMBNAIL_SIZE / 2 + (x - center.x) * scale,
     y: THUMBNAIL_SIZE / 2 + (y - center.y) * scale,

@@ -1,4 +1,8 @@
-import { computeBounds, doBoundsOverlap } from '../geometry/bounds';
+import {
+  computeBounds,
+  doBoundsOverlap,
+  listBoundsCorners,
+} from '../geometry/bounds';
 import { isPointInPolygon } from '../geometry/polygon';
 import { addVectors, rotateVector } from '../geometry/vector';
 
@@ -85,15 +89,6 @@ export function isLabelInside(label, outline, scale) {
   return listLabelCorners(label, scale).every(corner =>
     isPointInPolygon(corner, outline),
   );
-}
-
-export function listBoundsCorners({ minX, minY, maxX, maxY }) {
-  return [
-    { x: minX, y: minY },
-    { x: maxX, y: minY },
-    { x: maxX, y: maxY },
-    { x: minX, y: maxY },
-  ];
 }
 
 /** Tracks the space that labels occupy, so that a later one never overlaps. */

@@ -1,7 +1,6 @@
-import { computeBounds } from '../geometry/bounds';
+import { computeBounds, listBoundsCorners } from '../geometry/bounds';
 import { getRoomBounds } from '../plan/roomGeometry';
 import { getStairsFootprint } from '../stairs/getStairsFootprint';
-import { listBoundsCorners } from './labelLayout';
 import { fitViewport } from './viewport';
 
 // Leaves space for the dimension lines around the outer walls.

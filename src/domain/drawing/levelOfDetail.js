@@ -1,3 +1,4 @@
+import { getLongerSideMm } from '../geometry/bounds';
 import { getRoomBounds } from '../plan/roomGeometry';
 
 // Below this scale a small room is narrower than 30 points.
@@ -11,7 +12,6 @@ export function isOverviewScale(scale) {
 
 /** In an overview, only a room that is still large gets labels and seams. */
 export function isRoomAnnotated(room, scale) {
-  const { minX, minY, maxX, maxY } = getRoomBounds(room);
-  const sizePx = Math.max(maxX - minX, maxY - minY) * scale;
+  const sizePx = getLongerSideMm(getRoomBounds(room)) * scale;
   return !isOverviewScale(scale) || sizePx >= MIN_ANNOTATED_ROOM_SIZE_PX;
 }

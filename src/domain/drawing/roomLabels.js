@@ -18,13 +18,13 @@ import { estimateTextWidth, getLabelBounds, shortenText } from './labelLayout';
 import { buildArrowPath } from './pathData';
 import { createShape } from './shapes';
 
-const MIN_FONT_SIZE = 9.5;
+const MIN_FONT_SIZE_PX = 9.5;
 // In order of preference: a smaller name reads better than a broken one.
 const NAME_STYLES = [
   { fontSize: 13, canWrap: false },
   { fontSize: 11, canWrap: false },
   { fontSize: 11, canWrap: true },
-  { fontSize: MIN_FONT_SIZE, canWrap: true },
+  { fontSize: MIN_FONT_SIZE_PX, canWrap: true },
 ];
 const LINE_HEIGHT_EM = 1.25;
 const PADDING_PX = 5;
@@ -85,8 +85,8 @@ function fitLines({ name, details }, box) {
     }
   }
   return tryBlock(
-    width => [shortenText(name, MIN_FONT_SIZE, width)],
-    MIN_FONT_SIZE,
+    width => [shortenText(name, MIN_FONT_SIZE_PX, width)],
+    MIN_FONT_SIZE_PX,
     [],
     box.height > box.width ? VERTICAL_RAD : 0,
   );
@@ -102,7 +102,7 @@ function placeLabelBlock(content, space, { scale, labelSpace }) {
     height: space.heightMm * scale - PADDING_PX,
   };
   const block =
-    Math.max(box.width, box.height) > 2 * MIN_FONT_SIZE &&
+    Math.max(box.width, box.height) > 2 * MIN_FONT_SIZE_PX &&
     fitLines(content, box);
   if (!block) {
     return { labels: [], arrowPath: '' };

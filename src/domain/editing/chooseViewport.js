@@ -11,6 +11,7 @@ import {
   computeBounds,
   doBoundsOverlap,
   getBoundsCenter,
+  getLongerSideMm,
 } from '../geometry/bounds';
 import { computeDistance } from '../geometry/vector';
 import { getRoomBounds } from '../plan/roomGeometry';
@@ -24,9 +25,6 @@ const CLOSE_UP_SELECTION_SIZE_PX = 160;
 // A smaller change of position or zoom is not worth moving the plan for.
 const MAX_IGNORED_SHIFT_PX = 64;
 const MAX_IGNORED_ZOOM_RATIO = 0.1;
-
-const getLongerSideMm = ({ minX, minY, maxX, maxY }) =>
-  Math.max(maxX - minX, maxY - minY);
 
 function getSelectionBounds({ segment, room, stairs }) {
   if (segment) {

@@ -26,3 +26,16 @@ export function doBoundsOverlap(a, b, marginMm = 0) {
     b.minY < a.maxY + marginMm
   );
 }
+
+export function listBoundsCorners({ minX, minY, maxX, maxY }) {
+  return [
+    { x: minX, y: minY },
+    { x: maxX, y: minY },
+    { x: maxX, y: maxY },
+    { x: minX, y: maxY },
+  ];
+}
+
+export function getLongerSideMm({ minX, minY, maxX, maxY }) {
+  return Math.max(maxX - minX, maxY - minY);
+}

@@ -54,6 +54,7 @@ export function computeDirection(start, end) {
 
 /** Returns the normal that points out of a clockwise polygon's edge. */
 export function computeOutwardNormal(direction) {
+  // Subtracting from 0, unlike negating, never gives -0.
   return { x: direction.y, y: 0 - direction.x };
 }
 

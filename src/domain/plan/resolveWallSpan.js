@@ -1,5 +1,4 @@
-// Half of 1/8 inch, the most by which a displayed length is rounded.
-const DISPLAY_ROUNDING_MM = 1.6;
+import { DISPLAY_ROUNDING_MM } from '../units/conversions';
 
 /**
  * Returns `{ offsetMm, widthMm }` from the wall's start for a span that was

@@ -3,6 +3,7 @@ import { object } from 'yup';
 
 import { MAX_WASTE_PCT } from '../../constants/limits';
 import { createNameSchema } from '../../utils/createNameSchema';
+import { PRICE_UNITS } from '../pricing/priceUnits';
 import {
   createPriceSchemas,
   toPriceValues,
@@ -78,7 +79,7 @@ export function changePackaging(values, isRoll, defaultWastePct) {
   if (isRoll === values.isRoll) {
     return values;
   }
-  const isPricedByArea = values.materialUnit.endsWith('2');
+  const isPricedByArea = PRICE_UNITS[values.materialUnit].measure === 'areaMm2';
   return {
     ...values,
     isRoll,

@@ -1,4 +1,5 @@
 import { formatCount } from '../../utils/formatCount';
+import { joinWithAnd } from '../../utils/joinWithAnd';
 
 /** Returns "6 rooms, 1 stairway and 7 photos", or null for an empty project. */
 export function describeProjectContents({ plan, photos, snapshots }) {
@@ -10,8 +11,5 @@ export function describeProjectContents({ plan, photos, snapshots }) {
   ]
     .filter(([count]) => count > 0)
     .map(([count, label]) => formatCount(count, label));
-  if (parts.length <= 1) {
-    return parts[0] ?? null;
-  }
-  return `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
+  return parts.length === 0 ? null : joinWithAnd(parts);
 }

@@ -1,3 +1,5 @@
+import { memoizeByIdentity } from '../../utils/memoize';
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 // Characters that Unicode does not decompose, and iOS's typographic apostrophe.
 const REPLACEMENTS = {
@@ -16,8 +18,6 @@ const REPLACED_CHARACTERS = new RegExp(
   'g',
 );
 
-const searchTextBySummary = new WeakMap();
-
 function foldText(text) {
   return text
     .normalize('NFKD')
@@ -26,14 +26,9 @@ function foldText(text) {
     .replace(REPLACED_CHARACTERS, character => REPLACEMENTS[character]);
 }
 
-function getSearchText(summary) {
-  let searchText = searchTextBySummary.get(summary);
-  if (searchText === undefined) {
-    searchText = foldText(`${summary.name} ${summary.customerName ?? ''}`);
-    searchTextBySummary.set(summary, searchText);
-  }
-  return searchText;
-}
+const getSearchText = memoizeByIdentity(({ name, customerName }) =>
+  foldText(`${name} ${customerName ?? ''}`),
+);
 
 /**
  * Keeps the summaries that carry all of `tagIds` and whose name or customer

@@ -1,13 +1,10 @@
 // The drawing's x runs along the roll from the first cut, and its y across the
 // roll, in millimeters. See drawing/shapes.js for the format.
 import { colors, floorColors, planColors, tones } from '../../constants/theme';
-import {
-  estimateTextWidth,
-  listBoundsCorners,
-  shortenText,
-} from '../drawing/labelLayout';
+import { estimateTextWidth, shortenText } from '../drawing/labelLayout';
 import { buildPolygonPath, buildSegmentsPath } from '../drawing/pathData';
 import { createShape, mergeDrawings } from '../drawing/shapes';
+import { listBoundsCorners } from '../geometry/bounds';
 import { formatCutSize, getPieceOwnerName } from './cutTexts';
 
 /** Space above the roll for the cut numbers, and below it for the cut lines. */

@@ -1,4 +1,4 @@
-// Sizes are in points, with y down.
+// Coordinates are in points, with y down.
 import { BONDS, getWallTileLayout } from '../scene/finishes';
 import { formatDetailLength, formatLength } from '../units/formatLength';
 import { computeStackHeight } from './wallElevation';

@@ -1,20 +1,17 @@
 import { MAX_WALL_BAND_COUNT } from '../../constants/limits';
 import { createId } from '../../utils/createId';
+import { replaceById, upsertById } from '../../utils/replaceById';
 import { findWall } from '../plan/walls';
 import { addProductToPlan } from '../products/productEdits';
+import { DISPLAY_ROUNDING_MM } from '../units/conversions';
 import { computeStackHeight } from './wallElevation';
-
-// Half of the coarsest displayed step, 1/8 inch.
-const HEIGHT_TOLERANCE_MM = 1.6;
 
 function replaceWallStacks(plan, room, getWallStack) {
   const walls = room.walls.map(wall => {
     const wallStack = getWallStack(wall);
     return wallStack === wall.wallStack ? wall : { ...wall, wallStack };
   });
-  const rooms = plan.rooms.map(item =>
-    item === room ? { ...room, walls } : item,
-  );
+  const rooms = replaceById(plan.rooms, { ...room, walls });
   return { plan: { ...plan, rooms } };
 }
 
@@ -28,13 +25,13 @@ function setWallStack(plan, { room, wall }, wallStack) {
 export function computeAvailableHeight({ room, wall }, bandId = null) {
   const otherBands = wall.wallStack.filter(band => band.id !== bandId);
   const availableMm = room.wallHeightMm - computeStackHeight(otherBands);
-  return availableMm > HEIGHT_TOLERANCE_MM ? availableMm : 0;
+  return availableMm > DISPLAY_ROUNDING_MM ? availableMm : 0;
 }
 
 /** Returns whether the ceiling was lowered below the top of the stack. */
 export function isStackTooTall({ room, wall }) {
   return (
-    computeStackHeight(wall.wallStack) > room.wallHeightMm + HEIGHT_TOLERANCE_MM
+    computeStackHeight(wall.wallStack) > room.wallHeightMm + DISPLAY_ROUNDING_MM
   );
 }
 
@@ -74,7 +71,7 @@ export function saveBand(
   if (!(heightMm > 0)) {
     return { errorCode: 'noHeight', message: 'A band needs a height.' };
   }
-  if (availableMm === 0 || heightMm > availableMm + HEIGHT_TOLERANCE_MM) {
+  if (availableMm === 0 || heightMm > availableMm + DISPLAY_ROUNDING_MM) {
     return {
       errorCode: 'tallerThanWall',
       message: 'The bands would be taller than the wall.',
@@ -88,9 +85,7 @@ export function saveBand(
   return setWallStack(
     addProductToPlan(plan, product).plan,
     segment,
-    isNew
-      ? [...wallStack, band]
-      : wallStack.map(item => (item.id === bandId ? band : item)),
+    upsertById(wallStack, band),
   );
 }
 

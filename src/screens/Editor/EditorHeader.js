@@ -3,8 +3,8 @@ import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import MeterStatusButton from '../../components/MeterStatusButton';
 import { computeRoomArea, sumRoomAreas } from '../../domain/plan/roomGeometry';
+import { describeProjectSize } from '../../domain/project/describeProjectSize';
 import { formatArea } from '../../domain/units/formatArea';
-import { formatCount } from '../../utils/formatCount';
 import { getTool, getToolState } from './tools/registry';
 
 // A narrower header has no space for a third button; More has the project menu.
@@ -19,14 +19,11 @@ function describeScreen({ project, plan, selection, units }) {
       subtitle: `Wall ${index + 1} of ${room.walls.length} · ${area}`,
     };
   }
-  if (plan.rooms.length === 0) {
-    return { title: project.name, subtitle: 'No rooms yet' };
-  }
   const areaMm2 = sumRoomAreas(plan, plan.rooms);
-  const roomCount = formatCount(plan.rooms.length, 'room');
+  const roomCount = plan.rooms.length;
   return {
     title: project.name,
-    subtitle: `${roomCount} · ${formatArea(areaMm2, units)}`,
+    subtitle: describeProjectSize({ roomCount, areaMm2 }, units),
   };
 }
 

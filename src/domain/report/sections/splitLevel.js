@@ -1,5 +1,4 @@
-import { listBoundsCorners } from '../../drawing/labelLayout';
-import { computeBounds } from '../../geometry/bounds';
+import { computeBounds, listBoundsCorners } from '../../geometry/bounds';
 import { getRoomBounds } from '../../plan/roomGeometry';
 
 /**

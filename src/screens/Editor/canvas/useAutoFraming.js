@@ -5,7 +5,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import { listBoundsCorners } from '../../../domain/drawing/labelLayout';
 import { PLAN_MARGIN_PX } from '../../../domain/drawing/levelBounds';
 import {
   convertToPlanBounds,
@@ -13,7 +12,10 @@ import {
   fitViewport,
   revealBounds,
 } from '../../../domain/drawing/viewport';
-import { computeBounds } from '../../../domain/geometry/bounds';
+import {
+  computeBounds,
+  listBoundsCorners,
+} from '../../../domain/geometry/bounds';
 import { chooseViewport } from '../../../domain/editing/chooseViewport';
 
 const CONTROLS_HEIGHT_PX = 52;

@@ -12,20 +12,16 @@ import RowGroup from '../../../components/RowGroup';
 import Sheet from '../../../components/Sheet';
 import { deleteLevel } from '../../../domain/plan/levelEdits';
 import { sumRoomAreas } from '../../../domain/plan/roomGeometry';
-import { formatArea } from '../../../domain/units/formatArea';
+import { describeProjectSize } from '../../../domain/project/describeProjectSize';
 import { usePlanEditor } from '../../../hooks/usePlanEditor';
 import { useProject } from '../../../hooks/useProject';
 import { useUnits } from '../../../hooks/useUnits';
-import { formatCount } from '../../../utils/formatCount';
 import LevelNameSheet from './LevelNameSheet';
 
 function describeLevel(plan, level, units) {
   const rooms = plan.rooms.filter(room => room.levelId === level.id);
-  if (rooms.length === 0) {
-    return 'No rooms yet';
-  }
   const areaMm2 = sumRoomAreas(plan, rooms);
-  return `${formatCount(rooms.length, 'room')} · ${formatArea(areaMm2, units)}`;
+  return describeProjectSize({ roomCount: rooms.length, areaMm2 }, units);
 }
 
 export default function LevelsSheet({
