@@ -100,7 +100,7 @@ describe('a missing price', () => {
     expect(screen.queryByText('Incomplete total')).toBeNull();
   });
 
-  test('of a material is entered in the product’s prices', async () => {
+  test("of a material is entered in the product's prices", async () => {
     const unpriced = createTile({ id: 'unpriced', name: 'Quarry tile' });
     await openEstimate({
       products: [tile, unpriced],
