@@ -2,11 +2,12 @@ import { mockTurboModules } from '../../test/mockTurboModules';
 
 const URI = 'file:///cache/capture.jpg';
 const saveToCameraRoll = jest.fn();
+const eventMethods = { addListener() {}, removeListeners() {} };
 
 // Only the native module is replaced, so the library builds the options.
 mockTurboModules({
-  RNCCameraRoll: { saveToCameraRoll },
-  RNCCameraRollPermission: { addListener() {}, removeListeners() {} },
+  RNCCameraRoll: { ...eventMethods, saveToCameraRoll },
+  RNCCameraRollPermission: eventMethods,
 });
 const { photoLibrary } = require('./photoLibrary');
 
