@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import Breakdown from '../../components/Breakdown';
 import Card from '../../components/Card';
 import FieldGroup from '../../components/FieldGroup';
 import { describeStairsPieces } from '../../domain/stairs/describeStairsPieces';
 import { useUnits } from '../../hooks/useUnits';
 
-export default function StairsPieces({ stairs, product }) {
+function StairsPieces({ stairs, product }) {
   const units = useUnits();
   const { groups, cutsLabel, cutsLength } = describeStairsPieces(
     stairs,
@@ -27,3 +28,5 @@ export default function StairsPieces({ stairs, product }) {
     </FieldGroup>
   );
 }
+
+export default memo(StairsPieces);

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -37,7 +37,7 @@ function Figure({ label, value }) {
 }
 
 /** `stairs` is null while a field is invalid; the last valid drawing is dimmed. */
-export default function StairsPreview({ stairs, initialStairs, product }) {
+function StairsPreview({ stairs, initialStairs, product }) {
   const units = useUnits();
   const lastValidRef = useRef(initialStairs);
   lastValidRef.current = stairs ?? lastValidRef.current;
@@ -59,6 +59,8 @@ export default function StairsPreview({ stairs, initialStairs, product }) {
     </Card>
   );
 }
+
+export default memo(StairsPreview);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },

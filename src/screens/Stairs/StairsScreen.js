@@ -1,6 +1,6 @@
 import { useFormik } from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import Button from '../../components/Button';
 import DiscardSheet from '../../components/DiscardSheet';
 import { submitFormOrWarn } from '../../components/form/submitFormOrWarn';
@@ -70,8 +70,11 @@ export default function StairsScreen({ navigation, route: { params } }) {
   const { leaveScreen, discardSheetProps } = useDiscardGuard(
     formik.dirty || productId !== stairs.productId,
   );
-  const previewFields = previewStairsFormValues(stairs, formik.values, units);
-  const preview = previewFields && { ...stairs, ...previewFields };
+  // Formik renders three times for each key: the value, then validation's start and end.
+  const preview = useMemo(() => {
+    const fields = previewStairsFormValues(stairs, formik.values, units);
+    return fields && { ...stairs, ...fields };
+  }, [formik.values, stairs, units]);
 
   async function save(values) {
     if (!navigation.isFocused()) {
