@@ -1,24 +1,37 @@
-const TRANSFORMED_PACKAGES = [
+// Published for Metro, so they need its Babel preset.
+const BABEL_PACKAGES = [
   '@?react-native[^/]*',
-  '@react-navigation',
   '@sentry',
-  '@?firebase',
   'expo[^/]*',
   'lucide-react-native',
+];
+// Published as plain ES modules, which esbuild converts faster than Babel.
+const ES_MODULE_PACKAGES = [
+  '@react-navigation',
+  '@?firebase',
   'clipper2-ts',
   'earcut',
-  'three',
 ];
+const TRANSFORMED_PACKAGES = [...BABEL_PACKAGES, ...ES_MODULE_PACKAGES];
+
 const transformOptions = {
-  transform: { '\\.(js|mjs|jsx|ts|tsx)$': 'babel-jest' },
+  transform: {
+    [`node_modules/(${ES_MODULE_PACKAGES.join('|')})/.*\\.m?js$`]:
+      '<rootDir>/test/transformModule.js',
+    '\\.(js|mjs|jsx|ts|tsx)$': 'babel-jest',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+    // React's renderer is a large prebuilt CommonJS file.
+    'node_modules/react-native/Libraries/Renderer/implementations/',
   ],
 };
 const matchTests = directories =>
   directories.map(directory => `<rootDir>/${directory}/**/*.test.js`);
 
 module.exports = {
+  // Detects a hang only: no test measures time.
+  testTimeout: 120000,
   projects: [
     {
       ...transformOptions,
@@ -26,6 +39,7 @@ module.exports = {
       testEnvironment: 'node',
       // The view fakes import react-native, whose entry point reads __DEV__.
       globals: { __DEV__: true },
+      setupFiles: ['<rootDir>/test/setUpLocale.js'],
       testMatch: matchTests([
         'src/domain',
         'src/storage',
@@ -38,7 +52,10 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        '<rootDir>/test/setUpLocale.js',
+        'react-native-gesture-handler/jestSetup',
+      ],
       setupFilesAfterEnv: ['<rootDir>/test/setUpNativeTests.js'],
       testMatch: matchTests([
         'src/components',

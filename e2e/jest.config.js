@@ -5,7 +5,9 @@ module.exports = {
   testEnvironment: 'node',
   testTimeout: 120000,
   maxWorkers: 1,
-  transform: { '\\.js$': '<rootDir>/e2e/support/transformModule.js' },
+  // Babel's helpers would be undefined inside the functions that Playwright
+  // serializes and runs in the page.
+  transform: { '\\.js$': '<rootDir>/test/transformModule.js' },
   transformIgnorePatterns: ['node_modules/(?!(clipper2-ts|earcut)/)'],
   globalSetup: '<rootDir>/e2e/support/setUpRun.js',
   setupFilesAfterEnv: ['<rootDir>/e2e/support/setUpTestFile.js'],

@@ -10,10 +10,15 @@ import { SessionContext } from '../src/hooks/useSession';
 import { StoresContext } from '../src/hooks/useStores';
 import AppNavigator from '../src/navigation/AppNavigator';
 import NavigationRoot from '../src/navigation/NavigationRoot';
+import { SCREENS } from '../src/navigation/screens';
 import { createSessionStore } from '../src/stores/createSessionStore';
 import { createTestStores } from './createTestStores';
 
 const Stack = createNativeStackNavigator();
+
+// The app evaluates a screen on first use. On a cold cache that includes
+// transforming it, which must not count toward the timeout of a test.
+SCREENS.forEach(({ getComponent }) => getComponent());
 
 /** Runs pending promises and the timers of the next `durationMs`. */
 export function advanceTime(durationMs = 300) {

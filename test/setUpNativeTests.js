@@ -9,7 +9,5 @@ jest.mock('expo-linear-gradient', () => ({
 }));
 
 setUpTests();
-// The first test of a file evaluates the whole app.
-jest.setTimeout(60000);
 // Flash messages and sheets leave timers that would outlive their test.
 jest.useFakeTimers();

@@ -158,7 +158,7 @@ describe('duplicateProject', () => {
     expect((await listCuts(project.id)).map(describeCut)).toEqual(
       (await listCuts(id)).map(describeCut),
     );
-  }, 60000);
+  });
 
   test('does not reuse the quote number', async () => {
     const original = await addSampleHome(stores);

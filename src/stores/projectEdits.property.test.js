@@ -36,8 +36,6 @@ function assertAfterEveryEdit(assertProject) {
   fc.assert(property, RUN_OPTIONS);
 }
 
-jest.setTimeout(120000);
-
 describe('after any sequence of edits', () => {
   test('a restart opens the same project and summary', async () => {
     const property = fc.asyncProperty(editsArbitrary, async edits => {

@@ -67,8 +67,6 @@ async function countReads(operation) {
   return getReadCount();
 }
 
-jest.setTimeout(60000);
-
 beforeAll(async () => {
   backupBytes = await backUp((await createAccount()).stores);
 });

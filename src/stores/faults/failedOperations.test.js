@@ -134,8 +134,6 @@ async function runOperation(operation, failingIndex) {
   return { callCount, initialState, shownState, storedState };
 }
 
-jest.setTimeout(60000);
-
 beforeAll(async () => {
   const { stores, project } = await createAccount('Trade');
   stores.catalog.getState().replaceProducts(project.plan.products);

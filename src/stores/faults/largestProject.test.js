@@ -82,8 +82,6 @@ function createLargestProject() {
 const project = createLargestProject();
 let stores;
 
-jest.setTimeout(120000);
-
 beforeAll(async () => {
   stores = await createTestStores();
   stores.projects.getState().addProjects([project]);

@@ -80,5 +80,5 @@ describe('stored data of version 1', () => {
     await loadProjectWithCuts(home.id);
     const [{ rollPlan }] = Object.values(await resolveRollPlans(home.id));
     expect(rollPlan.cuts[0].isFirstCut).toBe(true);
-  }, 60000);
+  });
 });

@@ -95,7 +95,7 @@ test('a round trip gives the same plan, estimate, cut sheet, star and photos', a
     ),
     { seed: 11, numRuns: 15 },
   );
-}, 120000);
+});
 
 test('a Least waste cut plan travels with the project', async () => {
   const project = createCarpetJob(1, 'leastWaste');

@@ -9,5 +9,3 @@ Object.assign(process.env, {
   FIRESTORE_EMULATOR_HOST: toAddress(emulators.firestore),
   METADATA_SERVER_DETECTION: 'none',
 });
-
-jest.setTimeout(60000);

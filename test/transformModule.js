@@ -1,7 +1,6 @@
 const { transformSync } = require('esbuild');
 
-// Converts only the module syntax. Babel's helpers would be undefined inside
-// the functions that Playwright serializes and runs in the page.
+// A Jest transformer that converts only the module syntax.
 module.exports = {
   process: (source, sourcefile) =>
     transformSync(source, { format: 'cjs', sourcefile, sourcemap: 'both' }),
