@@ -1,8 +1,9 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MAX_SCALE, MIN_SCALE } from '../../../domain/drawing/viewport';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 
 const TOUCH_SLOP_PX = 8;
 const MAX_TAP_DURATION_MS = 1500;
@@ -31,14 +32,11 @@ function zoomAboutPoint({ x, y, scale }, focalX, focalY, scaleChange) {
  * one-finger movement from that touch is a drag instead of a pan.
  */
 export function useCanvasGesture(liveViewport, handlers) {
-  const handlersRef = useRef(handlers);
-  handlersRef.current = handlers;
   const isOnDragTarget = useSharedValue(false);
   const isDragging = useSharedValue(false);
 
-  const callHandler = useCallback(
-    (name, ...args) => handlersRef.current[name](...args),
-    [],
+  const callHandler = useStableCallback((name, ...args) =>
+    handlers[name](...args),
   );
 
   return useMemo(() => {
