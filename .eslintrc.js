@@ -65,8 +65,11 @@ module.exports = {
       [...DEVICE_LIBRARIES, ...toLayerPatterns(['services', 'storage'])],
     ),
     restrictImports(
-      ['src/components/**', 'src/hooks/**'],
-      [...DEVICE_LIBRARIES, ...toLayerPatterns(['services', 'screens'])],
+      ['src/components/**', 'src/hooks/**', 'src/tools/**'],
+      [
+        ...DEVICE_LIBRARIES,
+        ...toLayerPatterns(['services', 'screens', 'navigation']),
+      ],
     ),
     restrictImports(['src/stores/**'], NON_UI_FORBIDDEN),
     restrictImports(
@@ -77,6 +80,19 @@ module.exports = {
       ['src/domain/**', 'src/constants/**', 'src/utils/**'],
       [...NON_UI_FORBIDDEN, ...toLayerPatterns(['stores', 'storage'])],
     ),
+    {
+      files: ['src/screens/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            // Matches "../Name/…": only screen directories are capitalized.
+            selector: String.raw`ImportDeclaration[source.value=/^(\.\.\x2F)+[A-Z]\w*\x2F/]`,
+            message: 'Move what two screens share out of src/screens.',
+          },
+        ],
+      },
+    },
     {
       files: ['src/**'],
       rules: { 'no-console': 'error' },

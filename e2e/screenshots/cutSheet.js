@@ -1,6 +1,6 @@
 import { createLargeProject } from '../../dev/samples/createLargeProject';
 import { createOptimizedHome } from '../../dev/samples/createOptimizedHome';
-import { ROUTES } from '../../src/navigation/routes';
+import { ROUTES } from '../../src/constants/routes';
 import { createCarpetProject } from '../../test/rollPlanFixtures';
 import { getCutRow, openCutSheet } from '../support/openCutSheet';
 import { openRoute } from '../support/openRoute';

@@ -1,5 +1,5 @@
 import { createManyProjects } from '../../dev/samples/createManyProjects';
-import { ROUTES } from '../../src/navigation/routes';
+import { ROUTES } from '../../src/constants/routes';
 import { openRoute } from '../support/openRoute';
 
 export default async function capturePaywall({ openApp, capture }) {

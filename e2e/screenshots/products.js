@@ -1,8 +1,8 @@
 import { createLargeProject } from '../../dev/samples/createLargeProject';
 import { createSampleHome } from '../../dev/samples/createSampleHome';
 import { createSampleProducts } from '../../dev/samples/createSampleProducts';
+import { ROUTES } from '../../src/constants/routes';
 import { createStarterProducts } from '../../src/domain/products/createStarterProducts';
-import { ROUTES } from '../../src/navigation/routes';
 import { runTool } from '../support/editorActions';
 import { openRoute } from '../support/openRoute';
 

@@ -1,6 +1,6 @@
 import { createOptimizedHome } from '../../dev/samples/createOptimizedHome';
+import { ROUTES } from '../../src/constants/routes';
 import { createEmptyPlan } from '../../src/domain/project/createProject';
-import { ROUTES } from '../../src/navigation/routes';
 import { openRoute } from '../support/openRoute';
 import {
   createReportPhotos,

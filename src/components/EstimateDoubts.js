@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { ROUTES } from '../constants/routes';
 import { colors, radii, sizes, spacing, tones } from '../constants/theme';
 import { findNextGuessedWallId } from '../domain/plan/measurementStatus';
-import { ROUTES } from '../navigation/routes';
 import AppText from './AppText';
 import Touchable from './Touchable';
 

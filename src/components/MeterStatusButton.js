@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ROUTES } from '../constants/routes';
 import { colors, radii } from '../constants/theme';
 import { useMeterStore } from '../hooks/useStores';
-import { ROUTES } from '../navigation/routes';
 import IconButton from './IconButton';
 import { METER_STATUSES } from './meter/meterStatuses';
 

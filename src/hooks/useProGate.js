@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { ROUTES } from '../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { useStores } from './useStores';
 
 /**

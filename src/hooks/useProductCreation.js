@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { ROUTES } from '../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { createId } from '../utils/createId';
 import { useStores } from './useStores';
 

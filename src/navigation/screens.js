@@ -1,6 +1,6 @@
 // The first screen is the initial route. Each module is evaluated on first use.
 // No screen uses a native modal presentation, which would cover the SheetHost.
-import { ROUTES } from './routes';
+import { ROUTES } from '../constants/routes';
 
 export const SCREENS = [
   {

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes';
 import { describeProjectContents } from '../../domain/project/describeProjectContents';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStores } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import ConfirmSheet from '../ConfirmSheet';
 import { showError, showNotice } from '../messages';
 

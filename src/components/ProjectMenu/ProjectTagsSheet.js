@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { ROUTES } from '../../constants/routes';
 import { colors, spacing } from '../../constants/theme';
 import { toggleTagId } from '../../domain/tags/tags';
 import { useStores, useTagsStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import AppText from '../AppText';
 import Button from '../Button';
 import Sheet from '../Sheet';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { ROUTES } from '../../constants/routes';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useProGate } from '../../hooks/useProGate';
 import { useStores } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import { formatCount } from '../../utils/formatCount';
 import { showNotice } from '../messages';
 

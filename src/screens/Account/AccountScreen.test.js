@@ -4,7 +4,7 @@ import { createFakeServices } from '../../../dev/createFakeServices';
 import { createSampleHome } from '../../../dev/samples/createSampleHome';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 
 let services;
 

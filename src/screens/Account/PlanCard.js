@@ -7,10 +7,10 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import IconTile from '../../components/IconTile';
+import { ROUTES } from '../../constants/routes';
 import { colors, spacing } from '../../constants/theme';
 import { describePlan } from '../../domain/entitlement/describePlan';
 import { useEntitlement } from '../../hooks/useEntitlement';
-import { ROUTES } from '../../navigation/routes';
 
 const CHIPS_BY_PLAN_STATE = {
   active: { label: 'Active', tone: 'green' },

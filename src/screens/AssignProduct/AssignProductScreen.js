@@ -13,6 +13,7 @@ import ProductSearchField from '../../components/products/ProductSearchField';
 import ProductSectionList from '../../components/products/ProductSectionList';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import { ROUTES } from '../../constants/routes';
 import { colors, spacing } from '../../constants/theme';
 import {
   listProductChoiceSections,
@@ -22,7 +23,6 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useProductCreation } from '../../hooks/useProductCreation';
 import { useProject } from '../../hooks/useProject';
 import { useCatalogStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import SelectedProductOptions from './SelectedProductOptions';
 import TargetPicker from './TargetPicker';
 import { useAssignment } from './useAssignment';

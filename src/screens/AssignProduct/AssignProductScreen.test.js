@@ -7,7 +7,7 @@ import {
 } from '../../../test/estimateFixtures';
 import { renderScreen } from '../../../test/renderApp';
 import { enterText, pressButton, pressText } from '../../../test/userActions';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 
 async function openAssignment(planFields, params) {
   const project = createJob(planFields);

@@ -7,9 +7,9 @@ import Button from '../../components/Button';
 import PercentSheet from '../../components/PercentSheet';
 import CatalogUpdateBanner from '../../components/products/CatalogUpdateBanner';
 import { MAX_WASTE_PCT } from '../../constants/limits';
+import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../constants/theme';
 import { isRollProduct } from '../../domain/products/isRollProduct';
-import { ROUTES } from '../../navigation/routes';
 
 export default function SelectedProductOptions({ projectId, assignment }) {
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { renderScreen } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 
 const OLD_LOGO_PATH = 'account/logo-old.png';
 let services, settings;

@@ -8,13 +8,13 @@ import DarkScreen from '../../components/DarkScreen';
 import IconButton from '../../components/IconButton';
 import { showError } from '../../components/messages';
 import { showPhotoError } from '../../components/photoMessages';
+import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useProject } from '../../hooks/useProject';
 import { useServices } from '../../hooks/useServices';
 import { usePhotosStore, useSettingsStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import CameraControls from './CameraControls';
 
 export default function CameraScreen({ navigation, route }) {

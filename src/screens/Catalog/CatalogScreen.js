@@ -9,13 +9,13 @@ import ProductRow from '../../components/products/ProductRow';
 import ProductSearchField from '../../components/products/ProductSearchField';
 import ProductSectionList from '../../components/products/ProductSectionList';
 import Screen from '../../components/Screen';
+import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../constants/theme';
 import {
   listCatalogSections,
   MIN_SEARCHABLE_PRODUCT_COUNT,
 } from '../../domain/products/productChoices';
 import { useCatalogStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import { formatCount } from '../../utils/formatCount';
 
 export default function CatalogScreen({ navigation }) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/renderApp';
 import { enterText, pressButton, pressText } from '../../../test/userActions';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 
 const openCatalog = () =>
   renderScreen(ROUTES.catalog, {

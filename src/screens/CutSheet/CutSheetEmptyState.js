@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Scissors from 'lucide-react-native/icons/scissors';
 import EmptyState from '../../components/EmptyState';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 
 export default function CutSheetEmptyState({ projectId, plan }) {
   const navigation = useNavigation();

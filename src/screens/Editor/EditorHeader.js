@@ -5,7 +5,7 @@ import MeterStatusButton from '../../components/MeterStatusButton';
 import { computeRoomArea, sumRoomAreas } from '../../domain/plan/roomGeometry';
 import { describeProjectSize } from '../../domain/project/describeProjectSize';
 import { formatArea } from '../../domain/units/formatArea';
-import { getTool, getToolState } from './tools/registry';
+import { getTool, getToolState } from '../../tools/registry';
 
 // A narrower header has no space for a third button; More has the project menu.
 const MIN_WIDTH_FOR_MENU_PX = 375;

@@ -8,7 +8,7 @@ import AppText from '../../components/AppText';
 import IconTile from '../../components/IconTile';
 import Touchable from '../../components/Touchable';
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
-import { getTool } from './tools/registry';
+import { getTool } from '../../tools/registry';
 
 const CHOICES = [
   { toolId: 'rectangle', hint: 'Two lengths' },

@@ -8,8 +8,8 @@ import {
 } from '../../../test/estimateFixtures';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { enterText, pressButton, pressText } from '../../../test/userActions';
+import { ROUTES } from '../../constants/routes';
 import { formatMoney } from '../../domain/pricing/money';
-import { ROUTES } from '../../navigation/routes';
 
 // 12 m² takes 5.28 boxes, so 6 are ordered for $300.
 const tile = createTile({

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import FieldRow from '../../components/FieldRow';
 import Sheet from '../../components/Sheet';
+import { ROUTES } from '../../constants/routes';
 import {
   explainLocationArea,
   explainUsage,
 } from '../../domain/estimate/explainEstimate';
 import { useUnits } from '../../hooks/useUnits';
-import { ROUTES } from '../../navigation/routes';
 import BreakdownPanel from './BreakdownPanel';
 
 export default function LocationSheet({ project, location, onClose }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Button from '../../components/Button';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 import { formatCount } from '../../utils/formatCount';
 import AccessorySheet from './AccessorySheet';
 import FreeLineSheet from './FreeLineSheet';

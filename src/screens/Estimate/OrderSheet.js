@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import FieldRow from '../../components/FieldRow';
 import CatalogUpdateBanner from '../../components/products/CatalogUpdateBanner';
 import Sheet from '../../components/Sheet';
+import { ROUTES } from '../../constants/routes';
 import {
   explainOrder,
   explainOrderCharges,
@@ -12,7 +13,6 @@ import {
 } from '../../domain/estimate/explainEstimate';
 import { describeProduct } from '../../domain/products/describeProduct';
 import { useUnits } from '../../hooks/useUnits';
-import { ROUTES } from '../../navigation/routes';
 import BreakdownPanel from './BreakdownPanel';
 
 export default function OrderSheet({ project, order, onClose }) {

@@ -3,9 +3,9 @@ import Coins from 'lucide-react-native/icons/coins';
 import Tag from 'lucide-react-native/icons/tag';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
+import { ROUTES } from '../../constants/routes';
 import { changeCurrency } from '../../domain/pricing/pricingEdits';
 import { useSettingsStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import { useProjectUpdate } from './useProjectUpdate';
 
 /** Takes the place of the totals while nothing has a price. */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Banner from '../../components/Banner';
+import { ROUTES } from '../../constants/routes';
 import { formatRollLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
-import { ROUTES } from '../../navigation/routes';
 
 const MIN_SAVING_MM = 1;
 

@@ -6,9 +6,9 @@ import EmptyState from '../../components/EmptyState';
 import Sheet from '../../components/Sheet';
 import TagChecklist from '../../components/tags/TagChecklist';
 import { useTagUsage } from '../../components/tags/useTagUsage';
+import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../constants/theme';
 import { useTagsStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import { formatCount } from '../../utils/formatCount';
 
 export default function TagFilterSheet({

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { pressButton, pressText } from '../../../test/userActions';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 
 let services, controls;
 const openPairing = () =>

@@ -3,7 +3,7 @@ import { createFakeServices } from '../../../dev/createFakeServices';
 import { createManyProjects } from '../../../dev/samples/createManyProjects';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 
 const DAY_MS = 86400000;
 

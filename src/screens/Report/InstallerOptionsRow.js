@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 import { formatCount } from '../../utils/formatCount';
 
 export default function InstallerOptionsRow({ project }) {

@@ -5,6 +5,7 @@ import FormSheet from '../../components/FormSheet';
 import ListRow from '../../components/ListRow';
 import SwitchRow from '../../components/SwitchRow';
 import TextField from '../../components/TextField';
+import { ROUTES } from '../../constants/routes';
 import {
   formatReportDate,
   updateQuote,
@@ -13,7 +14,6 @@ import { quoteFormSchema } from '../../domain/report/reportForms';
 import { parseNumber } from '../../domain/units/parseNumber';
 import { useServices } from '../../hooks/useServices';
 import { useProjectsStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import { getFieldProps } from '../../utils/getFieldProps';
 
 export default function QuoteDetailsSheet({ projectId, quote, onClose }) {

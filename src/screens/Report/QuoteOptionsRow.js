@@ -5,6 +5,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
+import { ROUTES } from '../../constants/routes';
 import {
   formatReportDate,
   getQuoteDetails,
@@ -12,7 +13,6 @@ import {
 import { useEstimate } from '../../hooks/useEstimate';
 import { useServices } from '../../hooks/useServices';
 import { useSettingsStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import { formatCount } from '../../utils/formatCount';
 import QuoteDetailsSheet from './QuoteDetailsSheet';
 

@@ -6,12 +6,12 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import EstimateDoubts from '../../components/EstimateDoubts';
 import Screen from '../../components/Screen';
+import { ROUTES } from '../../constants/routes';
 import { colors } from '../../constants/theme';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useEstimate } from '../../hooks/useEstimate';
 import { useProGate } from '../../hooks/useProGate';
 import { useProject } from '../../hooks/useProject';
-import { ROUTES } from '../../navigation/routes';
 import ReportPreview from './ReportPreview';
 
 export default function ReportScreen({ navigation, route }) {

@@ -3,8 +3,8 @@ import { createFakeServices } from '../../../dev/createFakeServices';
 import { createSampleHome } from '../../../dev/samples/createSampleHome';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
+import { ROUTES } from '../../constants/routes';
 import { createEmptyPlan } from '../../domain/project/createProject';
-import { ROUTES } from '../../navigation/routes';
 
 let services;
 const listJobs = () => services.pdf.controls.listPrintedJobs();

@@ -3,9 +3,9 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Chip from '../../components/Chip';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
+import { ROUTES } from '../../constants/routes';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useSession } from '../../hooks/useSession';
-import { ROUTES } from '../../navigation/routes';
 
 export default function AccountSection() {
   const navigation = useNavigation();

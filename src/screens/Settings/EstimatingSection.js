@@ -7,10 +7,10 @@ import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import SegmentedControl from '../../components/SegmentedControl';
 import { MAX_WASTE_PCT } from '../../constants/limits';
+import { ROUTES } from '../../constants/routes';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSettingsStore } from '../../hooks/useStores';
 import { useUnits } from '../../hooks/useUnits';
-import { ROUTES } from '../../navigation/routes';
 import PercentSettingRow from './PercentSettingRow';
 
 const UNIT_OPTIONS = [

@@ -6,8 +6,8 @@ import ListRow from '../../components/ListRow';
 import { METER_STATUSES } from '../../components/meter/meterStatuses';
 import PhotoAutosaveRow from '../../components/PhotoAutosaveRow';
 import Section from '../../components/Section';
+import { ROUTES } from '../../constants/routes';
 import { useMeterStore, useSettingsStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import { formatRecentDate } from '../../utils/formatRecentDate';
 
 export default function PhoneSection() {

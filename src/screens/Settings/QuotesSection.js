@@ -4,8 +4,8 @@ import Store from 'lucide-react-native/icons/store';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import { MAX_TAX_PCT } from '../../constants/limits';
+import { ROUTES } from '../../constants/routes';
 import { useSettingsStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
 import CurrencyRow from './CurrencyRow';
 import PercentSettingRow from './PercentSettingRow';
 

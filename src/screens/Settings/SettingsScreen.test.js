@@ -5,7 +5,7 @@ import {
   pressControl,
   pressText,
 } from '../../../test/userActions';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 
 async function saveDefaultWaste(text) {
   await pressText('Default waste');

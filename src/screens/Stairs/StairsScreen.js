@@ -10,6 +10,7 @@ import ProductPickerSheet from '../../components/ProductPickerSheet';
 import ProductRow from '../../components/products/ProductRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import { ROUTES } from '../../constants/routes';
 import { isRollProduct } from '../../domain/products/isRollProduct';
 import { assignProduct, findProduct } from '../../domain/products/productEdits';
 import {
@@ -34,7 +35,6 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { useProject } from '../../hooks/useProject';
 import { useUnits } from '../../hooks/useUnits';
-import { ROUTES } from '../../navigation/routes';
 import { collectFormErrors } from '../../utils/collectFormErrors';
 import StairsDetailFields from './StairsDetailFields';
 import StairsPieces from './StairsPieces';

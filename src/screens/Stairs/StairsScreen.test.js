@@ -6,7 +6,7 @@ import {
 } from '../../../test/estimateFixtures';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { enterText, pressButton, pressText } from '../../../test/userActions';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 
 async function openStairs(planFields = {}) {
   const project = createJob(planFields);

@@ -6,9 +6,9 @@ import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
 import { MAX_TOOLBAR_TOOL_COUNT } from '../../constants/limits';
+import { ROUTES } from '../../constants/routes';
+import { useFavoriteTools } from '../../hooks/useFavoriteTools';
 import { useSettingsStore } from '../../hooks/useStores';
-import { ROUTES } from '../../navigation/routes';
-import { useFavoriteTools } from '../Editor/tools/useFavoriteTools';
 
 export default function SystemSettingsScreen({ navigation }) {
   const { favoriteTools } = useFavoriteTools();

@@ -7,7 +7,7 @@ import SectionTitle from '../../components/SectionTitle';
 import Sheet from '../../components/Sheet';
 import { MAX_TOOLBAR_TOOL_COUNT } from '../../constants/limits';
 import { colors, sizes } from '../../constants/theme';
-import { TOOLS } from '../Editor/tools/registry';
+import { TOOLS } from '../../tools/registry';
 
 export default function AddToolSheet({
   isVisible,

@@ -17,8 +17,8 @@ import SectionTitle from '../../components/SectionTitle';
 import Toolbar from '../../components/Toolbar';
 import { MAX_TOOLBAR_TOOL_COUNT } from '../../constants/limits';
 import { colors, sizes, spacing } from '../../constants/theme';
+import { useFavoriteTools } from '../../hooks/useFavoriteTools';
 import { useServices } from '../../hooks/useServices';
-import { useFavoriteTools } from '../Editor/tools/useFavoriteTools';
 import AddToolSheet from './AddToolSheet';
 import ToolRow, { DRAG_HOLD_MS } from './ToolRow';
 

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestStores } from '../../../test/createTestStores';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
+import { ROUTES } from '../../constants/routes';
 import { DEFAULT_TOOLBAR } from '../../constants/toolbar';
-import { ROUTES } from '../../navigation/routes';
 
 const THREE_IDS = ['draw', 'rectangle', 'stairs'];
 const EIGHT_IDS = [...THREE_IDS, 'lShape', 'product', 'undo', 'redo', 'grid'];

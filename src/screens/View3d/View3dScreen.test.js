@@ -4,7 +4,7 @@ import { createLargeProject } from '../../../dev/samples/createLargeProject';
 import { createSampleHome } from '../../../dev/samples/createSampleHome';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { pressButton, pressControl } from '../../../test/userActions';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 import { CONTEXT_TIMEOUT_MS } from './useCanvasStatus';
 
 const LAYOUT = { nativeEvent: { layout: { width: 390, height: 560 } } };

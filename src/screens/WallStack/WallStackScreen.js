@@ -14,6 +14,7 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../constants/theme';
 import { findWall } from '../../domain/plan/walls';
 import { findProduct } from '../../domain/products/productEdits';
@@ -27,7 +28,6 @@ import {
 } from '../../domain/wallStack/wallStackEdits';
 import { useProject } from '../../hooks/useProject';
 import { useUnits } from '../../hooks/useUnits';
-import { ROUTES } from '../../navigation/routes';
 import { sumBy } from '../../utils/sumBy';
 import BandRow from './BandRow';
 import BandSheet from './BandSheet';

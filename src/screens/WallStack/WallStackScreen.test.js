@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createSampleHome } from '../../../dev/samples/createSampleHome';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
-import { ROUTES } from '../../navigation/routes';
+import { ROUTES } from '../../constants/routes';
 
 // The sample bath is 96" high. Each wall has bands of 48", 8" and 16".
 async function renderBathWall() {

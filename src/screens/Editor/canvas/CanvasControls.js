@@ -12,7 +12,7 @@ import {
   sizes,
   spacing,
 } from '../../../constants/theme';
-import { getTool, getToolState } from '../tools/registry';
+import { getTool, getToolState } from '../../../tools/registry';
 
 const HISTORY_TOOL_IDS_BY_MODE = {
   select: ['undo', 'redo'],

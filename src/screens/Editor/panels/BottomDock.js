@@ -9,9 +9,9 @@ import {
   sizes,
   spacing,
 } from '../../../constants/theme';
+import { useFavoriteTools } from '../../../hooks/useFavoriteTools';
+import { getToolState, runTool } from '../../../tools/registry';
 import WallByWallPanel from '../shape/WallByWallPanel';
-import { getToolState, runTool } from '../tools/registry';
-import { useFavoriteTools } from '../tools/useFavoriteTools';
 import SelectionPanel from './SelectionPanel';
 import SketchPanel from './SketchPanel';
 import UnfinishedRoomBanner from './UnfinishedRoomBanner';

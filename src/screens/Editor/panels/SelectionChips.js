@@ -7,7 +7,7 @@ import Touchable from '../../../components/Touchable';
 import { sizes, spacing } from '../../../constants/theme';
 import { findNextGuessedWallId } from '../../../domain/plan/measurementStatus';
 import { findProduct } from '../../../domain/products/productEdits';
-import { getTool, getToolState } from '../tools/registry';
+import { getTool, getToolState } from '../../../tools/registry';
 import { listRoomFlags } from './roomFlags';
 
 const FLAG_HANDLERS = {

@@ -2,9 +2,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Ruler from 'lucide-react-native/icons/ruler';
 import TriangleRight from 'lucide-react-native/icons/triangle-right';
+import { ROUTES } from '../../../constants/routes';
 import { rotateStairs } from '../../../domain/stairs/stairsEdits';
-import { ROUTES } from '../../../navigation/routes';
-import { getTool, runTool } from '../tools/registry';
+import { getTool, runTool } from '../../../tools/registry';
 
 function createToolAction(toolId, editor) {
   const tool = getTool(toolId);

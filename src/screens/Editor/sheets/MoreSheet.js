@@ -11,10 +11,10 @@ import SectionTitle from '../../../components/SectionTitle';
 import Sheet from '../../../components/Sheet';
 import Touchable from '../../../components/Touchable';
 import { MAX_TOOLBAR_TOOL_COUNT } from '../../../constants/limits';
+import { ROUTES } from '../../../constants/routes';
 import { colors, sizes, spacing } from '../../../constants/theme';
-import { ROUTES } from '../../../navigation/routes';
-import { getToolState, runTool, TOOL_GROUPS } from '../tools/registry';
-import { useFavoriteTools } from '../tools/useFavoriteTools';
+import { useFavoriteTools } from '../../../hooks/useFavoriteTools';
+import { TOOL_GROUPS, getToolState, runTool } from '../../../tools/registry';
 
 // These groups fill the open sheet on a phone.
 const VISIBLE_GROUP_COUNT = 2;

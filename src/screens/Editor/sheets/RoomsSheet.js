@@ -3,8 +3,8 @@ import { computeRoomArea } from '../../../domain/plan/roomGeometry';
 import { findProduct } from '../../../domain/products/productEdits';
 import { computeStairsArea } from '../../../domain/stairs/computeStairsArea';
 import { formatArea } from '../../../domain/units/formatArea';
+import { StairsIcon } from '../../../tools/icons';
 import { listRoomFlags } from '../panels/roomFlags';
-import { StairsIcon } from '../tools/icons';
 import SelectionListSheet from './SelectionListSheet';
 
 function listLevelItems(plan, level, units) {

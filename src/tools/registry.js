@@ -4,7 +4,7 @@
 // A tool is `{ id, label, shortLabel?, description, icon, getIsActive?(editor),
 // getUnavailableReason?(editor), run(editor) }`, where `editor` is the result of
 // `useEditor`. Ids are stored in the settings, so they never change.
-import { showNotice } from '../../../components/messages';
+import { showNotice } from '../components/messages';
 import { DRAW_TOOLS } from './drawTools';
 import { EDIT_TOOLS } from './editTools';
 import { JOB_TOOLS } from './jobTools';

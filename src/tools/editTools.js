@@ -10,8 +10,8 @@ import {
   duplicateRoom,
   mirrorRoom,
   rotateRoom,
-} from '../../../domain/plan/roomEdits';
-import { deleteSelection } from '../../../domain/editing/deleteSelection';
+} from '../domain/plan/roomEdits';
+import { deleteSelection } from '../domain/editing/deleteSelection';
 import { requireBoxedProduct, requireTargetRoom } from './availability';
 
 const editTargetRoom = (editor, edit) =>

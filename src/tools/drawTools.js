@@ -2,8 +2,8 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Square from 'lucide-react-native/icons/square';
-import { findNextGuessedWallId } from '../../../domain/plan/measurementStatus';
-import { ROUTES } from '../../../navigation/routes';
+import { ROUTES } from '../constants/routes';
+import { findNextGuessedWallId } from '../domain/plan/measurementStatus';
 import { requireTargetRoom } from './availability';
 import { LShapeIcon, StairsIcon } from './icons';
 

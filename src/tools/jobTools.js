@@ -4,7 +4,7 @@ import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import Scissors from 'lucide-react-native/icons/scissors';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
-import { ROUTES } from '../../../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { requireRoomOrStairs } from './availability';
 
 function getAssignmentParams({ selection, targetRoom }) {

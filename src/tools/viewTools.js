@@ -4,7 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
 import Scan from 'lucide-react-native/icons/scan';
 import SquareSplitHorizontal from 'lucide-react-native/icons/square-split-horizontal';
-import { ROUTES } from '../../../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { requireRoom, requireRoomOrStairs } from './availability';
 
 export const VIEW_TOOLS = [

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
-import { DEFAULT_TOOLBAR } from '../../../constants/toolbar';
+import { DEFAULT_TOOLBAR } from '../constants/toolbar';
 import {
   insertToolId,
   isToolbarFull,
   listValidToolIds,
   moveToolId,
   removeToolId,
-} from '../../../domain/toolbar/toolbarIds';
-import { useSettingsStore, useStores } from '../../../hooks/useStores';
-import { TOOLS } from './registry';
+} from '../domain/toolbar/toolbarIds';
+import { TOOLS } from '../tools/registry';
+import { useSettingsStore, useStores } from './useStores';
 
 const KNOWN_IDS = TOOLS.map(tool => tool.id);
 

@@ -1,6 +1,6 @@
 // Each function returns why a tool cannot act yet, or null if it can.
-import { isRollProduct } from '../../../domain/products/isRollProduct';
-import { findProduct } from '../../../domain/products/productEdits';
+import { isRollProduct } from '../domain/products/isRollProduct';
+import { findProduct } from '../domain/products/productEdits';
 
 export function requireRoom({ plan }) {
   return plan.rooms.length > 0 ? null : 'Draw a room first';
