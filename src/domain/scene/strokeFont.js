@@ -1,8 +1,7 @@
-import { convertToRadians } from '../geometry/vector';
-
 // The phone's GL context has no text or 2D canvas, so dimension labels use this
 // stroke font of the characters in a formatted length. A glyph is an advance
 // and polylines, in a box 10 units tall with y down.
+import { convertToRadians } from '../geometry/vector';
 
 const GLYPH_HEIGHT = 10;
 const ARC_STEP_DEG = 30;
