@@ -3,9 +3,9 @@ import { buildGridShape } from '../../../domain/drawing/buildGridShape';
 import { buildPlanDrawing } from '../../../domain/drawing/buildPlanDrawing';
 import {
   buildGuideMarks,
-  buildOutlineMarks,
   buildSelectionMarks,
 } from '../../../domain/drawing/editingMarks';
+import { buildOutlineMarks } from '../../../domain/drawing/outlineMarks';
 import { mergeDrawings } from '../../../domain/drawing/shapes';
 import { resolveSelection } from '../../../domain/editing/resolveSelection';
 

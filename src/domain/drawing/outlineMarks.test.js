@@ -1,6 +1,6 @@
 import { isPointInPolygon } from '../geometry/polygon';
-import { buildOutlineMarks } from './editingMarks';
 import { listLabelCorners } from './labelLayout';
+import { buildOutlineMarks } from './outlineMarks';
 
 const OPTIONS = { scale: 0.06, units: 'metric' };
 
