@@ -9,7 +9,7 @@ const MESSAGES_BY_CODE = {
     'This subscription belongs to another Seamline account. Sign in to that account to use it.',
 };
 const UNKNOWN_MESSAGE =
-  "The store couldn't complete that, and your plan hasn't changed. If you were charged, tap Restore.";
+  "The store couldn't complete that, and your plan hasn't changed. If you were charged, restore your purchase.";
 
 /** Returns `{ errorCode, message }`; a canceled purchase has a null message. */
 export function describeBillingError(errorCode = 'unknown') {
