@@ -1,5 +1,21 @@
 import { submitLogin } from '../support/accountSteps';
 
+async function captureUnconfirmedDeletion({ openApp, capture }) {
+  const app = await openApp({ isSignedIn: false });
+  await app.page.evaluate(
+    async accounts => {
+      const { services } = await window.previewReady;
+      await services.keyValueStore.setMany({
+        'session/pendingDeletions': accounts,
+      });
+    },
+    JSON.stringify([{ id: 'deleted', email: app.login.email }]),
+  );
+  await app.restart();
+  await app.getButton('Remove projects').waitFor();
+  await capture(app, 'unconfirmed-deletion');
+}
+
 export default async function captureSignIn({ openApp, capture }) {
   const app = await openApp({ isSignedIn: false });
   await app.getButton('Sign in').waitFor();
@@ -27,4 +43,6 @@ export default async function captureSignIn({ openApp, capture }) {
   await app.tapButton('Create account');
   await app.page.getByText("Can't reach the server").waitFor();
   await capture(app, 'unreachable');
+
+  await captureUnconfirmedDeletion({ openApp, capture });
 }
