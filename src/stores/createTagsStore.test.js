@@ -93,12 +93,10 @@ test('an edit made while a tag is being deleted is kept', async () => {
   const { keyValueStore } = stores.services;
   const { setMany } = keyValueStore;
   jest.spyOn(keyValueStore, 'setMany').mockImplementationOnce(entries => {
-    stores.projects
-      .getState()
-      .updateProject(projectIds[0], project => ({
-        ...project,
-        name: 'Edited',
-      }));
+    stores.projects.getState().updateProject(projectIds[0], project => ({
+      ...project,
+      name: 'Edited',
+    }));
     return setMany(entries);
   });
 
