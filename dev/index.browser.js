@@ -6,6 +6,7 @@ import { createBrowserMediaServices } from './browser/createBrowserMediaServices
 import { createBrowserReportServices } from './browser/createBrowserReportServices';
 import { createPreview } from './browser/createPreview';
 import { installBackButton } from './browser/installBackButton';
+import { installClipScrollGuard } from './browser/installClipScrollGuard';
 import { installFontScale } from './browser/installFontScale';
 import { installGhostClickGuard } from './browser/installGhostClickGuard';
 import { installKeyboardEvents } from './browser/installKeyboardEvents';
@@ -54,6 +55,7 @@ async function startPreview() {
   return preview;
 }
 
+installClipScrollGuard();
 installGhostClickGuard();
 installFontScale(window.previewFontScale ?? 1);
 window.previewReady = startPreview();

@@ -13,6 +13,7 @@ import Touchable from './Touchable';
 export default function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   value,
   icon,
   tone = 'blue',
@@ -37,7 +38,11 @@ export default function ListRow({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color={colors.textOnCard}>
+          <AppText
+            variant="caption"
+            color={colors.textOnCard}
+            numberOfLines={subtitleLineCount}
+          >
             {subtitle}
           </AppText>
         )}

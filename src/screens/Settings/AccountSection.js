@@ -18,6 +18,7 @@ export default function AccountSection() {
         icon={UserRound}
         title="Account"
         subtitle={email}
+        subtitleLineCount={1}
         trailing={
           <Chip
             label={isPro ? 'Pro' : 'Free'}

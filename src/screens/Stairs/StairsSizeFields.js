@@ -35,7 +35,7 @@ export default function StairsSizeFields({ formik }) {
         />
         {renderLengthField('Stair width', 'widthMm')}
       </FieldRow>
-      <FieldRow minFieldWidth={90}>
+      <FieldRow>
         {renderLengthField('Tread', 'treadMm')}
         {renderLengthField('Riser', 'riserMm')}
         {renderLengthField('Nosing', 'nosingMm')}
