@@ -4,16 +4,14 @@ import {
   importArchive,
   openArchive,
 } from '../../../test/archiveData';
+import { createBackupSource, LOGO } from '../../../test/createBackupSource';
 import { createTestStores } from '../../../test/createTestStores';
 import {
-  addSampleHome,
   createImageBytes,
   listProjectNames,
-  readDeviceState,
   readPhotoBytes,
 } from '../../../test/projectData';
 
-const LOGO = createImageBytes(200);
 const RESTORE_ALL = { shouldRestoreSettings: true };
 
 let oldPhone;
@@ -24,24 +22,8 @@ const getSettings = stores => stores.settings.getState();
 const restart = ({ services }) => createTestStores({ services });
 
 beforeEach(async () => {
-  oldPhone = await createTestStores();
+  ({ stores: oldPhone, projects } = await createBackupSource());
   newPhone = await createTestStores();
-  const tagIds = [oldPhone.tags.getState().addTag('Retail').id];
-  projects = [
-    await addSampleHome(oldPhone, { name: 'First', tagIds, photoCount: 2 }),
-    await addSampleHome(oldPhone, { name: 'Second', photoCount: 1 }),
-    await addSampleHome(oldPhone, { name: 'Third' }),
-  ];
-  oldPhone.catalog.getState().replaceProducts([projects[0].plan.products[0]]);
-  await oldPhone.services.files.writeBytes('account-1/logo.png', LOGO);
-  getSettings(oldPhone).updateSettings({
-    defaultWastePct: 17,
-    business: {
-      ...getSettings(oldPhone).business,
-      logoPath: 'account-1/logo.png',
-    },
-    meter: { deviceId: 'meter', name: 'DISTO D2' },
-  });
 });
 afterEach(() => newPhone.dispose());
 
@@ -233,78 +215,5 @@ describe('backUp', () => {
       projectCount: 2,
       skippedCount: 1,
     });
-  });
-});
-
-describe('an import that does not finish', () => {
-  let archive;
-  let expectedState;
-
-  const runImport = () =>
-    newPhone.transfer
-      .getState()
-      .importArchive(archive, { ...RESTORE_ALL, shouldUpdate: true });
-
-  beforeEach(async () => {
-    await addSampleHome(newPhone, {
-      id: projects[0].id,
-      name: 'Local',
-      photoCount: 1,
-    });
-    ({ archive } = await openArchive(newPhone, await backUp(oldPhone)));
-    expectedState = await readDeviceState(newPhone);
-  });
-
-  // Each of three photos and the logo is created and then written.
-  test.each([0, 1, 2, 3, 4, 5, 6, 7])(
-    'changes nothing when file write %d fails',
-    async writeIndex => {
-      newPhone.services.files.controls.failWriteAt(writeIndex);
-
-      expect(await runImport()).toEqual({ errorCode: 'writeFailed' });
-      expect(await readDeviceState(newPhone)).toEqual(expectedState);
-    },
-  );
-
-  test('has no further write that could fail', async () => {
-    // Online, the restored settings are uploaded and then saved again.
-    newPhone.services.network.controls.setOnline(false);
-    newPhone.services.files.controls.failWriteAt(8);
-    // The journal, and then the records.
-    newPhone.services.keyValueStore.controls.failWritesAfter(2);
-
-    expect((await runImport()).projects).toHaveLength(3);
-    await newPhone.storage.flush();
-    expect(newPhone.storage.status.getState().hasUnsavedChanges).toBe(false);
-  });
-
-  test('changes nothing when the journal write fails', async () => {
-    newPhone.services.keyValueStore.controls.setWritesFailing(true);
-
-    expect(await runImport()).toEqual({ errorCode: 'writeFailed' });
-    expect(await readDeviceState(newPhone)).toEqual(expectedState);
-  });
-
-  test('changes nothing when the record write fails', async () => {
-    const { keyValueStore } = newPhone.services;
-    const { setMany } = keyValueStore;
-    jest
-      .spyOn(keyValueStore, 'setMany')
-      .mockImplementationOnce(setMany)
-      .mockRejectedValueOnce(new Error('Injected setMany failure'));
-
-    expect(await runImport()).toEqual({ errorCode: 'writeFailed' });
-    expect(await readDeviceState(newPhone)).toEqual(expectedState);
-    expect([listProjectNames(newPhone), newPhone.tags.getState().tags]).toEqual(
-      [['Local'], []],
-    );
-  });
-
-  test('changes nothing when it is cancelled', async () => {
-    const result = runImport();
-    newPhone.transfer.getState().cancel();
-
-    expect(await result).toEqual({ errorCode: 'cancelled' });
-    expect(await readDeviceState(newPhone)).toEqual(expectedState);
   });
 });
