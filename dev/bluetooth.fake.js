@@ -11,6 +11,8 @@ export function createFakeBluetooth() {
   let nearbyDeviceIds = DEFAULT_DEVICE_IDS;
   let link = null;
   let counter = 0;
+  let connectGate = null;
+  let openConnectGate = null;
   let openSettingsCount = 0;
   const behavior = { isConnectFailing: false, ignoredWriteCount: 0 };
   const stateListeners = new Set();
@@ -74,6 +76,9 @@ export function createFakeBluetooth() {
     },
 
     async connect(deviceId) {
+      if (connectGate) {
+        await connectGate;
+      }
       if (
         adapterState !== 'on' ||
         behavior.isConnectFailing ||
@@ -124,6 +129,13 @@ export function createFakeBluetooth() {
       sendFrame,
       dropConnection,
       setBehavior: changes => Object.assign(behavior, changes),
+      /** Keeps `connect` pending until `resumeConnecting` is called. */
+      pauseConnecting() {
+        connectGate = new Promise(resolve => {
+          openConnectGate = resolve;
+        });
+      },
+      resumeConnecting: () => openConnectGate(),
       setAdapterState(state) {
         adapterState = state;
         [...stateListeners].forEach(listener => listener(state));

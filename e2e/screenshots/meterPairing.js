@@ -31,12 +31,11 @@ export default async function captureMeterPairing({ openApp, capture }) {
   await app.tapText('DISTO D2 4071');
   await captureText("Couldn't connect", 'failed');
 
-  await callBluetooth('setBehavior', {
-    isConnectFailing: false,
-    ignoredWriteCount: 3,
-  });
+  await callBluetooth('setBehavior', { isConnectFailing: false });
+  await callBluetooth('pauseConnecting');
   await app.tapText('Bosch GLM50C x1234');
   await captureText('Connecting…', 'connecting');
+  await callBluetooth('resumeConnecting');
   await captureText('for a test reading', 'connected');
   await callBluetooth('fireDistance', 3.823, { isBatteryLow: true });
   await captureText('Test reading.', 'test-reading');
