@@ -12,9 +12,9 @@ import {
 } from '../geometry/vector';
 import { getRoomOutline } from '../plan/roomGeometry';
 import { listWallPoints, listWallSegments } from '../plan/walls';
-import { WALL_THICKNESS_MM } from '../plan/placeRoom';
+import { DEFAULT_WALL_THICKNESS_MM } from '../plan/wallThickness';
 
-export const CENTERLINE_OFFSET_MM = WALL_THICKNESS_MM / 2;
+export const CENTERLINE_OFFSET_MM = DEFAULT_WALL_THICKNESS_MM.metric / 2;
 
 // Limits how far the miter of an acute corner extends.
 const MIN_MITER_DIVISOR = 0.3;

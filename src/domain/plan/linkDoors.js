@@ -5,10 +5,10 @@ import {
   subtractVectors,
 } from '../geometry/vector';
 import { findDoor, getDoorGeometry, projectOntoWall } from './doorGeometry';
-import { WALL_THICKNESS_MM } from './placeRoom';
 import { getRoomBounds } from './roomGeometry';
 import { FIT_TOLERANCE_MM } from './validateRoom';
 import { findWall, listWallSegments } from './walls';
+import { getWallThickness } from './wallThickness';
 
 const MAX_WALL_THICKNESS_MM = 600;
 
@@ -73,20 +73,20 @@ function findFacingWall(plan, door) {
   return candidates.sort((a, b) => a.thicknessMm - b.thicknessMm)[0] ?? null;
 }
 
-function getThickness(facing) {
-  return Math.max(0, facing?.thicknessMm ?? WALL_THICKNESS_MM);
+function getThickness(plan, facing) {
+  return Math.max(0, facing?.thicknessMm ?? getWallThickness(plan));
 }
 
 /** Returns the thickness of the wall at `door`, as drawn or by default. */
 export function measureWallThickness(plan, door) {
-  return getThickness(findFacingWall(plan, door));
+  return getThickness(plan, findFacingWall(plan, door));
 }
 
 /** A depth that matched its wall in `previousPlan` follows it; any other was typed. */
 function resolveDepth(previousPlan, door, facing) {
   const matchesDepth = thicknessMm =>
     Math.abs(thicknessMm - door.depthMm) <= FIT_TOLERANCE_MM;
-  const thicknessMm = getThickness(facing);
+  const thicknessMm = getThickness(previousPlan, facing);
   if (matchesDepth(thicknessMm)) {
     return door.depthMm;
   }

@@ -2,8 +2,8 @@ import { computeBounds } from '../geometry/bounds';
 import { addVectors } from '../geometry/vector';
 import { getStairsFootprint } from '../stairs/getStairsFootprint';
 import { getRoomBounds } from './roomGeometry';
+import { getWallThickness } from './wallThickness';
 
-export const WALL_THICKNESS_MM = 100;
 // Plans grow about this much taller than wide, to suit a phone held upright.
 const TARGET_ASPECT_RATIO = 1.3;
 
@@ -36,18 +36,19 @@ export function findFreePosition(plan, { levelId, widthMm, heightMm }) {
   if (occupied.length === 0) {
     return { x: 0, y: 0 };
   }
+  const thicknessMm = getWallThickness(plan);
   const left = Math.min(...occupied.map(bounds => bounds.minX));
   const top = Math.min(...occupied.map(bounds => bounds.minY));
   const findFreeX = y =>
     Math.max(
       left,
       ...occupied
-        .filter(bounds => bounds.maxY + WALL_THICKNESS_MM > y)
-        .map(bounds => bounds.maxX + WALL_THICKNESS_MM),
+        .filter(bounds => bounds.maxY + thicknessMm > y)
+        .map(bounds => bounds.maxX + thicknessMm),
     );
   const computeExtent = ({ x, y }) =>
     Math.max((x + widthMm - left) * TARGET_ASPECT_RATIO, y + heightMm - top);
-  return [top, ...occupied.map(bounds => bounds.maxY + WALL_THICKNESS_MM)]
+  return [top, ...occupied.map(bounds => bounds.maxY + thicknessMm)]
     .map(y => ({ x: findFreeX(y), y }))
     .sort((a, b) => computeExtent(a) - computeExtent(b))[0];
 }

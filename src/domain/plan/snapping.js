@@ -15,9 +15,9 @@ import {
 import { getStairsFootprint } from '../stairs/getStairsFootprint';
 import { findStairs } from '../stairs/stairsEdits';
 import { projectOntoWall } from './doorGeometry';
-import { WALL_THICKNESS_MM } from './placeRoom';
 import { getRoomBounds } from './roomGeometry';
 import { findRoom, findWall, listWallSegments } from './walls';
+import { getWallThickness } from './wallThickness';
 
 const NEIGHBOR_RANGE_MM = 2000;
 const PARALLEL_SINE = 0.01;
@@ -37,10 +37,11 @@ function listNearbyWalls(plan, { levelId, excludedRoomId }, points) {
     .filter(({ wall }) => wall.arcRiseMm === 0);
 }
 
-function getOuterFace({ start, end, direction, outwardNormal }) {
+function getOuterFace(plan, { start, end, direction, outwardNormal }) {
+  const thicknessMm = getWallThickness(plan);
   return {
-    start: offsetPoint(start, outwardNormal, WALL_THICKNESS_MM),
-    end: offsetPoint(end, outwardNormal, WALL_THICKNESS_MM),
+    start: offsetPoint(start, outwardNormal, thicknessMm),
+    end: offsetPoint(end, outwardNormal, thicknessMm),
     direction,
   };
 }
@@ -92,7 +93,7 @@ function snapPoint(plan, { point, toleranceMm, gridMm, ...scope }, ownLines) {
   // A point beside a room meets the outer face of its wall. A point past the
   // end of that wall continues the inside face.
   const wallLines = walls.map(wall =>
-    isBesideWall(point, wall) ? getOuterFace(wall) : wall,
+    isBesideWall(point, wall) ? getOuterFace(plan, wall) : wall,
   );
   const snapped = snapToLines(
     point,
@@ -138,7 +139,7 @@ export function snapCorner(plan, { roomId, vertexIndex, ...options }) {
  * Snaps the translation of clockwise `edges`. An edge that faces a wall stops a
  * wall's thickness from it, and one that runs the same way lines up with it.
  */
-function snapEdges(edges, walls, { offset, toleranceMm, gridMm }) {
+function snapEdges(plan, edges, walls, { offset, toleranceMm, gridMm }) {
   const facingLines = [];
   const alignedLines = [];
   // Each line holds the offsets that put one edge on one target.
@@ -147,7 +148,7 @@ function snapEdges(edges, walls, { offset, toleranceMm, gridMm }) {
       const sine = computeCrossProduct(edge.direction, wall.direction);
       if (Math.abs(sine) < PARALLEL_SINE) {
         const isFacing = computeDotProduct(edge.direction, wall.direction) < 0;
-        const target = isFacing ? getOuterFace(wall) : wall;
+        const target = isFacing ? getOuterFace(plan, wall) : wall;
         const start = subtractVectors(target.start, edge.start);
         const line = { start, direction: wall.direction, edge, target };
         const isAdjacent =
@@ -195,7 +196,7 @@ export function snapRoom(plan, { roomId, ...options }) {
   const edges = listWallSegments(room);
   const scope = { levelId: room.levelId, excludedRoomId: roomId };
   const walls = listWallsNearEdges(plan, scope, edges, options.offset);
-  return snapEdges(edges, walls, options);
+  return snapEdges(plan, edges, walls, options);
 }
 
 export function snapStairs(plan, { stairsId, ...options }) {
@@ -207,7 +208,7 @@ export function snapStairs(plan, { stairsId, ...options }) {
   });
   const scope = { levelId: stairs.levelId };
   const walls = listWallsNearEdges(plan, scope, edges, options.offset);
-  return snapEdges(edges, walls, options);
+  return snapEdges(plan, edges, walls, options);
 }
 
 /** Snaps a dragged wall, to its own room's other walls too. */
@@ -220,5 +221,5 @@ export function snapWall(plan, { wallId, ...options }) {
       other !== segment && computeDotProduct(other.direction, direction) > 0,
   );
   const walls = listWallsNearEdges(plan, scope, [segment], options.offset);
-  return snapEdges([segment], [...ownWalls, ...walls], options);
+  return snapEdges(plan, [segment], [...ownWalls, ...walls], options);
 }

@@ -1,8 +1,9 @@
 import { SCHEMA_VERSION } from '../../constants/storage';
 import { createId } from '../../utils/createId';
+import { DEFAULT_WALL_THICKNESS_MM } from '../plan/wallThickness';
 import { createProjectPricing } from '../pricing/createProjectPricing';
 
-export function createEmptyPlan() {
+export function createEmptyPlan(units = 'metric') {
   return {
     levels: [{ id: createId(), name: 'Ground floor' }],
     rooms: [],
@@ -10,11 +11,12 @@ export function createEmptyPlan() {
     stairs: [],
     products: [],
     firstCutKey: null,
+    wallThicknessMm: DEFAULT_WALL_THICKNESS_MM[units],
   };
 }
 
 /** The currency and tax rate are copied, so later settings leave a quote alone. */
-export function createProject(details, { currency, taxPct }) {
+export function createProject(details, { currency, taxPct, units }) {
   const createdAt = new Date().toISOString();
   return {
     schemaVersion: SCHEMA_VERSION,
@@ -26,7 +28,7 @@ export function createProject(details, { currency, taxPct }) {
     tagIds: [],
     createdAt,
     updatedAt: createdAt,
-    plan: createEmptyPlan(),
+    plan: createEmptyPlan(units),
     outlineDraft: null,
     photos: [],
     snapshots: [],

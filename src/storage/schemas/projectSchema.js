@@ -10,6 +10,7 @@ import {
   countField,
   dateField,
   idField,
+  positiveField,
   schemaVersionField,
 } from './fields';
 import { estimatePricingFields } from './pricingSchema';
@@ -27,6 +28,7 @@ const planSchema = v.looseObject({
   stairs: v.array(stairsSchema),
   products: v.array(productSchema),
   firstCutKey: allowNull(v.string()),
+  wallThicknessMm: v.optional(positiveField),
 });
 
 /** Unlike a floor, a band has no bare state to fall back to. */
