@@ -49,6 +49,7 @@ export default function SheetView({
   title,
   subtitle,
   header,
+  banner,
   footer,
   isScrollable = true,
   children,
@@ -109,6 +110,7 @@ export default function SheetView({
                   onClose={onClose}
                 />
               )}
+              {banner}
               <FormBody
                 ScrollComponent={isScrollable ? ScrollView : null}
                 style={styles.body}
