@@ -1,16 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 import { MAX_UNDO_STEP_COUNT } from '../constants/limits';
-import { trackFirstCut } from '../domain/rollPlan/trackFirstCut';
+import {
+  prepareFirstCut,
+  trackFirstCut,
+} from '../domain/rollPlan/trackFirstCut';
 
 const EMPTY_HISTORY = { projectId: null, pastPlans: [], futurePlans: [] };
 
 /** Applies plan edits and keeps the undo history of the last edited project. */
-export function createEditorStore({ projects }) {
+export function createEditorStore({ projects, rollPlans }) {
   return createStore((set, get) => {
     const getPlan = projectId =>
       projects.getState().projectsById[projectId].plan;
     const getHistory = projectId =>
       get().projectId === projectId ? get() : EMPTY_HISTORY;
+    const getSearchResults = projectId =>
+      rollPlans.getState().resultsByProjectId[projectId];
 
     function savePlan(projectId, plan, history) {
       projects
@@ -28,11 +33,15 @@ export function createEditorStore({ projects }) {
        */
       applyEdit(projectId, edit) {
         const plan = getPlan(projectId);
-        const result = edit(plan);
-        if (result.errorCode || result.plan === plan) {
+        const preparedPlan =
+          plan.firstCutKey === null
+            ? plan
+            : prepareFirstCut(plan, getSearchResults(projectId));
+        const result = edit(preparedPlan);
+        if (result.errorCode || [plan, preparedPlan].includes(result.plan)) {
           return result;
         }
-        const tracked = trackFirstCut(plan, result.plan);
+        const tracked = trackFirstCut(preparedPlan, result.plan);
         savePlan(projectId, tracked.plan, {
           pastPlans: [...getHistory(projectId).pastPlans, plan].slice(
             -MAX_UNDO_STEP_COUNT,

@@ -16,6 +16,9 @@ export function transformRoom(room, transformPoint, transformAngle = a => a) {
       center: transformPoint(cutout.center),
       angleRad: transformAngle(cutout.angleRad),
     })),
+    ...(room.firstCutPoint && {
+      firstCutPoint: transformPoint(room.firstCutPoint),
+    }),
   };
 }
 

@@ -61,10 +61,10 @@ export function buildRollPlan({
   input,
   result,
   planningMethod,
-  firstCutKey,
+  star,
 }) {
   const rules = resolveRollRules(input);
-  const firstCut = findFirstCut(result.cuts, productId, firstCutKey);
+  const firstCut = findFirstCut(result.cuts, productId, star);
   const { cuts, rolls } = sequenceCuts(result.cuts, firstCut, rules);
   const rooms = listRoomLayouts(input.rooms, cuts, rules);
   return {

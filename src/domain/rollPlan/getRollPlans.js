@@ -2,6 +2,7 @@ import { memoizeLatest } from '../../utils/memoize';
 import { isRollProduct } from '../products/isRollProduct';
 import { buildRollPlan } from './buildRollPlan';
 import { buildRollPlanInput } from './buildRollPlanInput';
+import { getStar } from './firstCut';
 import { hashSearchInput } from './hashSearchInput';
 import { planStandardCuts } from './planStandardCuts';
 
@@ -18,7 +19,7 @@ export const listRollPlanInputs = memoizeLatest(plan =>
     .filter(({ input }) => input.rooms.length + input.stairs.length > 0),
 );
 
-function buildEntry({ productId, input }, searchResult, firstCutKey) {
+function buildEntry({ productId, input }, searchResult, star) {
   const standard = planStandardCuts(input);
   const leastWaste =
     searchResult && searchResult.inputHash === hashSearchInput(input)
@@ -32,7 +33,7 @@ function buildEntry({ productId, input }, searchResult, firstCutKey) {
       input,
       result: isOptimized ? leastWaste : standard,
       planningMethod: isOptimized ? 'leastWaste' : 'standard',
-      firstCutKey,
+      star,
     }),
     isOptimizing: isLeastWaste && !isOptimized,
     savingMm: leastWaste && standard.totalLengthMm - leastWaste.totalLengthMm,
@@ -54,7 +55,7 @@ export function getRollPlans(plan, searchResults = NO_SEARCH_RESULTS) {
     cached.rollPlans = Object.fromEntries(
       listRollPlanInputs(plan).map(item => [
         item.productId,
-        buildEntry(item, searchResults[item.productId], plan.firstCutKey),
+        buildEntry(item, searchResults[item.productId], getStar(plan)),
       ]),
     );
     cached.searchResults = searchResults;

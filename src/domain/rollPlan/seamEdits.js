@@ -1,10 +1,15 @@
 // `layout` is the room's entry in the `rooms` of its current roll plan.
+import { getStar, setFirstCutKey } from './firstCut';
 import { rankBySize } from './pieces';
 import { setRoomRollOptions } from './rollOptions';
 
-function setSeam(plan, { roomId, pileAngleRad }, offsetMm) {
+/** `firstCutKey` is the starred piece's key once the seam is at `offsetMm`. */
+function setSeam(plan, { roomId, pileAngleRad }, offsetMm, firstCutKey) {
   const changes = { seam: { pileAngleRad, offsetMm } };
-  return setRoomRollOptions(plan, { roomId, changes });
+  const result = setRoomRollOptions(plan, { roomId, changes });
+  return result.plan !== plan && getStar(plan)?.ownerId === roomId
+    ? { plan: setFirstCutKey(result.plan, firstCutKey) }
+    : result;
 }
 
 /** Returns the `stripIndex` of each strip, in order across the room. */
@@ -32,13 +37,11 @@ function remapFirstCutKey(firstCutKey, { roomId, seamPosition }, offsetMm) {
 /** Fixes the room's first seam at `offsetMm`. A star stays on its side of it. */
 export function moveSeam(plan, { layout, offsetMm }) {
   const firstCutKey = remapFirstCutKey(plan.firstCutKey, layout, offsetMm);
-  const starredPlan =
-    firstCutKey === plan.firstCutKey ? plan : { ...plan, firstCutKey };
-  return setSeam(starredPlan, layout, offsetMm);
+  return setSeam(plan, layout, offsetMm, firstCutKey);
 }
 
 /** Puts the fill on the room's other side. A star moves with its piece. */
 export function swapFillSide(plan, { layout }) {
   const { edgeWidthMm, offsetMm } = layout.seamPosition;
-  return setSeam(plan, layout, edgeWidthMm - offsetMm);
+  return setSeam(plan, layout, edgeWidthMm - offsetMm, plan.firstCutKey);
 }

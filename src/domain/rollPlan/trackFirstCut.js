@@ -1,13 +1,21 @@
-// A star's key holds its strip's rank by width, and the strips beside a moved
-// seam can change ranks when the room is edited or the seam is reset.
+// Keeps the star through an edit. Its floor point holds it wherever the planner
+// chooses the seams. Beside a moved seam it stays on its side of that seam, whose
+// strips can change ranks when the room is edited or the seam is reset.
 import { buildRollPlanInput } from './buildRollPlanInput';
-import { clearFirstCut, FIRST_CUT_CLEARED_NOTICE } from './firstCut';
+import {
+  anchorFirstCut,
+  clearFirstCut,
+  FIRST_CUT_CLEARED_NOTICE,
+  getStar,
+  setFirstCutKey,
+} from './firstCut';
+import { getRollPlans } from './getRollPlans';
 import { isSameAxis, isSameDirection } from './pileDirections';
 import { planStandardCuts } from './planStandardCuts';
 import { getProductRollOptions, getRoomRollOptions } from './rollOptions';
 
 function findStarredRoom(plan) {
-  const [productId, roomId] = plan.firstCutKey.split('/');
+  const { productId, ownerId: roomId, point } = getStar(plan);
   const room = plan.rooms.find(({ id }) => id === roomId);
   const product = plan.products.find(({ id }) => id === productId);
   return product && room?.productId === productId
@@ -15,6 +23,7 @@ function findStarredRoom(plan) {
         plan,
         product,
         roomId,
+        point,
         seam: getRoomRollOptions(room).seam,
         isLeastWaste:
           getProductRollOptions(product).planningMethod === 'leastWaste',
@@ -61,6 +70,19 @@ const clearWithNotice = plan => ({
 });
 
 /**
+ * Returns a starred `plan` with its star anchored to the floor, ready for an edit.
+ * `searchResults` are those of `getRollPlans`.
+ */
+export function prepareFirstCut(plan, searchResults) {
+  const star = getStar(plan);
+  const entry = getRollPlans(plan, searchResults)[star.productId];
+  // A key without a point names a piece of the result that is not known yet.
+  return entry && (star.point || !entry.isOptimizing)
+    ? anchorFirstCut(plan, entry.rollPlan)
+    : plan;
+}
+
+/**
  * Returns `{ plan, notice? }`, in which the star of the edited `plan` is on the
  * strip that had it in `previousPlan`, or is cleared if that strip is gone.
  */
@@ -71,18 +93,22 @@ export function trackFirstCut(previousPlan, plan) {
   }
   const previous = findStarredRoom(previousPlan);
   const next = findStarredRoom(plan);
-  // An edit that sets or transforms the seam updates the key itself.
+  // An edit that sets or transforms the seam updates the star itself.
   if (!previous?.seam || !next || (next.seam && next.seam !== previous.seam)) {
     return { plan };
   }
   if (next.isLeastWaste && !next.seam) {
     // The search replaces the room's strips with ones that are not known yet.
-    return clearWithNotice(plan);
+    return next.point ? { plan } : clearWithNotice(plan);
   }
   const previousStrips = listStrips(previous, previous.seam.pileAngleRad);
   const strips = listStrips(next, previous.seam.pileAngleRad);
-  if (!previousStrips || !strips || hasSameWidths(previousStrips, strips)) {
+  if (!previousStrips || !strips) {
     return { plan };
+  }
+  if (hasSameWidths(previousStrips, strips)) {
+    // A reset can put the fill on the other side, and the star goes with it.
+    return { plan: next.seam ? plan : setFirstCutKey(plan, firstCutKey) };
   }
   const [productId, roomId, stripIndex, ...partIndexes] =
     firstCutKey.split('/');
@@ -94,5 +120,5 @@ export function trackFirstCut(previousPlan, plan) {
     return clearWithNotice(plan);
   }
   const key = [productId, roomId, strip.stripIndex, ...partIndexes].join('/');
-  return { plan: key === firstCutKey ? plan : { ...plan, firstCutKey: key } };
+  return { plan: setFirstCutKey(plan, key) };
 }

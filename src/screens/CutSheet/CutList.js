@@ -32,9 +32,9 @@ const listCardItems = (kind, records, getId) =>
  * where it was tapped: under the roll, or in its row.
  */
 export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
-  const { projectId, product, rollPlan } = sheet;
+  const { projectId, rollPlan } = sheet;
   const insets = useSafeAreaInsets();
-  const firstCut = useFirstCut(projectId, product.id);
+  const firstCut = useFirstCut(projectId, rollPlan);
   const [selection, setSelection] = useState(null);
   const selectedCut = rollPlan.cuts.find(cut => cut.id === selection?.cutId);
 

@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { clearFirstCut, setFirstCut } from '../../domain/rollPlan/firstCut';
+import {
+  anchorFirstCut,
+  clearFirstCut,
+  setFirstCut,
+} from '../../domain/rollPlan/firstCut';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { useServices } from '../../hooks/useServices';
 
@@ -7,10 +11,19 @@ export const getFirstCutActionLabel = cut =>
   cut.isFirstCut ? 'Clear First Cut' : 'Set as First Cut';
 
 /** Holds the cut whose long-press menu is open, and stars or clears a cut. */
-export function useFirstCut(projectId, productId) {
+export function useFirstCut(projectId, rollPlan) {
   const { haptics } = useServices();
   const { applyEdit } = usePlanEditor(projectId);
   const [menuCut, setMenuCut] = useState(null);
+
+  function starCut(plan, cut) {
+    const { productId } = rollPlan;
+    const starred = setFirstCut(plan, { productId, cutId: cut.id });
+    return {
+      plan: anchorFirstCut(starred.plan, rollPlan),
+      notice: `Cut ${cut.number} moved to the start of the roll.`,
+    };
+  }
 
   return {
     menuCut,
@@ -22,12 +35,7 @@ export function useFirstCut(projectId, productId) {
     toggleFirstCut(cut) {
       setMenuCut(null);
       applyEdit(plan =>
-        cut.isFirstCut
-          ? clearFirstCut(plan)
-          : {
-              ...setFirstCut(plan, { productId, cutId: cut.id }),
-              notice: `Cut ${cut.number} moved to the start of the roll.`,
-            },
+        cut.isFirstCut ? clearFirstCut(plan) : starCut(plan, cut),
       );
     },
   };
