@@ -64,14 +64,14 @@ const listAnnotated = (rooms, { scale, focusedRoomId }) =>
     room => room.id === focusedRoomId || isRoomAnnotated(room, scale),
   );
 
-function buildStructure(rooms, flights, context) {
+function buildStructure(rooms, flights, seams, context) {
   const { plan, scale, areSeamsVisible } = context;
   const doors = new Set(rooms.flatMap(room => listRoomDoors(plan, room)));
   return {
     shapes: [
       ...buildFloorShapes(plan, rooms, scale),
       ...(areSeamsVisible
-        ? buildSeamShapes(listAnnotated(rooms, context), context)
+        ? buildSeamShapes(listAnnotated(rooms, context), seams, context)
         : []),
       ...buildStairsShapes(plan, flights, scale),
       buildStairsHighlight(flights, context),
@@ -82,10 +82,12 @@ function buildStructure(rooms, flights, context) {
 }
 
 /** Labels claim their space in this order, so the most important always show. */
-function buildAnnotations(allRooms, flights, context) {
+function buildLayer(allRooms, flights, context) {
   const rooms = listAnnotated(allRooms, context);
+  const roomLabels = buildRoomLabels(rooms, context);
   return mergeDrawings([
-    buildRoomLabels(rooms, context),
+    buildStructure(allRooms, flights, roomLabels.seams, context),
+    roomLabels,
     { labels: buildStairsLabels(flights, context) },
     {
       labels: context.areSeamsVisible
@@ -178,15 +180,7 @@ export function buildPlanDrawing(plan, options) {
   };
 
   const wallBadge = buildWallBadge(context);
-  const annotations = buildAnnotations(mainRooms, mainFlights, context);
-  const dimmedDrawing = mergeDrawings([
-    buildStructure(dimmedRooms, dimmedFlights, dimmedContext),
-    buildAnnotations(dimmedRooms, dimmedFlights, dimmedContext),
-  ]);
-  return mergeDrawings([
-    dimDrawing(dimmedDrawing),
-    buildStructure(mainRooms, mainFlights, context),
-    annotations,
-    wallBadge,
-  ]);
+  const mainLayer = buildLayer(mainRooms, mainFlights, context);
+  const dimmedLayer = buildLayer(dimmedRooms, dimmedFlights, dimmedContext);
+  return mergeDrawings([dimDrawing(dimmedLayer), mainLayer, wallBadge]);
 }

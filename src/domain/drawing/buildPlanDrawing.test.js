@@ -10,7 +10,11 @@ import {
   getWallId,
   LEVEL_ID,
 } from '../../../test/planFixtures';
-import { doBoundsOverlap, listBoundsCorners } from '../geometry/bounds';
+import {
+  computeBounds,
+  doBoundsOverlap,
+  listBoundsCorners,
+} from '../geometry/bounds';
 import { isPointInPolygon } from '../geometry/polygon';
 import { createProduct } from '../products/createProduct';
 import { assignProduct } from '../products/productEdits';
@@ -214,6 +218,50 @@ describe('roll goods', () => {
     const name = labels.find(label => label.text === 'Room 1');
     const { minX, maxX } = getLabelBounds(name, 0.06);
     expect(maxX < seamX || minX > seamX).toBe(true);
+  });
+
+  describe('a seam through the center of a room', () => {
+    const listSeamSegments = drawing =>
+      findShape(drawing, 'seams')
+        .path.split('M')
+        .slice(1)
+        .map(segment => segment.split(/[ L]/).map(Number))
+        .map(([x1, y1, x2, y2]) => createPoints([x1, y1], [x2, y2]));
+    const drawRoom = ([widthMm, depthMm], scale) =>
+      drawCarpet(
+        { scale, areDimensionsVisible: false },
+        createCarpetedPlan(createRectanglePoints(widthMm, depthMm)),
+      );
+
+    test.each([
+      ['horizontal', [9000, 7800], 0.03],
+      ['horizontal', [9000, 7800], 0.008],
+      ['vertical', [7800, 9000], 0.03],
+      ['vertical', [7800, 9000], 0.012],
+    ])('stays out of its label: %s in %j at scale %d', (_, sizeMm, scale) => {
+      const drawing = drawRoom(sizeMm, scale);
+      const texts = drawing.labels.filter(label => !label.badgeColor);
+
+      expect(listTexts(drawing)).toContain('Room 1');
+      expect(
+        texts.filter(label =>
+          listSeamSegments(drawing).some(points =>
+            doBoundsOverlap(
+              computeBounds(points),
+              getLabelBounds(label, scale),
+            ),
+          ),
+        ),
+      ).toEqual([]);
+    });
+
+    test('is drawn whole when the label fits beside it', () => {
+      expect(listSeamSegments(drawRoom([9000, 7800], 0.03))).toHaveLength(1);
+    });
+
+    test('is drawn on both sides of a label that does not fit beside it', () => {
+      expect(listSeamSegments(drawRoom([7800, 9000], 0.012))).toHaveLength(2);
+    });
   });
 
   test('the first cut has a star', () => {

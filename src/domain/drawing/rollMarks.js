@@ -59,24 +59,23 @@ export function buildStairsHighlight(
   );
 }
 
-/** Returns the seams of `rooms` and the pieces of the highlighted cut. */
-export function buildSeamShapes(rooms, context) {
-  const layouts = listLayouts(rooms, context);
+/** Returns `seams` and the pieces of the highlighted cut in `rooms`. */
+export function buildSeamShapes(rooms, seams, context) {
   return [
     createShape(
       'highlighted-pieces',
-      layouts.flatMap(({ roomId, pieces }) =>
+      listLayouts(rooms, context).flatMap(({ roomId, pieces }) =>
         pieces
           .filter(piece => isHighlighted(piece, roomId, context))
           .map(piece => buildPolygonPath(piece.outline)),
       ),
       HIGHLIGHT_STYLE,
     ),
-    createShape(
-      'seams',
-      layouts.map(({ seams }) => buildSegmentsPath(seams)),
-      { stroke: planColors.seam, strokeWidthPx: 1.5, dashPx: [6, 4] },
-    ),
+    createShape('seams', [buildSegmentsPath(seams)], {
+      stroke: planColors.seam,
+      strokeWidthPx: 1.5,
+      dashPx: [6, 4],
+    }),
   ];
 }
 

@@ -1,10 +1,18 @@
 import { colors, planColors, tones } from '../../constants/theme';
 import { sumBy } from '../../utils/sumBy';
-import { computeBounds } from '../geometry/bounds';
 import {
+  computeBounds,
+  createCenteredBounds,
+  getBoundsCenter,
+  listBoundsCorners,
+} from '../geometry/bounds';
+import { isPointInPolygon } from '../geometry/polygon';
+import {
+  addVectors,
   computeOutwardNormal,
   createUnitVector,
   offsetPoint,
+  subtractVectors,
 } from '../geometry/vector';
 import { findOverlappingRoomIds } from '../plan/findOverlappingRoomIds';
 import { needsMeasurementCheck } from '../plan/measurementStatus';
@@ -16,6 +24,7 @@ import {
 import { formatArea } from '../units/formatArea';
 import { estimateTextWidth, getLabelBounds, shortenText } from './labelLayout';
 import { buildArrowPath } from './pathData';
+import { interruptSeams, listClearBounds } from './seamClearance';
 import { createShape } from './shapes';
 
 const MIN_FONT_SIZE_PX = 9.5;
@@ -29,8 +38,7 @@ const NAME_STYLES = [
 const LINE_HEIGHT_EM = 1.25;
 const PADDING_PX = 5;
 const BLOCK_HEIGHT_PX = 48;
-// Fits a typical name and area at full size.
-const BLOCK_WIDTH_PX = 90;
+const SEAM_CLEARANCE_PX = 2;
 const ARROW_LENGTH_PX = 20;
 const VERTICAL_RAD = -Math.PI / 2;
 
@@ -92,11 +100,8 @@ function fitLines({ name, details }, box) {
   );
 }
 
-/**
- * Lays out a name and detail lines within `space`, a result of
- * `findLabelPoint`. Returns `{ labels, arrowPath }`, empty if nothing fits.
- */
-function placeLabelBlock(content, space, { scale, labelSpace }) {
+/** Returns the lines and pile arrow that fit `space`, a result of `findLabelPoint`. */
+function fitBlock(content, space, scale) {
   const box = {
     width: space.widthMm * scale - PADDING_PX,
     height: space.heightMm * scale - PADDING_PX,
@@ -105,53 +110,71 @@ function placeLabelBlock(content, space, { scale, labelSpace }) {
     Math.max(box.width, box.height) > 2 * MIN_FONT_SIZE_PX &&
     fitLines(content, box);
   if (!block) {
-    return { labels: [], arrowPath: '' };
+    return null;
   }
-  const { lines, angleRad } = block;
-  const pileDirection =
-    content.pileAngleRad === undefined
-      ? null
-      : createUnitVector(content.pileAngleRad);
-  const arrowHeight = 8 + ARROW_LENGTH_PX * Math.abs(pileDirection?.y ?? 0);
-  const hasArrow =
-    pileDirection !== null &&
-    angleRad === 0 &&
-    computeHeight(lines) + arrowHeight <= box.height;
+  if (content.pileAngleRad === undefined || block.angleRad !== 0) {
+    return block;
+  }
+  const pileDirection = createUnitVector(content.pileAngleRad);
+  const arrowHeight = 8 + ARROW_LENGTH_PX * Math.abs(pileDirection.y);
+  return computeHeight(block.lines) + arrowHeight <= box.height
+    ? { ...block, pileDirection, arrowHeight }
+    : block;
+}
 
+function getArrowBounds({ center, direction, lengthMm, headMm }) {
+  const normal = computeOutwardNormal(direction);
+  return computeBounds(
+    [-0.5, 0.5].flatMap(ratio => [
+      offsetPoint(center, direction, ratio * lengthMm),
+      offsetPoint(center, normal, ratio * headMm),
+    ]),
+  );
+}
+
+/** Returns `{ labels, arrowPath, boundsList }` for `block` around `center`. */
+function positionBlock(block, center, scale) {
+  const { lines, angleRad, pileDirection, arrowHeight = 0 } = block;
   const down = createUnitVector(angleRad + Math.PI / 2);
-  let top = -(computeHeight(lines) + (hasArrow ? arrowHeight : 0)) / 2;
+  let top = -(computeHeight(lines) + arrowHeight) / 2;
   const takeRow = height => {
     top += height;
-    return offsetPoint(space, down, (top - height / 2) / scale);
+    return offsetPoint(center, down, (top - height / 2) / scale);
   };
   const labels = lines.map(line => ({
     ...line,
     angleRad,
     point: takeRow(line.fontSize * LINE_HEIGHT_EM),
   }));
-  const arrow = hasArrow && {
+  const boundsList = labels.map(label => getLabelBounds(label, scale));
+  if (!pileDirection) {
+    return { labels, arrowPath: '', boundsList };
+  }
+  const arrow = {
     center: offsetPoint(takeRow(arrowHeight), down, 2 / scale),
     direction: pileDirection,
     lengthMm: ARROW_LENGTH_PX / scale,
     headMm: 6 / scale,
   };
-  const boundsList = labels.map(label => getLabelBounds(label, scale));
-  if (arrow) {
-    const ends = [-0.5, 0.5].map(ratio =>
-      offsetPoint(arrow.center, pileDirection, ratio * arrow.lengthMm),
-    );
-    const barbs = [-1, 1].map(side =>
-      offsetPoint(
-        arrow.center,
-        computeOutwardNormal(pileDirection),
-        (side * arrow.headMm) / 2,
-      ),
-    );
-    boundsList.push(computeBounds([...ends, ...barbs]));
-  }
-  return labelSpace.tryReserve(...boundsList)
-    ? { labels, arrowPath: arrow ? buildArrowPath(arrow) : '' }
-    : { labels: [], arrowPath: '' };
+  return {
+    labels,
+    arrowPath: buildArrowPath(arrow),
+    boundsList: [...boundsList, getArrowBounds(arrow)],
+  };
+}
+
+/** Returns the bounds around a positioned block that seams stay out of. */
+function getClearanceBounds({ boundsList }, scale) {
+  const { minX, minY, maxX, maxY } = computeBounds(
+    boundsList.flatMap(listBoundsCorners),
+  );
+  const marginMm = SEAM_CLEARANCE_PX / scale;
+  return {
+    minX: minX - marginMm,
+    minY: minY - marginMm,
+    maxX: maxX + marginMm,
+    maxY: maxY + marginMm,
+  };
 }
 
 /** Returns the room's free space, narrowed to clear any wall that juts into it. */
@@ -165,27 +188,28 @@ function findLabelSpace(room, scale) {
   return { ...space, widthMm: Math.min(space.widthMm, ...clearWidthsMm) };
 }
 
-/**
- * Returns the wider side of `space` when a vertical seam would cross the label,
- * provided that a label fits on that side.
- */
-function avoidSeams(space, seams, scale) {
-  const blockWidthMm = BLOCK_WIDTH_PX / scale;
-  const seam = seams.find(
-    ({ start, end }) =>
-      Math.abs(start.x - end.x) < 1 &&
-      Math.abs(start.x - space.x) < blockWidthMm / 2 &&
-      (start.y - space.y) * (end.y - space.y) < 0,
-  );
-  if (!seam) {
-    return space;
+/** Positions `block` beside the `seams` if it fits there, and otherwise in the center of `space`. */
+function positionBesideSeams(block, { room, space, seams }, scale) {
+  const centered = positionBlock(block, space, scale);
+  if (seams.length === 0) {
+    return centered;
   }
-  const seamX = seam.start.x;
-  const edgeX = space.x + (seamX < space.x ? 1 : -1) * (space.widthMm / 2);
-  const widthMm = Math.abs(edgeX - seamX);
-  return widthMm < blockWidthMm
-    ? space
-    : { ...space, x: (seamX + edgeX) / 2, widthMm };
+  const bounds = getClearanceBounds(centered, scale);
+  const area = createCenteredBounds(space, space.widthMm, space.heightMm);
+  // The size of `space` is approximate, so its corners can lie beyond a wall.
+  const clearBounds = listClearBounds(bounds, seams, area).find(candidate =>
+    listBoundsCorners(candidate).every(corner =>
+      isPointInPolygon(corner, getRoomOutline(room)),
+    ),
+  );
+  if (!clearBounds) {
+    return centered;
+  }
+  const offset = subtractVectors(
+    getBoundsCenter(clearBounds),
+    getBoundsCenter(bounds),
+  );
+  return positionBlock(block, addVectors(space, offset), scale);
 }
 
 function listRoomDetails(room, { plan, units, areFlagsVisible }) {
@@ -209,23 +233,41 @@ function listRoomDetails(room, { plan, units, areFlagsVisible }) {
   return details;
 }
 
-/** Returns each room's name, area, flag and pile arrow, as far as they fit. */
-export function buildRoomLabels(rooms, context) {
-  const { rollLayoutsByRoomId, areSeamsVisible, scale } = context;
-  const blocks = rooms.map(room => {
-    const layout = rollLayoutsByRoomId.get(room.id);
-    const seams = areSeamsVisible && layout ? layout.seams : [];
-    return placeLabelBlock(
-      {
-        name: room.name,
-        details: listRoomDetails(room, context),
-        pileAngleRad: layout?.pileAngleRad,
-      },
-      avoidSeams(findLabelSpace(room, scale), seams, scale),
-      context,
-    );
-  });
+/** Returns the room's `{ labels, arrowPath }`, and its `seams` less what they cover. */
+function placeRoomLabel(room, context) {
+  const { rollLayoutsByRoomId, areSeamsVisible, scale, labelSpace } = context;
+  const layout = rollLayoutsByRoomId.get(room.id);
+  const seams = areSeamsVisible && layout ? layout.seams : [];
+  const space = findLabelSpace(room, scale);
+  const content = {
+    name: room.name,
+    details: listRoomDetails(room, context),
+    pileAngleRad: layout?.pileAngleRad,
+  };
+  const block = fitBlock(content, space, scale);
+  const positioned =
+    block && positionBesideSeams(block, { room, space, seams }, scale);
+  if (!positioned || !labelSpace.tryReserve(...positioned.boundsList)) {
+    return { labels: [], arrowPath: '', seams };
+  }
   return {
+    labels: positioned.labels,
+    arrowPath: positioned.arrowPath,
+    seams:
+      seams.length === 0
+        ? seams
+        : interruptSeams(seams, getClearanceBounds(positioned, scale)),
+  };
+}
+
+/**
+ * Returns a drawing of each room's name, area, flag and pile arrow, as far as
+ * they fit, with the `seams` to draw around them.
+ */
+export function buildRoomLabels(rooms, context) {
+  const blocks = rooms.map(room => placeRoomLabel(room, context));
+  return {
+    seams: blocks.flatMap(({ seams }) => seams),
     shapes: [
       createShape(
         'pile-arrows',

@@ -39,3 +39,13 @@ export function listBoundsCorners({ minX, minY, maxX, maxY }) {
 export function getLongerSideMm({ minX, minY, maxX, maxY }) {
   return Math.max(maxX - minX, maxY - minY);
 }
+
+/** Returns the bounds of the given size around `center`. */
+export function createCenteredBounds({ x, y }, widthMm, heightMm) {
+  return {
+    minX: x - widthMm / 2,
+    minY: y - heightMm / 2,
+    maxX: x + widthMm / 2,
+    maxY: y + heightMm / 2,
+  };
+}
