@@ -38,7 +38,8 @@ const NAME_STYLES = [
 const LINE_HEIGHT_EM = 1.25;
 const PADDING_PX = 5;
 const BLOCK_HEIGHT_PX = 48;
-const SEAM_CLEARANCE_PX = 2;
+// Also closes the gap above the pile arrow, where a dot of seam would show.
+const SEAM_CLEARANCE_PX = 3.5;
 const ARROW_LENGTH_PX = 20;
 const VERTICAL_RAD = -Math.PI / 2;
 
@@ -163,11 +164,7 @@ function positionBlock(block, center, scale) {
   };
 }
 
-/** Returns the bounds around a positioned block that seams stay out of. */
-function getClearanceBounds({ boundsList }, scale) {
-  const { minX, minY, maxX, maxY } = computeBounds(
-    boundsList.flatMap(listBoundsCorners),
-  );
+function addSeamClearance({ minX, minY, maxX, maxY }, scale) {
   const marginMm = SEAM_CLEARANCE_PX / scale;
   return {
     minX: minX - marginMm,
@@ -194,7 +191,10 @@ function positionBesideSeams(block, { room, space, seams }, scale) {
   if (seams.length === 0) {
     return centered;
   }
-  const bounds = getClearanceBounds(centered, scale);
+  const bounds = addSeamClearance(
+    computeBounds(centered.boundsList.flatMap(listBoundsCorners)),
+    scale,
+  );
   const area = createCenteredBounds(space, space.widthMm, space.heightMm);
   // The size of `space` is approximate, so its corners can lie beyond a wall.
   const clearBounds = listClearBounds(bounds, seams, area).find(candidate =>
@@ -253,10 +253,12 @@ function placeRoomLabel(room, context) {
   return {
     labels: positioned.labels,
     arrowPath: positioned.arrowPath,
-    seams:
-      seams.length === 0
-        ? seams
-        : interruptSeams(seams, getClearanceBounds(positioned, scale)),
+    // Row by row, so that a seam continues beside a short row.
+    seams: positioned.boundsList.reduce(
+      (remaining, bounds) =>
+        interruptSeams(remaining, addSeamClearance(bounds, scale)),
+      seams,
+    ),
   };
 }
 

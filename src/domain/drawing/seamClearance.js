@@ -70,10 +70,9 @@ export function interruptSeams(seams, bounds) {
     const getPoint = ratio =>
       offsetPoint(start, subtractVectors(end, start), ratio);
     const [fromRatio, toRatio] = crossing;
-    // Both parts start at the outer end, so that their dashes meet the walls.
     return [
       fromRatio > 0 && { start, end: getPoint(fromRatio) },
-      toRatio < 1 && { start: end, end: getPoint(toRatio) },
+      toRatio < 1 && { start: getPoint(toRatio), end },
     ].filter(Boolean);
   });
 }
