@@ -5,7 +5,9 @@ import {
   readPlan,
   runTool,
   tapWall,
+  typeOnKeypad,
 } from './support/editorActions';
+import { getField } from './support/getField';
 import { openApp } from './support/openApp';
 import { openNewProject } from './support/openNewProject';
 import {
@@ -40,6 +42,27 @@ test('a semicircular end on a 4 m × 3 m room shows 15.54 m²', async () => {
   await enterLengthFields(app, { Rise: '1.5' });
   await submitSheet(app, 'Save');
   await expect(getPlanLabel(app, '15.54 m²')).toAppear();
+});
+
+test('a refusal stays in view above the keypad of a small phone', async () => {
+  const app = await openApp({ viewport: 'small' });
+  await createProject(app, 'Harbor View');
+  await createRectangle(app, '4', '3');
+  await tapWall(app, (await readPlan(app)).rooms[0], 0);
+  await app.tapButton('Alcove');
+  await getField(app, 'Width').tap();
+  await typeOnKeypad(app, '9');
+  const isUncovered = await app
+    .getText("That doesn't fit on this wall")
+    .evaluate(element => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      const topElement = element.ownerDocument.elementFromPoint(
+        x + width / 2,
+        y + height / 2,
+      );
+      return topElement === element;
+    });
+  expect(isUncovered).toBe(true);
 });
 
 test('a 1 m × 2 m island in a 4 m × 3 m room leaves 10.00 m²', async () => {

@@ -30,6 +30,16 @@ export default function EditSheet({
       {...sheetProps}
       isVisible
       hasUnsavedChanges={formik.dirty}
+      banner={
+        refusalMessage !== null && (
+          <Banner
+            tone="red"
+            icon={TriangleAlert}
+            title={refusalMessage}
+            style={styles.refusal}
+          />
+        )
+      }
       footer={
         <View style={styles.footer}>
           {onDelete && (
@@ -49,22 +59,12 @@ export default function EditSheet({
         </View>
       }
     >
-      <View>
-        <RoomPreview
-          plan={previewPlan ?? plan}
-          roomId={roomId}
-          marks={previewPlan ? marks : []}
-          minScale={minPreviewScale}
-        />
-        {refusalMessage !== null && (
-          <Banner
-            tone="red"
-            icon={TriangleAlert}
-            title={refusalMessage}
-            style={styles.refusal}
-          />
-        )}
-      </View>
+      <RoomPreview
+        plan={previewPlan ?? plan}
+        roomId={roomId}
+        marks={previewPlan ? marks : []}
+        minScale={minPreviewScale}
+      />
       {children}
     </Sheet>
   );
@@ -80,9 +80,7 @@ const styles = StyleSheet.create({
   },
   submitButton: { flex: 1 },
   refusal: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    bottom: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.xs,
   },
 });

@@ -1,5 +1,5 @@
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
-import { colors, floorColors } from '../../constants/theme';
+import { colors, floorColors } from '../constants/theme';
 
 const WALLS_PATH =
   'M20 30H300V122H262M238 122H208V158H20V30M140 30V82M140 106V158M208 30V50M208 72V122';
@@ -20,7 +20,7 @@ const LABEL_PROPS = {
 };
 
 /** A small measured plan in carpet, planks and tile, drawn for the gradient. */
-export default function PlanIllustration({ style }) {
+export default function HeaderPlanIllustration({ style }) {
   return (
     <Svg aria-hidden viewBox="16 4 288 158" style={style}>
       <G fill={colors.onHeader}>
