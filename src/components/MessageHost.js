@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
   },
   message: {
     width: '100%',
-    maxWidth: sizes.maxSheetWidth,
     alignSelf: 'center',
     minHeight: sizes.button,
     flexDirection: 'row',
@@ -95,7 +94,10 @@ const styles = StyleSheet.create({
   // Measuring goes on under a message that has nothing to press.
   passive: { pointerEvents: 'none' },
   // A message's button never takes the position of a header button.
-  belowHeader: { marginTop: sizes.touchTarget + spacing.xl },
+  belowHeader: {
+    maxWidth: sizes.maxSheetWidth,
+    marginTop: sizes.touchTarget + spacing.xl,
+  },
   error: { backgroundColor: colors.danger },
   text: { flex: 1, paddingVertical: spacing.md },
   action: {

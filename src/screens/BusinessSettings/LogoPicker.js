@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   logo: { width: '100%', height: '100%' },
-  button: { flex: 1 },
+  button: { flex: 1, maxWidth: 220, marginLeft: 'auto' },
 });

@@ -1,9 +1,16 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 
 export default function ProductTabs({ products, selectedId, onSelect }) {
+  // Two tabs always fit, which shows that there is a choice.
+  const maxWidth = useWindowDimensions().width / 2 - spacing.sm;
   return (
     <View role="tablist" style={styles.bar}>
       <ScrollView
@@ -17,7 +24,11 @@ export default function ProductTabs({ products, selectedId, onSelect }) {
             role="tab"
             aria-selected={id === selectedId}
             onPress={() => onSelect(id)}
-            style={[styles.tab, id === selectedId && styles.selectedTab]}
+            style={[
+              styles.tab,
+              { maxWidth },
+              id === selectedId && styles.selectedTab,
+            ]}
           >
             <View style={[styles.swatch, { backgroundColor: color }]} />
             <AppText
@@ -48,7 +59,6 @@ const styles = StyleSheet.create({
   },
   tab: {
     minHeight: sizes.touchTarget + spacing.xs,
-    maxWidth: 200,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,3 +1,4 @@
+import Hammer from 'lucide-react-native/icons/hammer';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import ListRow from '../../components/ListRow';
@@ -43,6 +44,8 @@ function FreeLinesSection({ project, estimate }) {
           .map(charge => (
             <AmountRow
               key={charge.id}
+              icon={Hammer}
+              tone="grey"
               title={charge.label}
               {...describeLine(charge, estimate)}
               onPress={() => editLine(charge.id)}

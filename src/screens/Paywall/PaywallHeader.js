@@ -1,9 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import AppText from '../../components/AppText';
 import HeaderGradient from '../../components/HeaderGradient';
 import IconButton from '../../components/IconButton';
 import Logo from '../../components/Logo';
+import HeaderPlanIllustration from '../../components/HeaderPlanIllustration';
 import Touchable from '../../components/Touchable';
 import { MAX_FREE_PROJECT_COUNT } from '../../constants/limits';
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -22,6 +28,7 @@ export default function PaywallHeader({
   onRestore,
   onClose,
 }) {
+  const isWide = useWindowDimensions().width >= sizes.maxContentWidth;
   const tagline = TAGLINES_BY_FEATURE[feature] ?? DEFAULT_TAGLINE;
   const title = (
     <AppText
@@ -60,11 +67,14 @@ export default function PaywallHeader({
         </AppText>
       ) : (
         <View style={styles.hero}>
-          <Logo size={60} />
-          <View style={styles.texts}>
-            {title}
-            <AppText color={colors.onHeaderMuted}>{tagline}</AppText>
+          <View style={styles.brand}>
+            <Logo size={60} />
+            <View style={styles.texts}>
+              {title}
+              <AppText color={colors.onHeaderMuted}>{tagline}</AppText>
+            </View>
           </View>
+          {isWide && <HeaderPlanIllustration style={styles.plan} />}
         </View>
       )}
     </HeaderGradient>
@@ -89,8 +99,12 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxContentWidth - 2 * spacing.lg,
     alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  brand: { flex: 1, gap: spacing.md },
   texts: { gap: spacing.xs },
+  plan: { width: 360, height: 200 },
 });

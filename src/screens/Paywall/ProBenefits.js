@@ -7,9 +7,21 @@ import Section from '../../components/Section';
 export default function ProBenefits() {
   return (
     <Section>
-      <ListRow icon={InfinityIcon} title="Unlimited projects" />
-      <ListRow icon={FileText} title="PDF reports to print and share" />
-      <ListRow icon={Box} title="3D views in your reports" />
+      <ListRow
+        icon={InfinityIcon}
+        title="Unlimited projects"
+        subtitle="Keep every job, from quote to install"
+      />
+      <ListRow
+        icon={FileText}
+        title="PDF reports to print and share"
+        subtitle="A customer quote and an installer copy"
+      />
+      <ListRow
+        icon={Box}
+        title="3D views in your reports"
+        subtitle="Show the new floor before it is laid"
+      />
     </Section>
   );
 }

@@ -1,13 +1,13 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import AppText from '../../components/AppText';
+import { View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import EstimateDoubts from '../../components/EstimateDoubts';
 import Screen from '../../components/Screen';
 import { ROUTES } from '../../constants/routes';
-import { colors } from '../../constants/theme';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useEstimate } from '../../hooks/useEstimate';
 import { useProGate } from '../../hooks/useProGate';
@@ -66,10 +66,14 @@ export default function ReportScreen({ navigation, route }) {
           />
         }
       >
-        <AppText color={colors.textSecondary}>
-          These can change what you order. Tap one to fix it before the report
-          goes out.
-        </AppText>
+        <View>
+          <EmptyState
+            icon={ClipboardCheck}
+            tone="amber"
+            title="Before the report goes out"
+            message="These can change what you order. Tap one to fix it."
+          />
+        </View>
         <EstimateDoubts projectId={projectId} doubts={doubts} />
       </Screen>
     );

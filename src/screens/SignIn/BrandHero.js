@@ -2,8 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
 import HeaderGradient from '../../components/HeaderGradient';
 import Logo from '../../components/Logo';
+import HeaderPlanIllustration from '../../components/HeaderPlanIllustration';
 import { colors, sizes, spacing } from '../../constants/theme';
-import PlanIllustration from './PlanIllustration';
 
 const MIN_ILLUSTRATED_WINDOW_HEIGHT_PX = 740;
 
@@ -30,7 +30,9 @@ export default function BrandHero({ isCompact }) {
           </View>
         </View>
         {hasIllustration && (
-          <PlanIllustration style={[styles.plan, { height: height * 0.23 }]} />
+          <HeaderPlanIllustration
+            style={[styles.plan, { height: height * 0.23 }]}
+          />
         )}
       </View>
     </HeaderGradient>

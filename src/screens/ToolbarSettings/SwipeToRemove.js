@@ -10,9 +10,10 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
-import { colors, spacing } from '../../constants/theme';
+import { colors, CONSTRAINED_FONT_SCALE } from '../../constants/theme';
 
-const ACTION_WIDTH_PX = 112;
+// Narrower than the row's margin and icon, so that the label stays readable.
+const ACTION_WIDTH_PX = 60;
 const FULL_SWIPE_RATIO = 0.45;
 const ACTIVATION_DISTANCE_PX = 12;
 const ANIMATION = { duration: 160 };
@@ -72,7 +73,11 @@ export default function SwipeToRemove({ label, onRemove, children }) {
           style={styles.action}
         >
           <Trash size={18} color={colors.onAction} />
-          <AppText variant="control" color={colors.onAction}>
+          <AppText
+            variant="tool"
+            color={colors.onAction}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          >
             Remove
           </AppText>
         </Touchable>
@@ -94,10 +99,9 @@ const styles = StyleSheet.create({
   action: {
     flex: 1,
     width: ACTION_WIDTH_PX,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: 2,
   },
   row: { backgroundColor: colors.card },
 });

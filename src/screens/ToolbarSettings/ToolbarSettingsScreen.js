@@ -119,8 +119,9 @@ export default function ToolbarSettingsScreen() {
               color={colors.textSecondary}
               style={styles.footnote}
             >
-              Swipe left to remove a tool. Hold and drag to reorder. Every other
-              tool stays under More.
+              {favoriteTools.length > 0
+                ? 'Swipe left to remove a tool. Hold and drag to reorder. Every other tool stays under More.'
+                : 'Every tool stays under More.'}
             </AppText>
             <Button
               label="Reset to default"
