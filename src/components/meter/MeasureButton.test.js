@@ -55,9 +55,13 @@ describe('with a Bosch meter', () => {
     ]);
   });
 
-  test('an applied reading is shown and felt', () => {
+  test('an applied reading is shown', () => {
     runControl('fireDistance', 3.215);
     expect(screen.getByText('3215 mm')).toBeTruthy();
+  });
+
+  test('an applied reading plays the success haptic', () => {
+    runControl('fireDistance', 3.215);
     expect(services.haptics.controls.playedEffects).toEqual(['success']);
   });
 
@@ -124,10 +128,15 @@ describe('with a Bosch meter', () => {
     expect(screen.getByText("Press the meter's button")).toBeTruthy();
   });
 
-  test('a disconnect during Measure ends it and says so', () => {
+  test('a disconnect during Measure is reported', () => {
     pressButton('Measure');
     runControl('dropConnection');
     expect(screen.getByText('The meter disconnected')).toBeTruthy();
+  });
+
+  test('a disconnect ends Measure', () => {
+    pressButton('Measure');
+    runControl('dropConnection');
     expect(screen.getByRole('button', { name: 'Measure' })).toBeTruthy();
   });
 

@@ -178,9 +178,15 @@ describe('the quote', () => {
     expect(text).toContain('Incomplete total $1.10');
   });
 
-  test('has its dates, the terms and a signature line', () => {
+  test('has its date and its last valid day', () => {
+    expect(toText(build('quote', createTiledProject()))).toContain(
+      'Mar 10, 2027 Valid until Apr 9, 2027',
+    );
+  });
+
+  test('ends with the terms and a signature line', () => {
     expect(toText(build('quote', createTiledProject()))).toMatch(
-      /Mar 10, 2027 Valid until Apr 9, 2027.*Half on order.*signature/,
+      /Half on order.*signature/,
     );
   });
 
@@ -207,6 +213,18 @@ describe('the installer copy', () => {
 
   test('lists equal wall stacks of a room once', () => {
     expect(build('installer', createSampleHome())).toContain('Bath, all walls');
+  });
+
+  test('leaves out a band that lies above a lowered ceiling', () => {
+    const home = createSampleHome();
+    const rooms = home.plan.rooms.map(room => ({ ...room, wallHeightMm: 500 }));
+    const project = { ...home, plan: { ...home.plan, rooms } };
+    expect(toText(build('installer', project))).not.toContain('500 mm 500 mm');
+  });
+
+  test('divides a long note without spaces between whole characters', () => {
+    const notes = `${'床'.repeat(999)}🏠${'床'.repeat(500)}`;
+    expect(build('installer', createSampleHome({ notes }))).toContain('🏠');
   });
 
   test('enlarges a level that is too large for one page', () => {

@@ -59,7 +59,8 @@ export default function ReportPreview({ project, initialKind, headerProps }) {
   const shareFile = useShareFile();
 
   const [sharePdf, isSharing] = useAsyncAction(async () => {
-    const { number, date, isIssued } = getQuoteDetails(project, new Date());
+    // The quote keeps the date that is printed on it, which may not be today.
+    const { number, date, isIssued } = getQuoteDetails(project, pdf.printedAt);
     const isShared = await shareFile({
       createFile: () => pdf.uri,
       title: `${REPORT_TITLES[kind]} ${number} ${project.name}`,

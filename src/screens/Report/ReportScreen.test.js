@@ -106,11 +106,26 @@ test('sharing the quote fixes its date', async () => {
   expect(getProject().pricing.quote.issuedAt).not.toBeNull();
 });
 
-test('a canceled share says so and leaves the quote undated', async () => {
+test('a quote that is shared on a later day keeps its printed date', async () => {
+  jest.setSystemTime(new Date(2027, 2, 10, 18));
+  services.backend.controls.setProExpiry(Date.now() + 1e9);
+  const getProject = await openReport();
+  jest.setSystemTime(new Date(2027, 2, 11, 8));
+  await pressButton('Print or share');
+  expect(new Date(getProject().pricing.quote.issuedAt).getDate()).toBe(10);
+});
+
+test('a canceled share says so', async () => {
+  services.share.controls.setOutcome('dismissed');
+  await openReport();
+  await pressButton('Print or share');
+  expect(screen.getByText(/Sharing canceled/)).toBeTruthy();
+});
+
+test('a canceled share leaves the quote undated', async () => {
   services.share.controls.setOutcome('dismissed');
   const getProject = await openReport();
   await pressButton('Print or share');
-  expect(screen.getByText(/Sharing canceled/)).toBeTruthy();
   expect(getProject().pricing.quote).toBeFalsy();
 });
 
@@ -144,6 +159,14 @@ test('an unreadable picture is left out with a warning', async () => {
   const photos = [createPhoto('missing', true)];
   await openReport({ ...createSampleHome(), photos }, { kind: 'installer' });
   expect(screen.getByText(/1 picture that couldn't be read/)).toBeTruthy();
+});
+
+test('a picture is printed even if its temporary copy cannot be deleted', async () => {
+  const photos = [createPhoto('chosen', true)];
+  await services.files.writeBytes(photos[0].path, Uint8Array.of(1));
+  services.files.deleteFile = () => Promise.reject(new Error('File is busy'));
+  await openReport({ ...createSampleHome(), photos }, { kind: 'installer' });
+  expect(listJobs()[0].html).toContain('Caption chosen');
 });
 
 test('the diagram is shared alone as a PNG', async () => {

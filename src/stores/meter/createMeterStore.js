@@ -17,7 +17,7 @@ export function createMeterStore({ services, settings }) {
     const scanner = createMeterScanner({ bluetooth, onChange: set });
     const connection = createMeterConnection({
       bluetooth,
-      onStatusChange: status => set({ status }),
+      onStatusChange: handleStatusChange,
       onEvent: event =>
         set({
           lastEvent: event,
@@ -49,6 +49,18 @@ export function createMeterStore({ services, settings }) {
     function disconnect() {
       connection.stop();
       set({ pairingMeter: null });
+    }
+
+    /** A meter is searched for only in the foreground. */
+    function stopBackgroundSearch() {
+      if (!isForeground && get().status === 'searching') {
+        disconnect();
+      }
+    }
+
+    function handleStatusChange(status) {
+      set({ status });
+      stopBackgroundSearch();
     }
 
     function handleBluetoothState(bluetoothState) {
@@ -93,9 +105,7 @@ export function createMeterStore({ services, settings }) {
           return;
         }
         scanner.stop('idle');
-        if (get().status === 'searching') {
-          disconnect();
-        }
+        stopBackgroundSearch();
       },
 
       requestBluetooth: () => bluetoothMonitor.refresh({ shouldPrompt: true }),

@@ -141,9 +141,13 @@ describe('pairing', () => {
     expect(getState().pairingFailure.reason).toBe('failed');
   });
 
-  test('reports an unsupported model and disconnects from it', async () => {
+  test('reports an unsupported model', async () => {
     await pair('boschGlm100');
     expect(getState().pairingFailure.reason).toBe('unsupported');
+  });
+
+  test('disconnects from an unsupported model', async () => {
+    await pair('boschGlm100');
     expect(controls.getConnectedDeviceId()).toBeNull();
   });
 
@@ -211,6 +215,14 @@ describe('reconnecting', () => {
     getState().setIsForeground(true);
     await advanceTime(0);
     expect(getState().status).toBe('connected');
+  });
+
+  test('does not start after a drop in the background', async () => {
+    await pair('leicaD2');
+    getState().setIsForeground(false);
+    controls.dropConnection();
+    await advanceTime(60000);
+    expect(controls.getConnectedDeviceId()).toBeNull();
   });
 
   test('follows Bluetooth being switched off and on', async () => {

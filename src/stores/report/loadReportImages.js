@@ -1,4 +1,5 @@
 import { LOGO_IMAGE_OPTIONS } from '../../domain/report/reportForms';
+import { discardFiles } from '../../storage/projectFiles';
 
 const MIME_TYPES = { jpg: 'image/jpeg', png: 'image/png' };
 // About 300 dpi at the printed sizes. Many photos get fewer pixels each, since
@@ -16,7 +17,7 @@ async function readDataUri({ files, images }, path, options) {
     const base64 = await files.readBase64(resizedUri);
     return `data:${MIME_TYPES[options.format]};base64,${base64}`;
   } finally {
-    await files.deleteFile(resizedUri);
+    await discardFiles(files, [resizedUri]);
   }
 }
 

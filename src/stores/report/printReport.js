@@ -4,7 +4,8 @@ import { loadReportImages } from './loadReportImages';
 
 /**
  * Waits for the roll plans, prints the report of `kind` and resolves to
- * `{ uri, missingImageCount }`. It rejects if `signal` aborts before printing.
+ * `{ uri, printedAt, missingImageCount }`. It rejects if `signal` aborts before
+ * printing.
  */
 export async function printReport({
   services,
@@ -28,16 +29,17 @@ export async function printReport({
   if (signal.aborted) {
     throw new Error(`Printing of projectId=${project.id} was aborted`);
   }
+  const printedAt = new Date();
   const html = buildReportHtml({
     kind,
     project,
     rollPlansByProductId,
     settings,
     images,
-    now: new Date(),
+    now: printedAt,
     locale: services.locale,
   });
   const { widthPt, heightPt } = getPageMetrics(settings.paperSize);
   const uri = await services.pdf.printHtml({ html, widthPt, heightPt });
-  return { uri, missingImageCount };
+  return { uri, printedAt, missingImageCount };
 }

@@ -1,4 +1,5 @@
 import { toBusiness } from '../../domain/report/reportForms';
+import { discardFiles } from '../../storage/projectFiles';
 import { createId } from '../../utils/createId';
 
 /**
@@ -22,7 +23,6 @@ export async function saveBusinessDetails({ files, stores, values }) {
   await storage.flush();
   const isSaved = !storage.status.getState().hasUnsavedChanges;
   if (isSaved && previousPath !== null && previousPath !== logoPath) {
-    // A file that stays behind is harmless.
-    await files.deleteFile(previousPath).catch(() => {});
+    await discardFiles(files, [previousPath]);
   }
 }

@@ -26,14 +26,16 @@ export function createHeading(title, detail, widthPx) {
 
 // A block is never split, so none may be taller than a page.
 function splitParagraph(paragraph) {
-  if (paragraph.length <= MAX_PARAGRAPH_LENGTH) {
+  // By code point, so that a split never divides a surrogate pair.
+  const characters = [...paragraph];
+  if (characters.length <= MAX_PARAGRAPH_LENGTH) {
     return [paragraph];
   }
-  const spaceIndex = paragraph.lastIndexOf(' ', MAX_PARAGRAPH_LENGTH);
+  const spaceIndex = characters.lastIndexOf(' ', MAX_PARAGRAPH_LENGTH);
   const endIndex = spaceIndex > 0 ? spaceIndex : MAX_PARAGRAPH_LENGTH;
   return [
-    paragraph.slice(0, endIndex),
-    ...splitParagraph(paragraph.slice(endIndex).trimStart()),
+    characters.slice(0, endIndex).join(''),
+    ...splitParagraph(characters.slice(endIndex).join('').trimStart()),
   ];
 }
 

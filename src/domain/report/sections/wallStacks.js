@@ -58,7 +58,12 @@ function groupWalls(room) {
 }
 
 function createStackRows(segments, { project: { plan }, units }) {
-  const stacks = segments.map(segment => getWallElevation(plan, segment).bands);
+  const stacks = segments.map(segment =>
+    // A lowered ceiling can leave a band with no height.
+    getWallElevation(plan, segment).bands.filter(
+      band => band.topMm > band.bottomMm,
+    ),
+  );
   return stacks[0].map(({ productId, bottomMm, topMm }, index) => {
     const isLast = index === stacks[0].length - 1;
     return {
