@@ -2,12 +2,6 @@
 import { URL as ReactNativeUrl } from 'react-native/Libraries/Blob/URL';
 import { deleteAllFiles, nativeModule } from '../../test/expoFileSystemModule';
 
-// Only the native module is replaced, so expo-file-system builds the URIs itself.
-jest.mock('expo-modules-core', () => ({
-  requireNativeModule: () =>
-    require('../../test/expoFileSystemModule').nativeModule,
-}));
-
 const BYTES = Uint8Array.of(1, 2, 3, 4);
 const PATH = 'account/project/photo.jpg';
 
@@ -19,6 +13,8 @@ beforeAll(() => {
   delete global.TextDecoder;
   delete global.SharedArrayBuffer;
   delete global.structuredClone;
+  // Only the native module is replaced, so expo-file-system builds the URIs itself.
+  global.expo = { modules: { FileSystem: nativeModule } };
   files = require('./files').files;
   jest.useRealTimers();
 });
