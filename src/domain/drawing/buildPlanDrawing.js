@@ -3,6 +3,7 @@ import { isPointInPolygon } from '../geometry/polygon';
 import { listRoomDoors } from '../plan/doorGeometry';
 import { getRoomBounds } from '../plan/roomGeometry';
 import { findWall } from '../plan/walls';
+import { indexRollLayouts } from '../rollPlan/indexRollLayouts';
 import { getStairsFootprint } from '../stairs/getStairsFootprint';
 import { buildDimensions, createWallBadge } from './dimensionLabels';
 import {
@@ -20,7 +21,6 @@ import {
   buildCutNumbers,
   buildSeamShapes,
   buildStairsHighlight,
-  indexRollLayouts,
 } from './rollMarks';
 import { buildRoomLabels } from './roomLabels';
 import { mergeDrawings } from './shapes';

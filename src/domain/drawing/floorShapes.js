@@ -1,10 +1,7 @@
 import { colors, floorColors, planColors } from '../../constants/theme';
 import { memoizeByIdentity } from '../../utils/memoize';
-import {
-  computeCrossProduct,
-  offsetPoint,
-  subtractVectors,
-} from '../geometry/vector';
+import { createOffsetRectangle } from '../geometry/createOffsetRectangle';
+import { computeCrossProduct, subtractVectors } from '../geometry/vector';
 import { getCutoutOutline } from '../plan/cutoutGeometry';
 import { getDoorGeometry } from '../plan/doorGeometry';
 import { findOverlappingRoomIds } from '../plan/findOverlappingRoomIds';
@@ -129,12 +126,7 @@ export function getDoorwayOutline(plan, door, scale) {
       : door.depthMm - CENTERLINE_OFFSET_MM;
   const nearMm = Math.min(ownLineMm, otherLineMm) - halfWallMm;
   const farMm = Math.max(ownLineMm, otherLineMm) + halfWallMm;
-  return [
-    offsetPoint(start, outwardNormal, nearMm),
-    offsetPoint(start, outwardNormal, farMm),
-    offsetPoint(end, outwardNormal, farMm),
-    offsetPoint(end, outwardNormal, nearMm),
-  ];
+  return createOffsetRectangle({ start, end }, outwardNormal, [nearMm, farMm]);
 }
 
 export function buildSwingPath(plan, door) {

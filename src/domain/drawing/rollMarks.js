@@ -24,15 +24,6 @@ export const FIRST_CUT_BADGE_COLORS = {
 };
 const HIGHLIGHT_STYLE = { fill: colors.selection, opacity: 0.35 };
 
-/** Maps each room's id to its seams, pieces and pile direction. */
-export function indexRollLayouts(rollPlansByProductId) {
-  return new Map(
-    Object.values(rollPlansByProductId).flatMap(({ rollPlan }) =>
-      rollPlan.rooms.map(layout => [layout.roomId, layout]),
-    ),
-  );
-}
-
 function listLayouts(rooms, { rollLayoutsByRoomId }) {
   return rooms.flatMap(room => rollLayoutsByRoomId.get(room.id) ?? []);
 }

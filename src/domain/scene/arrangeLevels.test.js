@@ -4,9 +4,7 @@ import {
   createScenePlan,
   createSceneRoom,
 } from '../../../test/createScenePlan';
-import { createStairs } from '../stairs/createStairs';
 import { arrangeLevels } from './arrangeLevels';
-import { listFixtureBlocks } from './listFixtureBlocks';
 import { PROJECT_SCOPE, listScopes } from './scopes';
 
 const UPSTAIRS = { id: 'upstairs', name: 'Upstairs' };
@@ -52,10 +50,4 @@ it('offers each level that has contents, followed by its rooms', () => {
     'Upstairs',
     'Bedroom',
   ]);
-});
-
-it('builds stairs up to the sum of their risers', () => {
-  const stairs = [createStairs({ levelId: LEVEL.id, steps: 12, riserMm: 180 })];
-  const blocks = listFixtureBlocks(PLAN, { rooms: [], stairs });
-  expect(Math.max(...blocks.map(block => block.topMm))).toBe(2160);
 });

@@ -1,4 +1,5 @@
 import { findProduct } from '../products/productEdits';
+import { indexRollLayouts } from '../rollPlan/indexRollLayouts';
 import { buildSeamMesh } from './buildDecalMeshes';
 import { buildFloorMesh } from './buildFloorMesh';
 import { buildWallTileMesh, listTiledSegments } from './buildWallTileMesh';
@@ -13,17 +14,13 @@ export function buildFinishes(
   { rooms },
   { rollPlans, areTilesVisible, isUnderlayerVisible },
 ) {
-  const rollPlansByRoomId = new Map(
-    Object.values(rollPlans).flatMap(({ rollPlan }) =>
-      rollPlan.rooms.map(room => [room.roomId, room]),
-    ),
-  );
+  const rollLayoutsByRoomId = indexRollLayouts(rollPlans);
   const seams = isUnderlayerVisible
     ? []
-    : rooms.flatMap(room => rollPlansByRoomId.get(room.id)?.seams ?? []);
+    : rooms.flatMap(room => rollLayoutsByRoomId.get(room.id)?.seams ?? []);
   return {
     floors: buildFloorMesh(plan, rooms, {
-      rollPlansByRoomId,
+      rollLayoutsByRoomId,
       isUnderlayerVisible,
     }),
     seams: buildSeamMesh(seams),

@@ -52,9 +52,9 @@ function getRevealPolygon(room) {
   ];
 }
 
-function getLayDirection(room, product, roomRollPlan) {
-  if (!product || roomRollPlan) {
-    return { pattern: 'straight', angleRad: roomRollPlan?.pileAngleRad ?? 0 };
+function getLayDirection(room, product, rollLayout) {
+  if (!product || rollLayout) {
+    return { pattern: 'straight', angleRad: rollLayout?.pileAngleRad ?? 0 };
   }
   const { pattern, angleRad } = getRoomLayout(room, product);
   return {
@@ -71,11 +71,11 @@ function createSurfaceMapping(room, angleRad) {
   return point => subtractVectors(rotate(point), { x: minX, y: minY });
 }
 
-/** `rollPlansByRoomId` holds the entries of each roll plan's `rooms`. */
+/** `rollLayoutsByRoomId` is the result of `indexRollLayouts`. */
 export function buildFloorMesh(
   plan,
   rooms,
-  { rollPlansByRoomId = new Map(), isUnderlayerVisible = false } = {},
+  { rollLayoutsByRoomId = new Map(), isUnderlayerVisible = false } = {},
 ) {
   const builder = createMeshBuilder();
   for (const room of rooms) {
@@ -83,7 +83,7 @@ export function buildFloorMesh(
     const { pattern, angleRad } = getLayDirection(
       room,
       product,
-      rollPlansByRoomId.get(room.id),
+      rollLayoutsByRoomId.get(room.id),
     );
     const toSurfacePoint = createSurfaceMapping(room, angleRad);
     const addRegions = (regions, finish) =>

@@ -155,11 +155,11 @@ describe('floor pattern', () => {
       type: 'carpet',
       rollWidthMm: 4000,
     });
-    const rollPlansByRoomId = new Map([
+    const rollLayoutsByRoomId = new Map([
       ['room', { pileAngleRad: Math.PI / 2 }],
     ]);
     expect(
-      measureTopWall(buildCoveredFloor(carpet, {}, { rollPlansByRoomId })),
+      measureTopWall(buildCoveredFloor(carpet, {}, { rollLayoutsByRoomId })),
     ).toEqual([0, 4000]);
   });
 });

@@ -1,4 +1,5 @@
 import { clamp } from '../../utils/clamp';
+import { getCyclicItem } from '../geometry/polygon';
 import {
   computeDirection,
   computeDistance,
@@ -10,7 +11,6 @@ import {
   listWallPoints,
   listWallSegments,
 } from '../plan/walls';
-import { getCyclicItem } from '../geometry/polygon';
 import { findProduct } from '../products/productEdits';
 import { getWallElevation } from '../wallStack/wallElevation';
 import { createMeshBuilder } from './createMeshBuilder';

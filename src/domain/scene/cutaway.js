@@ -1,4 +1,5 @@
 // A single room is shown with the walls between it and the camera cut down.
+import { createOffsetRectangle } from '../geometry/createOffsetRectangle';
 import { getCyclicItem } from '../geometry/polygon';
 import {
   computeDirection,
@@ -36,13 +37,10 @@ export function listStandingWallPolygons(room, mask, [innerMm, outerMm]) {
   return listEdges(room)
     .filter((edge, index) => mask[index] === '1')
     .map(({ start, end, direction, normal }) => {
-      const first = offsetPoint(start, direction, -outerMm);
-      const last = offsetPoint(end, direction, outerMm);
-      return [
-        [first, innerMm],
-        [first, outerMm],
-        [last, outerMm],
-        [last, innerMm],
-      ].map(([point, depthMm]) => offsetPoint(point, normal, depthMm));
+      const extendedEdge = {
+        start: offsetPoint(start, direction, -outerMm),
+        end: offsetPoint(end, direction, outerMm),
+      };
+      return createOffsetRectangle(extendedEdge, normal, [innerMm, outerMm]);
     });
 }

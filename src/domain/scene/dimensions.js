@@ -24,8 +24,8 @@ const LINE_RADIUS_PX = 0.8;
 const HALO_RADIUS_PX = 2;
 const TICK_HALF_LENGTH_PX = 4;
 const MAX_LABEL_COUNT = 24;
-// A shorter wall is a worse place for a dimension.
-const AMPLE_WALL_LENGTH_MM = 1500;
+// Walls up to this length score lower as a dimension's anchor.
+const MAX_SCORED_WALL_LENGTH_MM = 1500;
 const ACCENT_COLOR = parseColor(colors.actionText);
 const CONTRAST_COLOR = parseColor(colors.onAction);
 
@@ -84,7 +84,7 @@ export function listDimensionGroups(plan, levels, units) {
 function findFacingAnchor(anchors, eye) {
   const getScore = ({ point, outwardNormal, lengthMm }) =>
     computeDotProduct(outwardNormal, computeDirection(eye, point)) *
-    Math.min(lengthMm, AMPLE_WALL_LENGTH_MM);
+    Math.min(lengthMm, MAX_SCORED_WALL_LENGTH_MM);
   return findMaxBy(anchors, getScore);
 }
 

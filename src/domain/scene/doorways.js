@@ -1,4 +1,4 @@
-import { offsetPoint } from '../geometry/vector';
+import { createOffsetRectangle } from '../geometry/createOffsetRectangle';
 import { listWallDoorways } from '../plan/doorGeometry';
 import { listWallSegments } from '../plan/walls';
 
@@ -8,20 +8,13 @@ import { listWallSegments } from '../plan/walls';
  */
 export function listDoorwayPolygons(plan, room, getDepthRange) {
   return listWallSegments(room).flatMap(segment =>
-    listWallDoorways(plan, segment).map(({ door, start, end }) => {
-      const [innerMm, outerMm] = getDepthRange(door);
-      const corners = [
-        [start, innerMm],
-        [start, outerMm],
-        [end, outerMm],
-        [end, innerMm],
-      ];
-      return {
-        door,
-        polygon: corners.map(([point, depthMm]) =>
-          offsetPoint(point, segment.outwardNormal, depthMm),
-        ),
-      };
-    }),
+    listWallDoorways(plan, segment).map(doorway => ({
+      door: doorway.door,
+      polygon: createOffsetRectangle(
+        doorway,
+        segment.outwardNormal,
+        getDepthRange(doorway.door),
+      ),
+    })),
   );
 }

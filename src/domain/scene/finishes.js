@@ -3,6 +3,7 @@
 import { sceneColors } from '../../constants/theme';
 import { isRollProduct } from '../products/isRollProduct';
 import { getUnitSize, hasPlankShape } from '../products/unitSize';
+import { getWallTileLayout } from '../wallStack/getWallTileLayout';
 
 export const MATERIALS = {
   plain: 0,
@@ -28,10 +29,12 @@ const UNDERLAYER_COLORS = {
   laminate: sceneColors.underlay,
 };
 
-/** Converts `#RRGGBB` to three channels from 0 to 1. */
+/** Converts `#RRGGBB` or `#RGB` to three channels from 0 to 1, ignoring any alpha. */
 export function parseColor(hexColor) {
-  return [1, 3, 5].map(
-    index => parseInt(hexColor.slice(index, index + 2), 16) / 255,
+  const digits = hexColor.slice(1);
+  const longDigits = digits.length < 6 ? digits.replace(/./g, '$&$&') : digits;
+  return [0, 2, 4].map(
+    index => parseInt(longDigits.slice(index, index + 2), 16) / 255,
   );
 }
 
@@ -78,21 +81,12 @@ export function getFloorFinish(product, layoutPattern = 'straight') {
   });
 }
 
-/** Wall tile lies lengthwise: square tile in a grid, other tile in running bond. */
-export function getWallTileLayout(product) {
-  const size = getUnitSize(product);
-  return {
-    ...size,
-    bond: size.lengthMm === size.widthMm ? BONDS.straight : BONDS.halfOffset,
-  };
-}
-
 export function getWallTileFinish(product) {
-  return createFinish(
-    product.color,
-    MATERIALS.tile,
-    getWallTileLayout(product),
-  );
+  const { isRunningBond, ...size } = getWallTileLayout(product);
+  return createFinish(product.color, MATERIALS.tile, {
+    ...size,
+    bond: isRunningBond ? BONDS.halfOffset : BONDS.straight,
+  });
 }
 
 /** Returns the `{ name, color }` of what lies beneath `product`. */

@@ -1,6 +1,6 @@
 // Coordinates are in points, with y down.
-import { BONDS, getWallTileLayout } from '../scene/finishes';
 import { formatDetailLength, formatLength } from '../units/formatLength';
+import { getWallTileLayout } from './getWallTileLayout';
 import { computeStackHeight } from './wallElevation';
 
 const MARGIN_TOP_PX = 30;
@@ -17,7 +17,7 @@ const MIN_TILE_SIZE_PX = 3;
 const toLine = (x, y, endX, endY) =>
   `M${x.toFixed(1)} ${y.toFixed(1)}L${endX.toFixed(1)} ${endY.toFixed(1)}`;
 
-function listGroutLines(frame, { lengthMm, widthMm, bond }, scale) {
+function listGroutLines(frame, { lengthMm, widthMm, isRunningBond }, scale) {
   const tileLength = lengthMm * scale.x;
   const tileHeight = widthMm * scale.y;
   if (Math.min(tileLength, tileHeight) < MIN_TILE_SIZE_PX) {
@@ -27,7 +27,7 @@ function listGroutLines(frame, { lengthMm, widthMm, bond }, scale) {
   const lines = [];
   for (let row = 0; row * tileHeight < frame.height - 0.5; row += 1) {
     const bottom = frame.y + frame.height - row * tileHeight;
-    const isOffset = bond === BONDS.halfOffset && row % 2 === 1;
+    const isOffset = isRunningBond && row % 2 === 1;
     lines.push(toLine(frame.x, bottom, right, bottom));
     for (
       let x = frame.x + tileLength * (isOffset ? 0.5 : 1);

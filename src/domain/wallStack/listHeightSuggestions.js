@@ -1,6 +1,6 @@
 import { formatCount } from '../../utils/formatCount';
-import { getWallTileLayout } from '../scene/finishes';
 import { MM_PER_FOOT } from '../units/conversions';
+import { getWallTileLayout } from './getWallTileLayout';
 
 const WAINSCOT_HEIGHT_MM = { imperial: 4 * MM_PER_FOOT, metric: 1200 };
 

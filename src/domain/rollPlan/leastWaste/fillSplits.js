@@ -36,6 +36,7 @@ function listStepPositions({ edgePoints, minX, maxX }) {
   return positionsMm.sort((a, b) => a - b);
 }
 
+/** Returns the candidate splits, each a list of cross seam positions along the strip. */
 function listSplitPositions(strip, targetLengthsMm, rules) {
   const { minX, maxX } = strip;
   const stepsMm = listStepPositions(strip);

@@ -105,8 +105,8 @@ export function addPiece(nest, size, rules) {
 }
 
 /** Moves a piece that would straddle two rolls to the start of the second. */
-function skipRollEnd(alongMm, lengthMm, rollLengthMm) {
+function skipRollEnd(alongMm, lengthMm, maxRollLengthMm) {
   const rollEndMm =
-    Math.ceil((alongMm - EPSILON_MM) / rollLengthMm) * rollLengthMm;
+    Math.ceil((alongMm - EPSILON_MM) / maxRollLengthMm) * maxRollLengthMm;
   return alongMm + lengthMm > rollEndMm + EPSILON_MM ? rollEndMm : alongMm;
 }
