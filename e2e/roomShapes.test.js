@@ -14,6 +14,7 @@ import {
   enterLengthFields,
   enterOutlineWalls,
   submitSheet,
+  tapOption,
 } from './support/shapeActions';
 
 test('an unfinished outline survives a restart and closes with two walls', async () => {
@@ -50,8 +51,10 @@ test('a refusal stays in view above the keypad of a small phone', async () => {
   await createRectangle(app, '4', '3');
   await tapWall(app, (await readPlan(app)).rooms[0], 0);
   await app.tapButton('Alcove');
+  await tapOption(app, 'Bay window');
   await getField(app, 'Width').tap();
   await typeOnKeypad(app, '9');
+  await getField(app, 'Width at the window').tap();
   const isUncovered = await app
     .getText("That doesn't fit on this wall")
     .evaluate(element => {

@@ -44,7 +44,7 @@ async function captureFailures(app, capture) {
   await chooseMenuRow(app, 'Maple Street', 'Photos');
   await app.callControl('imagePicker', 'setNextSampleImages', 1);
   await app.tapButton('Import');
-  await app.getText('This phone is out of space').waitFor();
+  await app.getText('This device is out of space').waitFor();
   await capture(app, 'failures');
   await app.tapButton('Photo 2');
   await capture(app, 'missing-file');

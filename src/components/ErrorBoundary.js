@@ -21,7 +21,7 @@ function RecoveryScreen({ onRetry }) {
           icon={LifeBuoy}
           tone="amber"
           title="Something went wrong"
-          message="Seamline had to close this screen. Your saved projects are still on this phone."
+          message="Seamline had to close this screen. Your saved projects are still on this device."
           actionLabel="Reopen Seamline"
           onAction={onRetry}
         />

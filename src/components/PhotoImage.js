@@ -30,7 +30,7 @@ export default function PhotoImage({
           style={styles.label}
         >
           {isOnDark
-            ? "This photo's file is no longer on this phone. Restore a backup or delete the photo."
+            ? "This photo's file is no longer on this device. Restore a backup or delete the photo."
             : 'File missing'}
         </AppText>
       </View>

@@ -15,7 +15,7 @@ function StorageBanner({ storage }) {
         tone="red"
         icon={TriangleAlert}
         title="Changes not saved yet"
-        message="Free up storage on this phone and keep Seamline open."
+        message="Free up storage on this device and keep Seamline open."
         actionLabel="Try again"
         onAction={storage.flush}
         style={styles.banner}

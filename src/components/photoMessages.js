@@ -2,7 +2,7 @@ import { MAX_PHOTO_COUNT } from '../constants/limits';
 import { showError } from './messages';
 
 export const PHOTO_ERROR_MESSAGES = {
-  diskFull: 'This phone is out of space. Free some up and try again.',
+  diskFull: 'This device is out of space. Free some up and try again.',
   writeFailed: 'The photo could not be saved. Try again.',
   unreadableImage: 'That image could not be read.',
   tooManyPhotos: `A project holds up to ${MAX_PHOTO_COUNT} photos. Delete some to add more.`,

@@ -10,8 +10,8 @@ function describeLoss(project) {
   const contents = project ? describeProjectContents(project) : null;
   return [
     contents
-      ? `This removes the project from this phone with its ${contents}.`
-      : 'This removes the project from this phone.',
+      ? `This removes the project from this device with its ${contents}.`
+      : 'This removes the project from this device.',
     project?.photos.length > 0 && 'Photos in your device library stay there.',
     "This can't be undone.",
   ]

@@ -30,7 +30,7 @@ import ProjectMenuHeader from './ProjectMenuHeader';
 const TAGS_ROW_FIXED_WIDTH_PX = 180;
 const DUPLICATE_ERROR_MESSAGES = {
   diskFull:
-    "There isn't enough space on this phone for a copy. Free some up and try again.",
+    "There isn't enough space on this device for a copy. Free some up and try again.",
   writeFailed: 'The copy could not be saved. Nothing was changed.',
 };
 

@@ -46,7 +46,7 @@ export default function ConflictChoice({
         <Banner
           tone="amber"
           icon={TriangleAlert}
-          message="This phone has newer edits than the file. Updating replaces them."
+          message="This device has newer edits than the file. Updating replaces them."
         />
       )}
     </View>

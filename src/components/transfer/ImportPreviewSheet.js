@@ -71,14 +71,14 @@ export default function ImportPreviewSheet({
       )}
       {unchangedIds.length > 0 && (
         <AppText variant="caption" color={colors.textSecondary}>
-          {`Already on this phone, and not added again: ${formatCount(unchangedIds.length, 'project')}.`}
+          {`Already on this device, and not added again: ${formatCount(unchangedIds.length, 'project')}.`}
         </AppText>
       )}
       {conflictIds.length > 0 && (
         <ConflictChoice
           title={
             isBackup
-              ? `Different on this phone: ${formatCount(conflictIds.length, 'project')}`
+              ? `Different on this device: ${formatCount(conflictIds.length, 'project')}`
               : 'You already have this project'
           }
           hasNewerLocalEdits={olderIds.length > 0}

@@ -32,8 +32,8 @@ export const TRANSFER_ERROR_MESSAGES = {
   tooManyPhotos: `The project would have more than ${MAX_PHOTO_COUNT} photos. Keep both projects instead.`,
   catalogFull: `The catalog would have more than ${MAX_CATALOG_PRODUCT_COUNT} products. Delete some, or restore without settings and catalog.`,
   diskFull:
-    "There isn't enough space on this phone. Free some up and try again.",
+    "There isn't enough space on this device. Free some up and try again.",
   readFailed:
     'The file could not be read. If it is in cloud storage, download it first.',
-  writeFailed: 'This phone could not save the data. Nothing was changed.',
+  writeFailed: 'This device could not save the data. Nothing was changed.',
 };

@@ -17,5 +17,5 @@ export function describeAccountDeletion(projectNames) {
     return "This deletes your account, products and settings. It can't be undone.";
   }
   const projectCountText = formatCount(projectNames.length, 'project');
-  return `This deletes your account, products and settings, and ${projectCountText} on this phone, photos included: ${listNames(projectNames)}. It can't be undone.`;
+  return `This deletes your account, products and settings, and ${projectCountText} on this device, photos included: ${listNames(projectNames)}. It can't be undone.`;
 }

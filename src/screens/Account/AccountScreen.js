@@ -34,7 +34,7 @@ export default function AccountScreen() {
           icon={RefreshCw}
           tone="green"
           title="Restore purchases"
-          subtitle="Bought Pro on another phone?"
+          subtitle="Bought Pro on another device?"
           aria-busy={runningAction !== null}
           trailing={
             runningAction && <ActivityIndicator color={colors.action} />
@@ -44,7 +44,7 @@ export default function AccountScreen() {
       </Section>
       <Section
         title="Signed in as"
-        footnote="Units, default waste, photo autosave and your toolbar follow this account to a new phone. Projects stay on this phone; move them with a backup."
+        footnote="Units, default waste, photo autosave and your toolbar follow this account to a new device. Projects stay on this device; move them with a backup."
       >
         <ListRow icon={Mail} title={email} />
         <ListRow

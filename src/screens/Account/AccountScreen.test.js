@@ -41,7 +41,7 @@ describe('signing out', () => {
   test('says that projects stay on the phone', async () => {
     await openAccount();
     await pressButton('Sign out');
-    expect(screen.getByText(/stay on this phone and come/)).toBeOnTheScreen();
+    expect(screen.getByText(/stay on this device and come/)).toBeOnTheScreen();
   });
 
   test('warns while offline', async () => {

@@ -25,7 +25,7 @@ export default function SignOutSheet({ onClose }) {
     <ConfirmSheet
       isVisible
       title="Sign out?"
-      message="Your projects stay on this phone and come back when you sign in to this account again."
+      message="Your projects stay on this device and come back when you sign in to this account again."
       confirmLabel="Sign out"
       isDestructive={hasUnsavedChanges}
       onConfirm={confirmSignOut}

@@ -58,7 +58,7 @@ export default function BackupScreen() {
       <BackupStatusCard />
       <Section
         title="Back up"
-        footnote="Projects are stored only on this phone. Save the backup file somewhere else, such as your cloud drive. It includes your prices and is not encrypted."
+        footnote="Projects are stored only on this device. Save the backup file somewhere else, such as your cloud drive. It includes your prices and is not encrypted."
       >
         <SwitchRow
           icon={ImageIcon}

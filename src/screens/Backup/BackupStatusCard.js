@@ -21,7 +21,7 @@ function describeStatus(lastBackupAt, summaries) {
     return {
       isCurrent: false,
       title: 'No backup yet',
-      message: 'If this phone is lost, so are its projects.',
+      message: 'If this device is lost, so are its projects.',
     };
   }
   const changedCount = summaries.filter(

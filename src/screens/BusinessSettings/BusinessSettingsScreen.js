@@ -38,7 +38,7 @@ export default function BusinessSettingsScreen() {
         leaveScreen();
       } catch {
         showError(
-          "Couldn't save the logo. Check the phone's free space and try again.",
+          "Couldn't save the logo. Check the device's free space and try again.",
         );
       }
     },

@@ -37,7 +37,7 @@ export default function CameraScreen({ navigation, route }) {
     const uri = await cameraRef.current.capturePhoto().catch(() => null);
     if (!uri) {
       showError(
-        'The camera could not take the photo. Check that the phone has free space, and try again.',
+        'The camera could not take the photo. Check that the device has free space, and try again.',
       );
       return;
     }

@@ -27,8 +27,7 @@ const NOTHING_FOUND = {
 };
 const INVITATION = {
   title: 'Connect your laser meter',
-  message:
-    'Switch it on and keep it near the phone. Each shot then fills in a wall.',
+  message: 'Switch it on and keep it close by. Each shot then fills in a wall.',
 };
 
 function usePairingSession() {

@@ -22,7 +22,7 @@ export default function PairingTips() {
         icon={Smartphone}
         tone="grey"
         title="One app at a time"
-        subtitle="Close the Leica or Bosch app, on this phone and on any other."
+        subtitle="Close the Leica or Bosch app, on this device and on any other."
       />
     </Section>
   );

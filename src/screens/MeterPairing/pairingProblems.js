@@ -34,7 +34,7 @@ export const SCAN_PROBLEMS = {
     icon: MapPinOff,
     title: 'Location is off',
     message:
-      'This phone finds Bluetooth devices only while Location is on. Switch it on and search again.',
+      'This device finds meters only while Location is on. Switch it on and search again.',
   },
   failed: {
     icon: TriangleAlert,
@@ -55,6 +55,6 @@ export function describePairingFailure({ meter, reason }) {
         icon: TriangleAlert,
         title: `Couldn't connect to ${meter.name}`,
         message:
-          'Switch the meter off and on, keep it near the phone and tap it again.',
+          'Switch the meter off and on, keep it close by and tap it again.',
       };
 }

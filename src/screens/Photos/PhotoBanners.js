@@ -31,7 +31,7 @@ export default function PhotoBanners({
         <Banner
           tone="red"
           icon={HardDrive}
-          title="This phone is out of space"
+          title="This device is out of space"
           message="Not every photo was added. Free some space and import them again."
         />
       )}

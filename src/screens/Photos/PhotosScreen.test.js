@@ -85,7 +85,7 @@ test('a full disk has its own state', async () => {
 
   await importPhotos(1);
 
-  expect(screen.getByText('This phone is out of space')).toBeOnTheScreen();
+  expect(screen.getByText('This device is out of space')).toBeOnTheScreen();
 });
 
 test('a missing file has its own state', async () => {

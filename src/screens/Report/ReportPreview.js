@@ -42,7 +42,7 @@ function Pages({ pdf }) {
           icon={TriangleAlert}
           tone="red"
           title="Couldn't create the PDF"
-          message="Your project is unchanged. Check the phone's free space and try again."
+          message="Your project is unchanged. Check the device's free space and try again."
         />
       ) : (
         <EmptyState isBusy title="Creating the PDF…" />

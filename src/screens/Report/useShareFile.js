@@ -26,7 +26,7 @@ export function useShareFile() {
       return isShared;
     } catch {
       showError(
-        "Couldn't share the file. Check the phone's free space and try again.",
+        "Couldn't share the file. Check the device's free space and try again.",
       );
       return false;
     }

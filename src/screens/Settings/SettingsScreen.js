@@ -2,7 +2,7 @@ import BelowTheFold from '../../components/BelowTheFold';
 import Screen from '../../components/Screen';
 import AccountSection from './AccountSection';
 import EstimatingSection from './EstimatingSection';
-import PhoneSection from './PhoneSection';
+import DeviceSection from './DeviceSection';
 import QuotesSection from './QuotesSection';
 
 export default function SettingsScreen() {
@@ -10,7 +10,7 @@ export default function SettingsScreen() {
     <Screen title="Settings">
       <AccountSection />
       <EstimatingSection />
-      <PhoneSection />
+      <DeviceSection />
       <BelowTheFold>
         <QuotesSection />
       </BelowTheFold>

@@ -107,7 +107,7 @@ export default function SignInScreen() {
           style={styles.footnote}
         >
           Free for {MAX_FREE_PROJECT_COUNT} projects. Your jobs stay on this
-          phone.
+          device.
         </AppText>
       </View>
       {isResettingPassword && (

@@ -10,7 +10,7 @@ export default function UnconfirmedDeletionSheet() {
   );
   const [confirm, isRemoving] = useAsyncAction(() =>
     finishDeletion().then(
-      () => showNotice('The projects were removed from this phone.'),
+      () => showNotice('The projects were removed from this device.'),
       () => showError('The projects could not be removed. Try again.'),
     ),
   );
@@ -20,7 +20,7 @@ export default function UnconfirmedDeletionSheet() {
       <ConfirmSheet
         isVisible
         title="Remove the account's projects?"
-        message={`You asked to delete ${unconfirmedDeletion.email}, but the server's answer never arrived, so its projects are still on this phone. If you can still sign in, the account was not deleted. Removing them can't be undone.`}
+        message={`You asked to delete ${unconfirmedDeletion.email}, but the server's answer never arrived, so its projects are still on this device. If you can still sign in, the account was not deleted. Removing them can't be undone.`}
         confirmLabel="Remove projects"
         cancelLabel="Not now"
         isBusy={isRemoving}

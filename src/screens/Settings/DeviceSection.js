@@ -10,14 +10,14 @@ import { ROUTES } from '../../constants/routes';
 import { useMeterStore, useSettingsStore } from '../../hooks/useStores';
 import { formatRecentDate } from '../../utils/formatRecentDate';
 
-export default function PhoneSection() {
+export default function DeviceSection() {
   const navigation = useNavigation();
   const meter = useSettingsStore(settings => settings.meter);
   const meterStatus = useMeterStore(state => state.status);
   const lastBackupAt = useSettingsStore(settings => settings.lastBackupAt);
 
   return (
-    <Section title="This phone">
+    <Section title="This device">
       <ListRow
         icon={Bluetooth}
         tone="purple"
