@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing, tones } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 import Touchable from './Touchable';
 
 const VARIANTS = {
@@ -14,7 +15,7 @@ const VARIANTS = {
   plain: { background: colors.transparent, foreground: colors.actionText },
 };
 
-export default function Button({
+function Button({
   label,
   icon,
   variant = 'primary',
@@ -52,6 +53,8 @@ export default function Button({
     </Touchable>
   );
 }
+
+export default memoIgnoringHandlers(Button);
 
 const styles = StyleSheet.create({
   button: {

@@ -39,11 +39,11 @@ function describeEstimate(estimate, units) {
 }
 
 /** The live estimate on the editor. Renders nothing for an empty plan. */
-function EstimateSummaryCard({ projectId, style }) {
+function EstimateSummaryCard({ project, style }) {
   const navigation = useNavigation();
   const units = useUnits();
   const isNarrow = useIsNarrowLayout();
-  const estimate = useEstimate(projectId);
+  const estimate = useEstimate(project);
   if (estimate.locations.length === 0) {
     return null;
   }
@@ -59,7 +59,7 @@ function EstimateSummaryCard({ projectId, style }) {
       onPress={() =>
         navigation.navigate(
           hasOrders ? ROUTES.estimate : ROUTES.assignProduct,
-          { projectId },
+          { projectId: project.id },
         )
       }
       style={[styles.card, style]}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, sizes, tones } from '../constants/theme';
 import Icon from './Icon';
+import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 import Touchable from './Touchable';
 
 const VARIANTS = {
@@ -12,7 +13,7 @@ const VARIANTS = {
 };
 
 /** A round 44-point button. `children` are overlays such as a badge. */
-export default function IconButton({
+function IconButton({
   icon,
   label,
   variant = 'plain',
@@ -38,6 +39,8 @@ export default function IconButton({
     </Touchable>
   );
 }
+
+export default memoIgnoringHandlers(IconButton);
 
 const styles = StyleSheet.create({
   button: {

@@ -7,12 +7,13 @@ import { useUnits } from '../hooks/useUnits';
 import FieldFrame from './form/FieldFrame';
 import FieldInput from './form/FieldInput';
 import { FormContext } from './form/formContext';
+import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 
 /**
  * A length as text, typed on the keypad that the enclosing Screen or Sheet docks.
  * The first key replaces the text. `onBlur` is called when the keypad leaves.
  */
-export default function LengthField({
+function LengthField({
   label,
   value,
   onChangeText,
@@ -105,3 +106,5 @@ export default function LengthField({
     </FieldFrame>
   );
 }
+
+export default memoIgnoringHandlers(LengthField);

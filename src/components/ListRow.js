@@ -4,13 +4,14 @@ import { colors, sizes, spacing } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
+import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 import Touchable from './Touchable';
 
 /**
  * A row of a Section or a Sheet, which supply its side margins. `leading`
  * replaces the icon tile, and `trailing` follows the `value` text.
  */
-export default function ListRow({
+function ListRow({
   title,
   subtitle,
   subtitleLineCount,
@@ -63,6 +64,8 @@ export default function ListRow({
     </Container>
   );
 }
+
+export default memoIgnoringHandlers(ListRow);
 
 const styles = StyleSheet.create({
   row: {

@@ -8,16 +8,11 @@ import {
   spacing,
 } from '../constants/theme';
 import AppText from './AppText';
+import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 import Touchable from './Touchable';
 
 /** `options` is a list of `{ value, label }`; `label` names the whole group. */
-export default function SegmentedControl({
-  label,
-  options,
-  value,
-  onChange,
-  style,
-}) {
+function SegmentedControl({ label, options, value, onChange, style }) {
   const { fontScale } = useWindowDimensions();
   const widthStyle = fontScale > 1 ? styles.contentWidth : styles.equalWidth;
   return (
@@ -48,6 +43,8 @@ export default function SegmentedControl({
     </View>
   );
 }
+
+export default memoIgnoringHandlers(SegmentedControl);
 
 const styles = StyleSheet.create({
   track: {

@@ -5,12 +5,13 @@ import AppText from './AppText';
 import FieldFrame from './form/FieldFrame';
 import FieldInput from './form/FieldInput';
 import { FormContext } from './form/formContext';
+import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 
 /**
  * A labelled input inside a Screen or Sheet; other props go to the TextInput.
  * `isNumeric` gives the decimal keyboard, and `suffix` names the unit.
  */
-export default function TextField({
+function TextField({
   ref,
   label,
   hint,
@@ -76,6 +77,8 @@ export default function TextField({
     </FieldFrame>
   );
 }
+
+export default memoIgnoringHandlers(TextField);
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 64, maxHeight: 140, textAlignVertical: 'top' },

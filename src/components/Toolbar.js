@@ -7,8 +7,10 @@ import {
   View,
 } from 'react-native';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { ignoreEmptyLayout } from '../utils/ignoreEmptyLayout';
 import AppText from './AppText';
 import Icon from './Icon';
+import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 import Touchable from './Touchable';
 
 const MIN_TOOL_WIDTH_PX = 51;
@@ -26,8 +28,15 @@ export function computeToolWidth(rowWidth, toolCount) {
     : rowWidth / (Math.round(fittingCount) - 0.5);
 }
 
-function ToolButton({ tool, width, onPress }) {
-  const { label, icon, isActive = false, isAvailable = true } = tool;
+const ToolButton = memoIgnoringHandlers(function ToolButton({
+  label,
+  shortLabel = label,
+  icon,
+  isActive = false,
+  isAvailable = true,
+  width,
+  onPress,
+}) {
   const restingColor = isAvailable ? colors.text : colors.textOnCard;
   const color = isActive ? colors.actionText : restingColor;
   return (
@@ -51,11 +60,11 @@ function ToolButton({ tool, width, onPress }) {
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
       >
-        {tool.shortLabel ?? label}
+        {shortLabel}
       </AppText>
     </Touchable>
   );
-}
+});
 
 /**
  * The row of favorite tools, then More. Each of `tools` is a registry entry, with
@@ -73,7 +82,7 @@ export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
     <View
       role="toolbar"
       aria-label="Tools"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={ignoreEmptyLayout(layout => setWidth(layout.width))}
       style={[styles.toolbar, style]}
     >
       <ScrollView
@@ -85,14 +94,19 @@ export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
         {tools.map(tool => (
           <ToolButton
             key={tool.id}
-            tool={tool}
+            label={tool.label}
+            shortLabel={tool.shortLabel}
+            icon={tool.icon}
+            isActive={tool.isActive}
+            isAvailable={tool.isAvailable}
             width={toolWidth}
             onPress={() => onPressTool?.(tool)}
           />
         ))}
       </ScrollView>
       <ToolButton
-        tool={{ label: 'More', icon: Ellipsis }}
+        label="More"
+        icon={Ellipsis}
         width={Math.max(MORE_WIDTH_PX, Math.min(MAX_TOOL_WIDTH_PX, spareWidth))}
         onPress={() => onPressMore?.()}
       />

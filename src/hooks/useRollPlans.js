@@ -2,16 +2,15 @@ import { useEffect, useMemo } from 'react';
 import { showNotice } from '../components/messages';
 import { FIRST_CUT_CLEARED_NOTICE } from '../domain/rollPlan/firstCut';
 import { getRollPlans } from '../domain/rollPlan/getRollPlans';
-import { useProject } from './useProject';
 import { useRollPlansStore, useStores } from './useStores';
 
 /**
- * Returns `{ rollPlan, isOptimizing, savingMm }` by product id for the current
- * plan. `shouldCompareMethods` also finds `savingMm` for Standard products.
+ * Returns `{ rollPlan, isOptimizing, savingMm }` by product id for the plan of
+ * `project`. `shouldCompareMethods` also finds `savingMm` for Standard products.
  */
-export function useRollPlans(projectId, { shouldCompareMethods = false } = {}) {
+export function useRollPlans(project, { shouldCompareMethods = false } = {}) {
   const store = useStores().rollPlans;
-  const { plan } = useProject(projectId);
+  const { id: projectId, plan } = project;
   const searchResults = useRollPlansStore(
     state => state.resultsByProjectId[projectId],
   );

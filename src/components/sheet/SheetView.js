@@ -1,11 +1,6 @@
-import {
-  NavigationContext,
-  NavigationRouteContext,
-} from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { createContext, useContext, useLayoutEffect, useRef } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
 import {
   colors,
   opacities,
@@ -14,52 +9,56 @@ import {
   spacing,
 } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
-import AppText from '../AppText';
-import FormBody from '../form/FormBody';
-import IconButton from '../IconButton';
-import { SheetClosingContext } from './SheetClosingContext';
+import { memoIgnoringHandlers } from '../memoIgnoringHandlers';
+import SheetContent from './SheetContent';
 
 // The library's CloseRequestType.BACK_PRESS, which its entry point does not export.
 const BACK_PRESS_REQUEST = 1;
 
-function SheetTitle({ title, subtitle, onClose }) {
-  return (
-    <View style={styles.titleRow}>
-      <View style={styles.titles}>
-        <AppText role="heading" variant="heading" numberOfLines={3}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color={colors.textOnCard}>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
-      <IconButton icon={X} label="Close" onPress={() => onClose()} />
-    </View>
-  );
+// Carries the content past SheetFrame, so a change does not render the library's views.
+const ContentContext = createContext(null);
+
+function ContentOutlet() {
+  return useContext(ContentContext);
 }
 
-export default function SheetView({
-  isOpen,
-  onHidden,
+// Its handlers must be stable: the library's pan gesture keeps the first ones.
+const SheetFrame = memoIgnoringHandlers(function SheetFrame({
+  ref,
   onClose,
-  navigation,
-  route,
-  title,
-  subtitle,
-  header,
-  banner,
-  footer,
-  isScrollable = true,
-  children,
+  onHidden,
 }) {
-  const sheetRef = useRef(null);
-  // The library's pan gesture keeps the callbacks of its first render.
-  const onCloseRef = useRef(onClose);
-  onCloseRef.current = onClose;
+  function requestClose(requestType) {
+    if (requestType !== BACK_PRESS_REQUEST) {
+      onClose();
+    }
+    return false;
+  }
 
-  useEffect(() => {
+  return (
+    <ActionSheet
+      ref={ref}
+      isModal={false}
+      gestureEnabled
+      disableElevation
+      onRequestClose={requestClose}
+      onClose={onHidden}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={opacities.scrim}
+      backdropProps={{ accessible: false, tabIndex: -1 }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+    >
+      <ContentOutlet />
+    </ActionSheet>
+  );
+});
+
+export default function SheetView({ onHidden, ...contentProps }) {
+  const { isOpen, onClose } = contentProps;
+  const sheetRef = useRef(null);
+
+  useLayoutEffect(() => {
     if (isOpen) {
       // The library avoids only a keyboard that opens after the sheet has mounted.
       Keyboard.dismiss();
@@ -72,59 +71,10 @@ export default function SheetView({
   // The library leaks its back listener when the window resizes, so ours handles back.
   useBackButton(isOpen, onClose);
 
-  function requestClose(requestType) {
-    if (requestType !== BACK_PRESS_REQUEST) {
-      onCloseRef.current();
-    }
-    return false;
-  }
-
   return (
-    <ActionSheet
-      ref={sheetRef}
-      isModal={false}
-      gestureEnabled
-      disableElevation
-      onRequestClose={requestClose}
-      onClose={onHidden}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={opacities.scrim}
-      backdropProps={{ accessible: false, tabIndex: -1 }}
-      containerStyle={styles.sheet}
-      indicatorStyle={styles.indicator}
-    >
-      <NavigationContext value={navigation}>
-        <NavigationRouteContext value={route}>
-          <SheetClosingContext value={!isOpen}>
-            <View
-              role="dialog"
-              aria-label={title}
-              collapsable={false}
-              onAccessibilityEscape={() => onClose()}
-              style={[styles.dialog, !isOpen && styles.closing]}
-            >
-              {header ?? (
-                <SheetTitle
-                  title={title}
-                  subtitle={subtitle}
-                  onClose={onClose}
-                />
-              )}
-              {banner}
-              <FormBody
-                ScrollComponent={isScrollable ? ScrollView : null}
-                style={styles.body}
-                contentStyle={styles.content}
-                keypadStyle={styles.keypad}
-                footer={footer && <View style={styles.footer}>{footer}</View>}
-              >
-                {children}
-              </FormBody>
-            </View>
-          </SheetClosingContext>
-        </NavigationRouteContext>
-      </NavigationContext>
-    </ActionSheet>
+    <ContentContext value={<SheetContent {...contentProps} />}>
+      <SheetFrame ref={sheetRef} onClose={onClose} onHidden={onHidden} />
+    </ContentContext>
   );
 }
 
@@ -141,29 +91,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     marginBottom: spacing.xs,
     backgroundColor: colors.disabled,
-  },
-  dialog: { flexShrink: 1 },
-  // A second tap on a sheet that is sliding away must not repeat its action.
-  closing: { pointerEvents: 'none' },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-  },
-  titles: { flex: 1, gap: 2, paddingVertical: spacing.sm },
-  body: { flexGrow: 0, flexShrink: 1 },
-  content: {
-    gap: spacing.md,
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-  },
-  keypad: { paddingBottom: spacing.md },
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
   },
 });

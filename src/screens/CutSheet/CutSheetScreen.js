@@ -17,10 +17,11 @@ import RoomLayoutSheet from './RoomLayoutSheet';
 /** The params `productId` and `roomId` choose the product and the open room. */
 export default function CutSheetScreen({ navigation, route }) {
   const { projectId, productId, roomId } = route.params;
-  const { name, plan } = useProject(projectId);
+  const project = useProject(projectId);
+  const { name, plan } = project;
   const runWithAccess = useProGate();
-  const rollPlans = useRollPlans(projectId, { shouldCompareMethods: true });
-  const { orders, doubts } = useEstimate(projectId);
+  const rollPlans = useRollPlans(project, { shouldCompareMethods: true });
+  const { orders, doubts } = useEstimate(project);
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
 
   const products = plan.products.filter(({ id }) => id in rollPlans);

@@ -2,16 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MeterOverlay from '../../components/meter/MeterOverlay';
 import { planColors } from '../../constants/theme';
+import { ignoreEmptyLayout } from '../../utils/ignoreEmptyLayout';
 import PlanCanvas from './canvas/PlanCanvas';
 import { useAutoFraming } from './canvas/useAutoFraming';
 import { useViewport } from './canvas/useViewport';
 import EmptyLevel from './EmptyLevel';
-
-/** A screen that another one covers can report an empty layout. */
-const ignoreEmptyLayout =
-  onLayout =>
-  ({ nativeEvent: { layout } }) =>
-    layout.height > 0 && onLayout(layout);
 
 /**
  * The canvas and what floats over it. `controls` and `dock` arrive as elements,

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import MeterStatusButton from '../../components/MeterStatusButton';
 import { computeRoomArea, sumRoomAreas } from '../../domain/plan/roomGeometry';
 import { describeProjectSize } from '../../domain/project/describeProjectSize';
@@ -27,37 +28,53 @@ function describeScreen({ project, plan, selection, units }) {
   };
 }
 
-export default function EditorHeader({ editor }) {
-  const { width } = useWindowDimensions();
-  const grid = getToolState(getTool('grid'), editor);
-  const projectMenu = getTool('projectMenu');
-  const hasMenu =
-    width >= MIN_WIDTH_FOR_MENU_PX && editor.selection?.kind !== 'wall';
-  const isPanelOpen =
-    editor.mode !== 'select' || editor.selection?.kind === 'wall';
+const HeaderBar = memoIgnoringHandlers(function HeaderBar({
+  isGridVisible,
+  onToggleGrid,
+  onOpenMenu,
+  ...headerProps
+}) {
   return (
     <Header
-      {...describeScreen(editor)}
-      onBack={isPanelOpen ? editor.stepBack : undefined}
+      {...headerProps}
       actions={
         <>
-          {hasMenu && (
+          {onOpenMenu && (
             <IconButton
-              icon={projectMenu.icon}
+              icon={getTool('projectMenu').icon}
               label="Project menu"
               variant="header"
-              onPress={() => projectMenu.run(editor)}
+              onPress={onOpenMenu}
             />
           )}
           <MeterStatusButton />
           <IconButton
-            icon={grid.icon}
-            label={grid.isActive ? 'Hide grid' : 'Show grid'}
-            variant={grid.isActive ? 'headerActive' : 'header'}
-            onPress={() => grid.run(editor)}
+            icon={getTool('grid').icon}
+            label={isGridVisible ? 'Hide grid' : 'Show grid'}
+            variant={isGridVisible ? 'headerActive' : 'header'}
+            onPress={onToggleGrid}
           />
         </>
       }
+    />
+  );
+});
+
+export default function EditorHeader({ editor }) {
+  const { width } = useWindowDimensions();
+  const grid = getToolState(getTool('grid'), editor);
+  const hasMenu =
+    width >= MIN_WIDTH_FOR_MENU_PX && editor.selection?.kind !== 'wall';
+  const isPanelOpen =
+    editor.mode !== 'select' || editor.selection?.kind === 'wall';
+  const openMenu = () => getTool('projectMenu').run(editor);
+  return (
+    <HeaderBar
+      {...describeScreen(editor)}
+      isGridVisible={grid.isActive}
+      onToggleGrid={() => grid.run(editor)}
+      onOpenMenu={hasMenu ? openMenu : undefined}
+      onBack={isPanelOpen ? editor.stepBack : undefined}
     />
   );
 }

@@ -32,7 +32,7 @@ const VIEW_OPTIONS = [
 export default function EstimateScreen({ navigation, route: { params } }) {
   const { projectId } = params;
   const project = useProject(projectId);
-  const estimate = useEstimate(projectId, { shouldCompareMethods: true });
+  const estimate = useEstimate(project, { shouldCompareMethods: true });
   const runWithAccess = useProGate();
   const [view, setView] = useState('product');
   // The control answers first, and the rows follow.

@@ -8,6 +8,7 @@ import AppText from '../../components/AppText';
 import FieldInput from '../../components/form/FieldInput';
 import HeaderGradient from '../../components/HeaderGradient';
 import IconButton from '../../components/IconButton';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import {
   colors,
   radii,
@@ -30,7 +31,7 @@ function describeCount(projectCount, resultCount) {
   return resultCount === projectCount ? total : `${resultCount} of ${total}`;
 }
 
-export default function HomeHeader({
+function HomeHeader({
   projectCount,
   resultCount,
   filterCount,
@@ -119,6 +120,8 @@ export default function HomeHeader({
     </HeaderGradient>
   );
 }
+
+export default memoIgnoringHandlers(HomeHeader);
 
 const styles = StyleSheet.create({
   column: {

@@ -1,12 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import Touchable from '../../components/Touchable';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 
 export const NEW_PROJECT_BUTTON_SIZE_PX = 60;
 
-export default function NewProjectButton({ onPress }) {
+function NewProjectButton({ onPress }) {
   const insets = useSafeAreaInsets();
   return (
     <Touchable
@@ -24,6 +25,8 @@ export default function NewProjectButton({ onPress }) {
     </Touchable>
   );
 }
+
+export default memoIgnoringHandlers(NewProjectButton);
 
 const styles = StyleSheet.create({
   button: {

@@ -21,7 +21,7 @@ export default function QuoteOptionsRow({ project }) {
   const { locale } = useServices();
   const businessName = useSettingsStore(state => state.business.name);
   const [isEditing, setIsEditing] = useState(false);
-  const { totals } = useEstimate(project.id);
+  const { totals } = useEstimate(project);
   const quote = getQuoteDetails(project, new Date());
   const validUntil = formatReportDate(quote.validUntil, locale);
 

@@ -19,7 +19,7 @@ export default function ReportScreen({ navigation, route }) {
   const project = useProject(projectId);
   const { isPro } = useEntitlement();
   const runWithAccess = useProGate();
-  const { doubts, locations } = useEstimate(projectId);
+  const { doubts, locations } = useEstimate(project);
   const [acceptedDoubtKinds, setAcceptedDoubtKinds] = useState([]);
   const headerProps = { title: 'Report', subtitle: project.name };
 

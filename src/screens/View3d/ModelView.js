@@ -53,7 +53,7 @@ export default function ModelView({
 }) {
   const { id: projectId, plan } = project;
   const units = useUnits();
-  const rollPlans = useRollPlans(projectId);
+  const rollPlans = useRollPlans(project);
   const canvas = useCanvasStatus();
   const sceneRef = useRef(null);
   const [addToReport, isAdding] = useAddToReport({

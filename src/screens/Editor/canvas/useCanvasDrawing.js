@@ -13,18 +13,18 @@ const FOCUSING_KINDS = ['wall', 'corner'];
 
 /** Returns all that the canvas shows within `bounds`, or the `preview` of a drag. */
 export function useCanvasDrawing({
-  editor,
+  scene,
   preview,
   rollPlansByProductId,
   bounds,
-  scale,
 }) {
-  const { levelId, units, gridMm, outline } = editor;
-  const plan = preview?.plan ?? editor.plan;
-  const selectedItem = preview?.target ?? editor.selection;
+  const { levelId, units, gridMm, outline } = scene;
+  const { scale } = scene.viewport;
+  const plan = preview?.plan ?? scene.project.plan;
+  const selectedItem = preview?.target ?? scene.selection;
   const guides = preview?.guides;
   // Seams belong to the saved plan, so they would lag behind a drag.
-  const areSeamsVisible = editor.areSeamsVisible && !preview;
+  const areSeamsVisible = scene.areSeamsVisible && !preview;
 
   return useMemo(() => {
     const selection = resolveSelection(plan, selectedItem);

@@ -3,7 +3,6 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MAX_SCALE, MIN_SCALE } from '../../../domain/drawing/viewport';
-import { useStableCallback } from '../../../hooks/useStableCallback';
 
 const TOUCH_SLOP_PX = 8;
 const MAX_TAP_DURATION_MS = 1500;
@@ -32,21 +31,18 @@ function zoomAboutPoint({ x, y, scale }, focalX, focalY, scaleChange) {
  * one-finger movement from that touch is a drag instead of a pan.
  */
 export function useCanvasGesture(liveViewport, handlers) {
+  const { onTap, onTouch, onDrag, onDragEnd, onViewportChange } = handlers;
   const isOnDragTarget = useSharedValue(false);
   const isDragging = useSharedValue(false);
 
-  const callHandler = useStableCallback((name, ...args) =>
-    handlers[name](...args),
-  );
-
   return useMemo(() => {
     const testDragTarget = (point, viewport) =>
-      isOnDragTarget.set(callHandler('onTouch', point, viewport));
+      isOnDragTarget.set(onTouch(point, viewport));
     const endDrag = isCommitted => {
       'worklet';
       if (isDragging.get()) {
         isDragging.set(false);
-        scheduleOnRN(callHandler, 'onDragEnd', isCommitted);
+        scheduleOnRN(onDragEnd, isCommitted);
       }
     };
 
@@ -66,7 +62,7 @@ export function useCanvasGesture(liveViewport, handlers) {
           endDrag(false);
         }
         if (isDragging.get()) {
-          scheduleOnRN(callHandler, 'onDrag', { x, y });
+          scheduleOnRN(onDrag, { x, y });
           return;
         }
         const viewport = liveViewport.get();
@@ -77,7 +73,7 @@ export function useCanvasGesture(liveViewport, handlers) {
         });
       })
       .onEnd((_, didSucceed) => {
-        scheduleOnRN(callHandler, 'onViewportChange', liveViewport.get());
+        scheduleOnRN(onViewportChange, liveViewport.get());
         endDrag(didSucceed);
       });
 
@@ -92,7 +88,7 @@ export function useCanvasGesture(liveViewport, handlers) {
         }
       })
       .onEnd(() => {
-        scheduleOnRN(callHandler, 'onViewportChange', liveViewport.get());
+        scheduleOnRN(onViewportChange, liveViewport.get());
       });
 
     const tap = Gesture.Tap()
@@ -101,10 +97,19 @@ export function useCanvasGesture(liveViewport, handlers) {
       .maxDuration(MAX_TAP_DURATION_MS)
       .onEnd(({ x, y }, didSucceed) => {
         if (didSucceed) {
-          scheduleOnRN(callHandler, 'onTap', { x, y }, liveViewport.get());
+          scheduleOnRN(onTap, { x, y }, liveViewport.get());
         }
       });
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
-  }, [callHandler, isDragging, isOnDragTarget, liveViewport]);
+  }, [
+    isDragging,
+    isOnDragTarget,
+    liveViewport,
+    onDrag,
+    onDragEnd,
+    onTap,
+    onTouch,
+    onViewportChange,
+  ]);
 }

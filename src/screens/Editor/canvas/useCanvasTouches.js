@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { startTransition, useMemo, useRef, useState } from 'react';
 import { sizes } from '../../../constants/theme';
 import { convertToPlanPoint } from '../../../domain/drawing/viewport';
 import { CENTERLINE_OFFSET_MM } from '../../../domain/drawing/wallCenterline';
@@ -52,6 +52,7 @@ export function useCanvasTouches(editor) {
       const { target, startPoint, viewport } = touchRef.current;
       const point = convertToPlanPoint(screenPoint, viewport);
       dragRef.current = {
+        plan,
         point,
         args: {
           target,
@@ -66,7 +67,8 @@ export function useCanvasTouches(editor) {
     onDragEnd(isCommitted) {
       const args = dragRef.current?.args;
       dragRef.current = null;
-      setDrag(null);
+      // The preview stays until the edited plan has rendered in the background.
+      startTransition(() => setDrag(null));
       if (isCommitted && args) {
         editor.applyEdit(current => dragTarget(current, args));
       }
@@ -77,11 +79,11 @@ export function useCanvasTouches(editor) {
   const preview = useMemo(
     () =>
       drag && {
-        ...dragTarget(plan, drag.args),
+        ...dragTarget(drag.plan, drag.args),
         target: drag.args.target,
         point: drag.point,
       },
-    [drag, plan],
+    [drag],
   );
 
   return { handlers, preview };

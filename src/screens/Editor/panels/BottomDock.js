@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EstimateSummaryCard from '../../../components/EstimateSummaryCard';
@@ -9,33 +10,44 @@ import {
   sizes,
   spacing,
 } from '../../../constants/theme';
+import { resolveSelection } from '../../../domain/editing/resolveSelection';
 import { useFavoriteTools } from '../../../hooks/useFavoriteTools';
 import { getToolState, runTool } from '../../../tools/registry';
 import WallByWallPanel from '../shape/WallByWallPanel';
+import Prerendered from './Prerendered';
 import SelectionPanel from './SelectionPanel';
 import SketchPanel from './SketchPanel';
 import UnfinishedRoomBanner from './UnfinishedRoomBanner';
 import WallPanel from './WallPanel';
 
-function KeypadPanel({ editor }) {
-  return editor.mode === 'wallByWall' ? (
-    <WallByWallPanel editor={editor} />
-  ) : (
-    <WallPanel editor={editor} />
-  );
+/** Returns `editor` with its first room selected, or null for an empty plan. */
+function selectFirstRoom(editor) {
+  const roomId = editor.plan.rooms[0]?.id;
+  const selection = resolveSelection(editor.plan, { kind: 'room', roomId });
+  return selection && { ...editor, selection };
 }
 
-function FloatingCard({ editor }) {
-  if (editor.mode === 'draw') {
-    return <SketchPanel editor={editor} />;
-  }
-  return editor.selection ? (
-    <SelectionPanel editor={editor} />
-  ) : (
-    <>
-      {editor.project.outlineDraft && <UnfinishedRoomBanner editor={editor} />}
-      <EstimateSummaryCard projectId={editor.projectId} />
-    </>
+function FloatingCard({ editor, hasKeypad }) {
+  const { project, mode, selection } = editor;
+  // The estimate follows an edit in the background, as the plan's picture does.
+  const estimatedProject = useDeferredValue(project);
+  const isSelectionShown = selection !== null && !hasKeypad;
+  const isSummaryShown = mode === 'select' && selection === null;
+  const panelEditor = isSelectionShown ? editor : selectFirstRoom(editor);
+  return (
+    <View style={hasKeypad ? styles.hidden : styles.card}>
+      {mode === 'draw' && <SketchPanel editor={editor} />}
+      <Prerendered isVisible={isSelectionShown}>
+        {panelEditor && <SelectionPanel editor={panelEditor} />}
+      </Prerendered>
+      {isSummaryShown && project.outlineDraft && (
+        <UnfinishedRoomBanner editor={editor} />
+      )}
+      <EstimateSummaryCard
+        project={estimatedProject}
+        style={!isSummaryShown && styles.hidden}
+      />
+    </View>
   );
 }
 
@@ -43,30 +55,35 @@ function FloatingCard({ editor }) {
 export default function BottomDock({ editor }) {
   const insets = useSafeAreaInsets();
   const { favoriteTools } = useFavoriteTools();
-  const hasKeypad =
-    editor.mode === 'wallByWall' || editor.selection?.kind === 'wall';
-  const paddingBottom = Math.max(
-    insets.bottom,
-    hasKeypad ? spacing.md : spacing.xs,
-  );
-  if (hasKeypad) {
-    return (
-      <View style={[styles.surface, styles.keypadPanel, { paddingBottom }]}>
-        <KeypadPanel editor={editor} />
-      </View>
-    );
-  }
+  const isWallByWall = editor.mode === 'wallByWall';
+  const hasKeypad = isWallByWall || editor.selection?.kind === 'wall';
+  const keypadPanelStyle = [
+    styles.surface,
+    styles.keypadPanel,
+    { paddingBottom: Math.max(insets.bottom, spacing.md) },
+  ];
   return (
     <>
-      <View style={styles.card}>
-        <FloatingCard editor={editor} />
+      <FloatingCard editor={editor} hasKeypad={hasKeypad} />
+      <Prerendered isVisible={!hasKeypad}>
+        <Toolbar
+          tools={favoriteTools.map(tool => getToolState(tool, editor))}
+          onPressTool={tool => runTool(tool, editor)}
+          onPressMore={() => editor.openSheet('more')}
+          style={[
+            styles.surface,
+            styles.toolbar,
+            { paddingBottom: Math.max(insets.bottom, spacing.xs) },
+          ]}
+        />
+      </Prerendered>
+      <View style={hasKeypad ? keypadPanelStyle : styles.hidden}>
+        {isWallByWall ? (
+          <WallByWallPanel editor={editor} />
+        ) : (
+          <WallPanel editor={editor} />
+        )}
       </View>
-      <Toolbar
-        tools={favoriteTools.map(tool => getToolState(tool, editor))}
-        onPressTool={tool => runTool(tool, editor)}
-        onPressMore={() => editor.openSheet('more')}
-        style={[styles.surface, styles.toolbar, { paddingBottom }]}
-      />
     </>
   );
 }
@@ -96,5 +113,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',
   },
+  hidden: { display: 'none' },
   toolbar: { paddingTop: spacing.xs },
 });

@@ -14,6 +14,7 @@ import { AlcoveIcon } from '../../../tools/icons';
 import { findFollowingWallId } from '../useWallEntry';
 import ActionRow from './ActionRow';
 import LengthDisplay from './LengthDisplay';
+import Prerendered from './Prerendered';
 import { getWallFlag } from './roomFlags';
 
 const SHEET_ACTIONS = [
@@ -30,22 +31,11 @@ function refuseReading() {
   return { errorCode: 'sheetOpen', message };
 }
 
-export default function WallPanel({ editor }) {
+function WallLength({ editor }) {
   const { selection, wallEntry, units } = editor;
   const { segment, wallId } = selection;
-  const actions = [
-    ...SHEET_ACTIONS.map(({ sheetName, ...action }) => ({
-      ...action,
-      onPress: () => editor.openSheet(sheetName),
-    })),
-    {
-      label: 'Wall tile',
-      icon: Grid2x2,
-      onPress: () => editor.openScreen(ROUTES.wallStack, { wallId }),
-    },
-  ];
   return (
-    <View style={styles.panel}>
+    <>
       <View style={styles.lengthRow}>
         <LengthDisplay
           label={`Wall ${segment.index + 1} length`}
@@ -67,13 +57,38 @@ export default function WallPanel({ editor }) {
           {wallEntry.error}
         </AppText>
       )}
-      <ActionRow actions={actions} />
-      <LengthKeypad
-        value={wallEntry.text ?? ''}
-        onChangeText={wallEntry.changeText}
-        submitLabel={findFollowingWallId(segment) ? 'Next' : 'Finish'}
-        onSubmit={wallEntry.submit}
-      />
+    </>
+  );
+}
+
+/** The selected wall's length, actions and keypad. It shows nothing without one. */
+export default function WallPanel({ editor }) {
+  const { selection, wallEntry } = editor;
+  const { segment, wallId } = selection ?? {};
+  const actions = [
+    ...SHEET_ACTIONS.map(({ sheetName, ...action }) => ({
+      ...action,
+      onPress: () => editor.openSheet(sheetName),
+    })),
+    {
+      label: 'Wall tile',
+      icon: Grid2x2,
+      onPress: () => editor.openScreen(ROUTES.wallStack, { wallId }),
+    },
+  ];
+  const isLastWall = segment && !findFollowingWallId(segment);
+  return (
+    <View style={styles.panel}>
+      {segment && <WallLength editor={editor} />}
+      <Prerendered isVisible={Boolean(segment)} style={styles.panel}>
+        <ActionRow actions={actions} />
+        <LengthKeypad
+          value={wallEntry.text ?? ''}
+          onChangeText={wallEntry.changeText}
+          submitLabel={isLastWall ? 'Finish' : 'Next'}
+          onSubmit={wallEntry.submit}
+        />
+      </Prerendered>
     </View>
   );
 }
