@@ -5,7 +5,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '../constants/theme';
+import { colors, contentColumn, spacing } from '../constants/theme';
 import FormBody from './form/FormBody';
 import Header from './Header';
 import UnsavedBanner from './UnsavedBanner';
@@ -64,9 +64,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   column: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     paddingHorizontal: spacing.lg,
     gap: spacing.sm,
   },

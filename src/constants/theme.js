@@ -128,6 +128,13 @@ export const sizes = {
 
 const tabularFigures = { fontVariant: ['tabular-nums'] };
 
+/** The style of content that fills a phone's width and is centered on a tablet. */
+export const contentColumn = {
+  width: '100%',
+  maxWidth: sizes.maxContentWidth,
+  alignSelf: 'center',
+};
+
 export const typography = {
   title: { fontSize: 26, fontWeight: '800', letterSpacing: -0.5 },
   figure: { fontSize: 26, fontWeight: '800', ...tabularFigures },

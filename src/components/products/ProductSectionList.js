@@ -1,5 +1,5 @@
 import { SectionList, StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../constants/theme';
+import { contentColumn, spacing } from '../../constants/theme';
 import CardListItem from '../CardListItem';
 import SectionTitle from '../SectionTitle';
 
@@ -30,9 +30,7 @@ export default function ProductSectionList({ renderProduct, ...listProps }) {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },

@@ -6,7 +6,7 @@ import AppText from '../../components/AppText';
 import CardListItem from '../../components/CardListItem';
 import EstimateDoubts from '../../components/EstimateDoubts';
 import SectionTitle from '../../components/SectionTitle';
-import { colors, sizes, spacing } from '../../constants/theme';
+import { colors, contentColumn, spacing } from '../../constants/theme';
 import CutDetails from './CutDetails';
 import CutRow from './CutRow';
 import FirstCutSheet from './FirstCutSheet';
@@ -148,9 +148,7 @@ export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     padding: spacing.lg,
   },
   header: { gap: spacing.lg, paddingBottom: spacing.sm },

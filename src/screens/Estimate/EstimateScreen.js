@@ -10,7 +10,7 @@ import EstimateDoubts from '../../components/EstimateDoubts';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { ROUTES } from '../../constants/routes';
-import { sizes, spacing } from '../../constants/theme';
+import { contentColumn, spacing } from '../../constants/theme';
 import { useEstimate } from '../../hooks/useEstimate';
 import { useProGate } from '../../hooks/useProGate';
 import { useProject } from '../../hooks/useProject';
@@ -134,9 +134,7 @@ export default function EstimateScreen({ navigation, route: { params } }) {
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     paddingHorizontal: spacing.lg,
   },
   block: { gap: spacing.lg, paddingVertical: spacing.lg },

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import Touchable from '../../components/Touchable';
-import { colors, sizes, spacing } from '../../constants/theme';
+import { colors, contentColumn, sizes, spacing } from '../../constants/theme';
 
 export default function ActiveFilters({ tags, onRemove, onClear }) {
   return (
@@ -44,9 +44,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   column: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 2,

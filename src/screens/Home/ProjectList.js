@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../../constants/theme';
+import { contentColumn, sizes, spacing } from '../../constants/theme';
 import { NEW_PROJECT_BUTTON_SIZE_PX } from './NewProjectButton';
 import ProjectCard from './ProjectCard';
 
@@ -46,9 +46,7 @@ export default function ProjectList({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     paddingTop: spacing.lg,
     paddingHorizontal: spacing.lg,
   },

@@ -11,7 +11,7 @@ import Screen from '../../components/Screen';
 import NewTagField from '../../components/tags/NewTagField';
 import { useTagForm } from '../../components/tags/useTagForm';
 import { useTagUsage } from '../../components/tags/useTagUsage';
-import { sizes, spacing } from '../../constants/theme';
+import { contentColumn, spacing } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useTagsStore } from '../../hooks/useStores';
@@ -101,9 +101,7 @@ export default function ManageTagsScreen() {
 
 const styles = StyleSheet.create({
   column: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     paddingHorizontal: spacing.lg,
   },
   form: { paddingVertical: spacing.lg },

@@ -1,7 +1,7 @@
 import Images from 'lucide-react-native/icons/images';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import EmptyState from '../../components/EmptyState';
-import { sizes, spacing } from '../../constants/theme';
+import { contentColumn, sizes, spacing } from '../../constants/theme';
 import {
   findPhotoRoom,
   listPhotosNewestFirst,
@@ -51,9 +51,7 @@ export default function PhotoGrid({ project, header, onOpenPhoto }) {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     padding: spacing.lg,
   },
   row: { gap: GAP_PX, marginTop: GAP_PX },

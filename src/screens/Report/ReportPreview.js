@@ -10,7 +10,7 @@ import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
-import { colors, sizes, spacing } from '../../constants/theme';
+import { colors, contentColumn, spacing } from '../../constants/theme';
 import { REPORT_TITLES } from '../../domain/report/buildReportHtml';
 import { getQuoteDetails, updateQuote } from '../../domain/report/quoteDetails';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -133,9 +133,7 @@ export default function ReportPreview({ project, initialKind, headerProps }) {
 const styles = StyleSheet.create({
   body: {
     flex: 1,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     gap: spacing.md,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,

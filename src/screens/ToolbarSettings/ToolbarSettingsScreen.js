@@ -16,7 +16,7 @@ import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import Toolbar from '../../components/Toolbar';
 import { MAX_TOOLBAR_TOOL_COUNT } from '../../constants/limits';
-import { colors, sizes, spacing } from '../../constants/theme';
+import { colors, contentColumn, spacing } from '../../constants/theme';
 import { useFavoriteTools } from '../../hooks/useFavoriteTools';
 import { useServices } from '../../hooks/useServices';
 import AddToolSheet from './AddToolSheet';
@@ -146,11 +146,7 @@ export default function ToolbarSettingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-  },
+  column: contentColumn,
   preview: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.sm },
   previewCard: { paddingVertical: spacing.xs, overflow: 'hidden' },
   listTitle: { marginTop: spacing.sm },
