@@ -126,14 +126,14 @@ export const sizes = {
   maxSheetWidth: 560,
 };
 
-const tabularFigures = { fontVariant: ['tabular-nums'] };
-
 /** The style of content that fills a phone's width and is centered on a tablet. */
 export const contentColumn = {
   width: '100%',
   maxWidth: sizes.maxContentWidth,
   alignSelf: 'center',
 };
+
+const tabularFigures = { fontVariant: ['tabular-nums'] };
 
 export const typography = {
   title: { fontSize: 26, fontWeight: '800', letterSpacing: -0.5 },
