@@ -65,9 +65,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginLeft: -spacing.sm - 2,
+    gap: spacing.md,
   },
+  // Takes an icon tile's width, so that titles align with the other sections.
   icon: {
+    marginHorizontal: (sizes.iconTile - sizes.touchTarget) / 2,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

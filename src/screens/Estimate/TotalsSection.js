@@ -1,12 +1,14 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Breakdown from '../../components/Breakdown';
+import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import PercentSheet from '../../components/PercentSheet';
 import Section from '../../components/Section';
 import { MAX_TAX_PCT } from '../../constants/limits';
-import { spacing } from '../../constants/theme';
+import { colors, sizes, spacing } from '../../constants/theme';
 import { formatMoney } from '../../domain/pricing/money';
 import { updatePricing } from '../../domain/pricing/pricingEdits';
 import DiscountSheet from './DiscountSheet';
@@ -35,6 +37,18 @@ function listSubtotalRows(totals, currency) {
   ];
 }
 
+/** The pencil leads, so that the amount stays in the column of the subtotals. */
+function AdjustmentRow(rowProps) {
+  return (
+    <ListRow
+      {...rowProps}
+      leading={
+        <Icon icon={Pencil} size={sizes.iconSmall} color={colors.action} />
+      }
+    />
+  );
+}
+
 function TotalsSection({ project, estimate }) {
   const update = useProjectUpdate(project.id);
   const [openSheetName, setOpenSheetName] = useState(null);
@@ -60,7 +74,7 @@ function TotalsSection({ project, estimate }) {
         <View style={styles.subtotals}>
           <Breakdown rows={listSubtotalRows(totals, currency)} />
         </View>
-        <ListRow
+        <AdjustmentRow
           title={
             discount?.kind === 'percent'
               ? `Discount, ${discount.valuePct}%`
@@ -71,13 +85,11 @@ function TotalsSection({ project, estimate }) {
               ? `−${formatMoney(totals.discountMinor, currency)}`
               : 'None'
           }
-          hasChevron
           onPress={() => setOpenSheetName('discount')}
         />
-        <ListRow
+        <AdjustmentRow
           title={`Tax, ${taxPct}%`}
           value={formatMoney(totals.taxMinor, currency)}
-          hasChevron
           onPress={() => setOpenSheetName('tax')}
         />
         <ListRow
