@@ -1,3 +1,4 @@
+import { readPlan, tapWall } from '../support/editorActions';
 import {
   createMeterSettings,
   fireMeter,
@@ -36,4 +37,7 @@ export default async function captureMeasuring({ openApp, capture }) {
   await app.tapButton('Done');
   await fireMeter(app, 4.267);
   await capture(app, 'no-wall');
+  await tapWall(app, (await readPlan(app)).rooms[0], 2);
+  await app.tapButton('Measure');
+  await capture(app, 'bottom-wall');
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useMeasuringStore, useStores } from '../../hooks/useStores';
 import { useUnits } from '../../hooks/useUnits';
 import { describeFeedback } from './describeFeedback';
@@ -9,13 +9,16 @@ import FeedbackCard from './FeedbackCard';
 
 const VALUE_DURATION_MS = 1800;
 const REFUSAL_DURATION_MS = 5000;
+// A wall whose outward normal points further down than this is a bottom wall.
+const MIN_BOTTOM_WALL_NORMAL_Y = 0.5;
 const PENDING_FEEDBACK = { kind: 'pending' };
 
 /**
  * The editor's one listener for shots, and their feedback over the canvas.
- * `bottomInset` is the height of the canvas that a panel covers.
+ * `bottomInset` is the height of the canvas that a panel covers. The card
+ * moves to the top while `selectedSegment` is a wall that it would hide.
  */
-export default function MeterOverlay({ bottomInset = 0 }) {
+export default function MeterOverlay({ bottomInset = 0, selectedSegment }) {
   const units = useUnits();
   const { startListening, stopListening, confirmReading, dismissFeedback } =
     useStores().measuring.getState();
@@ -25,6 +28,7 @@ export default function MeterOverlay({ bottomInset = 0 }) {
   const content = feedback && describeFeedback(feedback, units);
   const isTransient =
     feedback && feedback !== PENDING_FEEDBACK && !content.isConfirmation;
+  const isAtTop = selectedSegment?.outwardNormal.y > MIN_BOTTOM_WALL_NORMAL_Y;
 
   useFocusEffect(
     useCallback(() => {
@@ -45,7 +49,12 @@ export default function MeterOverlay({ bottomInset = 0 }) {
   }, [feedback, isTransient, dismissFeedback]);
 
   return (
-    <View style={[styles.overlay, { bottom: bottomInset + spacing.sm }]}>
+    <View
+      style={[
+        styles.overlay,
+        isAtTop ? styles.belowControls : { bottom: bottomInset + spacing.sm },
+      ]}
+    >
       {content && (
         <FeedbackCard
           content={content}
@@ -64,4 +73,5 @@ const styles = StyleSheet.create({
     right: spacing.lg,
     pointerEvents: 'box-none',
   },
+  belowControls: { top: sizes.touchTarget + spacing.lg },
 });
