@@ -40,8 +40,8 @@ export default function AccountStoresProvider({ accountId, children }) {
         <EmptyState
           icon={DatabaseZap}
           tone="red"
-          title="Can't read this phone's storage"
-          message="Your projects have not been changed. Try again, or restart the phone."
+          title="Can't read this device's storage"
+          message="Your projects have not been changed. Try again, or restart the device."
           actionLabel="Try again"
           onAction={() => setAttemptCount(attemptCount + 1)}
         />

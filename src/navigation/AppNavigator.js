@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMeterLifecycle } from '../hooks/useMeterLifecycle';
 import ProjectLoader from './ProjectLoader';
 import { SCREENS } from './screens';
+import { usePreloading } from './usePreloading';
 
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
@@ -19,6 +20,7 @@ function renderScreenLayout({ route, children }) {
 
 export default function AppNavigator() {
   useMeterLifecycle();
+  usePreloading();
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}

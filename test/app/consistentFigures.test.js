@@ -61,10 +61,7 @@ function buildHtml(kind) {
 }
 
 test('the editor card has the roll length and total', async () => {
-  await renderComponent(
-    <EstimateSummaryCard projectId={project.id} />,
-    options,
-  );
+  await renderComponent(<EstimateSummaryCard project={project} />, options);
   expect(listMissingOnScreen([ROLL_LENGTH, TOTAL])).toEqual([]);
 });
 

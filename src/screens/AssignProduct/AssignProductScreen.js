@@ -1,36 +1,26 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
-import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import DiscardSheet from '../../components/DiscardSheet';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
-import ProductOption from '../../components/products/ProductOption';
-import ProductSearchField from '../../components/products/ProductSearchField';
-import ProductSectionList from '../../components/products/ProductSectionList';
 import Screen from '../../components/Screen';
-import Section from '../../components/Section';
 import { ROUTES } from '../../constants/routes';
-import { colors, spacing } from '../../constants/theme';
-import {
-  listProductChoiceSections,
-  MIN_SEARCHABLE_PRODUCT_COUNT,
-} from '../../domain/products/productChoices';
+import { colors } from '../../constants/theme';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useProductCreation } from '../../hooks/useProductCreation';
 import { useProject } from '../../hooks/useProject';
-import { useCatalogStore } from '../../hooks/useStores';
-import SelectedProductOptions from './SelectedProductOptions';
-import TargetPicker from './TargetPicker';
+import { AssignmentContext } from './AssignmentContext';
+import AssignmentList from './AssignmentList';
 import { useAssignment } from './useAssignment';
 
 export default function AssignProductScreen({ navigation, route: { params } }) {
   const { projectId } = params;
-  const { name, plan } = useProject(projectId);
-  const catalogProducts = useCatalogStore(catalog => catalog.products);
+  const project = useProject(projectId);
+  const { name, plan } = project;
   const [query, setQuery] = useState('');
   const assignment = useAssignment(params);
   const { leaveScreen, discardSheetProps } = useDiscardGuard(
@@ -67,25 +57,6 @@ export default function AssignProductScreen({ navigation, route: { params } }) {
     });
   }
 
-  const renderProduct = product => {
-    const isSelected = product.id === assignment.product?.id;
-    return (
-      <>
-        <ProductOption
-          product={product}
-          isSelected={isSelected}
-          onSelect={assignment.selectProduct}
-        />
-        {isSelected && (
-          <SelectedProductOptions
-            projectId={projectId}
-            assignment={assignment}
-          />
-        )}
-      </>
-    );
-  };
-
   return (
     <Screen
       title="Assign product"
@@ -120,52 +91,14 @@ export default function AssignProductScreen({ navigation, route: { params } }) {
         </>
       }
     >
-      <ProductSectionList
-        sections={listProductChoiceSections(
-          plan.products,
-          catalogProducts,
-          query,
-        )}
-        renderProduct={renderProduct}
-        ListHeaderComponent={
-          <View style={styles.block}>
-            <TargetPicker
-              plan={plan}
-              selectedIds={assignment.targetIds}
-              onChange={assignment.selectTargets}
-            />
-            {catalogProducts.length >= MIN_SEARCHABLE_PRODUCT_COUNT && (
-              <ProductSearchField value={query} onChangeText={setQuery} />
-            )}
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon={SwatchBook}
-            title="No products found"
-            message="Create the product here. It is saved to your catalog too."
-          />
-        }
-        ListFooterComponent={
-          <View style={styles.block}>
-            {assignment.canRemove && (
-              <Section>
-                <ProductOption
-                  product={null}
-                  isSelected={assignment.product === null}
-                  onSelect={assignment.selectProduct}
-                />
-              </Section>
-            )}
-            <Button
-              label="Create a product"
-              icon={Plus}
-              variant="plain"
-              onPress={startCreation}
-            />
-          </View>
-        }
-      />
+      <AssignmentContext value={assignment}>
+        <AssignmentList
+          project={project}
+          query={query}
+          onChangeQuery={setQuery}
+          onCreateProduct={startCreation}
+        />
+      </AssignmentContext>
       <DiscardSheet {...discardSheetProps} />
     </Screen>
   );
@@ -173,5 +106,4 @@ export default function AssignProductScreen({ navigation, route: { params } }) {
 
 const styles = StyleSheet.create({
   summary: { textAlign: 'center' },
-  block: { gap: spacing.md, paddingTop: spacing.lg },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import ProductSwatch from '../../components/products/ProductSwatch';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
@@ -17,7 +18,12 @@ import { sumBy } from '../../utils/sumBy';
 const COLLAPSED_TARGET_COUNT = 9;
 const MARK_SIZE_PX = 20;
 
-function TargetChip({ name, product, isSelected, onPress }) {
+const TargetChip = memoIgnoringHandlers(function TargetChip({
+  name,
+  product,
+  isSelected,
+  onPress,
+}) {
   return (
     <Touchable
       role="checkbox"
@@ -41,7 +47,7 @@ function TargetChip({ name, product, isSelected, onPress }) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 /** Selects rooms and stairs. Those that start selected are listed first. */
 export default function TargetPicker({ plan, selectedIds, onChange }) {

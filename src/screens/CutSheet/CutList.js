@@ -5,17 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import CardListItem from '../../components/CardListItem';
 import EstimateDoubts from '../../components/EstimateDoubts';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import SectionTitle from '../../components/SectionTitle';
 import { colors, contentColumn, spacing } from '../../constants/theme';
 import CutDetails from './CutDetails';
 import CutRow from './CutRow';
-import FirstCutSheet from './FirstCutSheet';
 import LayoutNotices from './LayoutNotices';
 import MethodSwitch from './MethodSwitch';
 import RollDiagram from './RollDiagram';
 import RollSummaryCard from './RollSummaryCard';
 import RoomLayoutRow from './RoomLayoutRow';
-import { useFirstCut } from './useFirstCut';
 
 /** Returns list items for `records`, which together look like one card. */
 const listCardItems = (kind, records, getId) =>
@@ -31,10 +30,15 @@ const listCardItems = (kind, records, getId) =>
  * The scrolling body of one product's sheet. A selected cut's details open
  * where it was tapped: under the roll, or in its row.
  */
-export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
-  const { projectId, rollPlan } = sheet;
+function CutList({
+  sheet,
+  onOpenCutMenu,
+  onToggleFirstCut,
+  onOpenOptions,
+  onOpenRoom,
+}) {
+  const { projectId, rollPlan, doubts } = sheet;
   const insets = useSafeAreaInsets();
-  const firstCut = useFirstCut(projectId, rollPlan);
   const [selection, setSelection] = useState(null);
   const selectedCut = rollPlan.cuts.find(cut => cut.id === selection?.cutId);
 
@@ -51,7 +55,7 @@ export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
         sheet={sheet}
         cut={selectedCut}
         hasTitle={source === 'roll'}
-        onToggleFirstCut={firstCut.toggleFirstCut}
+        onToggleFirstCut={onToggleFirstCut}
       />
     );
 
@@ -80,8 +84,8 @@ export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
             cut={record}
             isSelected={record === selectedCut}
             onPress={() => toggleSelection(record, 'list')}
-            onLongPress={() => firstCut.openMenu(record)}
-            onToggleFirstCut={() => firstCut.toggleFirstCut(record)}
+            onLongPress={() => onOpenCutMenu(record)}
+            onToggleFirstCut={() => onToggleFirstCut(record)}
           >
             {record === selectedCut && renderDetails('list')}
           </CutRow>
@@ -97,54 +101,46 @@ export default function CutList({ sheet, doubts, onOpenOptions, onOpenRoom }) {
   }
 
   return (
-    <>
-      <Animated.FlatList
-        itemLayoutAnimation={LinearTransition}
-        data={[
-          ...listCardItems('cut', rollPlan.cuts, cut => cut.id),
-          { key: 'divider', kind: 'divider' },
-          ...listCardItems('room', rollPlan.rooms, room => room.roomId),
-        ]}
-        renderItem={renderItem}
-        initialNumToRender={6}
-        windowSize={3}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: spacing.lg + insets.bottom },
-        ]}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <MethodSwitch sheet={sheet} />
-            <RollSummaryCard sheet={sheet}>
-              <RollDiagram
-                sheet={sheet}
-                selectedCutId={selectedCut?.id}
-                onPressCut={cut => toggleSelection(cut, 'roll')}
-                onLongPressCut={firstCut.openMenu}
-              />
-              {renderDetails('roll')}
-            </RollSummaryCard>
-            <EstimateDoubts projectId={projectId} doubts={doubts} />
-            <LayoutNotices
+    <Animated.FlatList
+      itemLayoutAnimation={LinearTransition}
+      data={[
+        ...listCardItems('cut', rollPlan.cuts, cut => cut.id),
+        { key: 'divider', kind: 'divider' },
+        ...listCardItems('room', rollPlan.rooms, room => room.roomId),
+      ]}
+      renderItem={renderItem}
+      initialNumToRender={3}
+      windowSize={3}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: spacing.lg + insets.bottom },
+      ]}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <MethodSwitch sheet={sheet} />
+          <RollSummaryCard sheet={sheet}>
+            <RollDiagram
               sheet={sheet}
-              onOpenOptions={onOpenOptions}
-              onOpenRoom={onOpenRoom}
+              selectedCutId={selectedCut?.id}
+              onPressCut={cut => toggleSelection(cut, 'roll')}
+              onLongPressCut={onOpenCutMenu}
             />
-            <SectionTitle>Cutting order</SectionTitle>
-          </View>
-        }
-      />
-      {firstCut.menuCut && (
-        <FirstCutSheet
-          sheet={sheet}
-          cut={firstCut.menuCut}
-          onToggleFirstCut={firstCut.toggleFirstCut}
-          onClose={firstCut.closeMenu}
-        />
-      )}
-    </>
+            {renderDetails('roll')}
+          </RollSummaryCard>
+          <EstimateDoubts projectId={projectId} doubts={doubts} />
+          <LayoutNotices
+            sheet={sheet}
+            onOpenOptions={onOpenOptions}
+            onOpenRoom={onOpenRoom}
+          />
+          <SectionTitle>Cutting order</SectionTitle>
+        </View>
+      }
+    />
   );
 }
+
+export default memoIgnoringHandlers(CutList);
 
 const styles = StyleSheet.create({
   content: {

@@ -1,18 +1,48 @@
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
+import Deferred from '../../components/Deferred';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import { ROUTES } from '../../constants/routes';
-import { useEstimate } from '../../hooks/useEstimate';
+import { findProduct } from '../../domain/products/productEdits';
+import { listRollPlanInputs } from '../../domain/rollPlan/getRollPlans';
 import { useProGate } from '../../hooks/useProGate';
 import { useProject } from '../../hooks/useProject';
-import { useRollPlans } from '../../hooks/useRollPlans';
-import CutList from './CutList';
 import CutOptionsSheet from './CutOptionsSheet';
+import CutSheetBody from './CutSheetBody';
 import CutSheetEmptyState from './CutSheetEmptyState';
 import ProductTabs from './ProductTabs';
 import RoomLayoutSheet from './RoomLayoutSheet';
+import { useCutSheet } from './useCutSheet';
+
+/** These edit the plan, so unlike the list behind them they never lag behind it. */
+function EditingSheets({
+  project,
+  productId,
+  roomId,
+  areOptionsVisible,
+  onCloseOptions,
+  onCloseRoom,
+}) {
+  const sheet = useCutSheet(project, productId);
+  const layout = sheet.rollPlan.rooms.find(room => room.roomId === roomId);
+  return (
+    <>
+      {areOptionsVisible && (
+        <CutOptionsSheet sheet={sheet} onClose={onCloseOptions} />
+      )}
+      {layout && (
+        <RoomLayoutSheet
+          key={roomId}
+          sheet={sheet}
+          layout={layout}
+          onClose={onCloseRoom}
+        />
+      )}
+    </>
+  );
+}
 
 /** The params `productId` and `roomId` choose the product and the open room. */
 export default function CutSheetScreen({ navigation, route }) {
@@ -20,11 +50,11 @@ export default function CutSheetScreen({ navigation, route }) {
   const project = useProject(projectId);
   const { name, plan } = project;
   const runWithAccess = useProGate();
-  const rollPlans = useRollPlans(project, { shouldCompareMethods: true });
-  const { orders, doubts } = useEstimate(project);
   const [areOptionsVisible, setAreOptionsVisible] = useState(false);
 
-  const products = plan.products.filter(({ id }) => id in rollPlans);
+  const products = listRollPlanInputs(plan).map(input =>
+    findProduct(plan, input.productId),
+  );
   const product = products.find(({ id }) => id === productId) ?? products[0];
   if (!product) {
     return (
@@ -34,15 +64,6 @@ export default function CutSheetScreen({ navigation, route }) {
     );
   }
 
-  const { wastePct } = orders.find(order => order.product.id === product.id);
-  const sheet = {
-    projectId,
-    plan,
-    product,
-    wastePct,
-    ...rollPlans[product.id],
-  };
-  const openLayout = sheet.rollPlan.rooms.find(room => room.roomId === roomId);
   const openOptions = () => setAreOptionsVisible(true);
   const openReport = () =>
     runWithAccess('report', () =>
@@ -78,25 +99,22 @@ export default function CutSheetScreen({ navigation, route }) {
           onSelect={id => navigation.setParams({ productId: id })}
         />
       )}
-      <CutList
-        key={product.id}
-        sheet={sheet}
-        doubts={doubts}
-        onOpenOptions={openOptions}
-        onOpenRoom={id => navigation.setParams({ roomId: id })}
-      />
-      {areOptionsVisible && (
-        <CutOptionsSheet
-          sheet={sheet}
-          onClose={() => setAreOptionsVisible(false)}
+      <Deferred key={product.id}>
+        <CutSheetBody
+          project={project}
+          productId={product.id}
+          onOpenOptions={openOptions}
+          onOpenRoom={id => navigation.setParams({ roomId: id })}
         />
-      )}
-      {openLayout && (
-        <RoomLayoutSheet
-          key={roomId}
-          sheet={sheet}
-          layout={openLayout}
-          onClose={() => navigation.setParams({ roomId: null })}
+      </Deferred>
+      {(areOptionsVisible || Boolean(roomId)) && (
+        <EditingSheets
+          project={project}
+          productId={product.id}
+          roomId={roomId}
+          areOptionsVisible={areOptionsVisible}
+          onCloseOptions={() => setAreOptionsVisible(false)}
+          onCloseRoom={() => navigation.setParams({ roomId: null })}
         />
       )}
     </Screen>

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import SegmentedControl from '../../components/SegmentedControl';
+import { findProduct } from '../../domain/products/productEdits';
 import {
   PLANNING_METHOD_LABELS,
   getProductRollOptions,
   setProductRollOptions,
 } from '../../domain/rollPlan/rollOptions';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
+import { useProject } from '../../hooks/useProject';
 import { waitForPaint } from '../../utils/waitForPaint';
 
 const METHOD_OPTIONS = Object.entries(PLANNING_METHOD_LABELS).map(
@@ -14,6 +16,8 @@ const METHOD_OPTIONS = Object.entries(PLANNING_METHOD_LABELS).map(
 
 export default function MethodSwitch({ sheet: { projectId, product } }) {
   const { applyEdit } = usePlanEditor(projectId);
+  // `sheet` follows an edit late.
+  const currentProduct = findProduct(useProject(projectId).plan, product.id);
   const [requestedMethod, setRequestedMethod] = useState(null);
 
   /** The control answers first, because the edit renders every cut again. */
@@ -33,7 +37,10 @@ export default function MethodSwitch({ sheet: { projectId, product } }) {
     <SegmentedControl
       label="Planning method"
       options={METHOD_OPTIONS}
-      value={requestedMethod ?? getProductRollOptions(product).planningMethod}
+      value={
+        requestedMethod ??
+        getProductRollOptions(currentProduct ?? product).planningMethod
+      }
       onChange={changeMethod}
     />
   );

@@ -1,13 +1,13 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import PlanDrawing from '../../components/PlanDrawing';
 import Touchable from '../../components/Touchable';
-import { colors, spacing } from '../../constants/theme';
+import { colors, sizes, spacing } from '../../constants/theme';
 import {
   buildRollDrawing,
   getRollDrawingHeight,
@@ -17,6 +17,8 @@ import { useUnits } from '../../hooks/useUnits';
 import { useRollZoom } from './useRollZoom';
 
 const ROLL_GAP_PX = 20;
+// The padding of the screen and of the card, on both sides.
+const MARGINS_PX = 4 * spacing.lg;
 
 const CutPicture = memo(function CutPicture({
   rollPlan,
@@ -70,7 +72,8 @@ export default function RollDiagram({
   onLongPressCut,
 }) {
   const units = useUnits();
-  const [width, setWidth] = useState(0);
+  const width =
+    Math.min(useWindowDimensions().width, sizes.maxContentWidth) - MARGINS_PX;
   const { scale, pinch, ...zoom } = useRollZoom(rollPlan, width);
   const listRef = useRef(null);
   const startMmRef = useRef(0);
@@ -108,13 +111,13 @@ export default function RollDiagram({
   );
 
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View>
       <GestureDetector gesture={pinch} touchAction="pan-x pan-y">
         <View collapsable={false} testID="roll-diagram">
           <FlatList
             ref={listRef}
             horizontal
-            data={width > 0 ? items : []}
+            data={items}
             keyExtractor={({ cut }) => cut.id}
             renderItem={renderItem}
             getItemLayout={(_, index) => items[index]}

@@ -1,10 +1,4 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import ProjectDetailsSheet from '../../components/ProjectDetailsSheet';
 import ProjectMenu from '../../components/ProjectMenu/ProjectMenu';
 import Screen from '../../components/Screen';
@@ -18,10 +12,9 @@ import { useProjectsStore, useTagsStore } from '../../hooks/useStores';
 import ActiveFilters from './ActiveFilters';
 import HomeHeader from './HomeHeader';
 import NewProjectButton from './NewProjectButton';
-import NoMatches from './NoMatches';
-import NoProjects from './NoProjects';
 import ProjectList from './ProjectList';
 import TagFilterSheet from './TagFilterSheet';
+import { useOpenProject } from './useOpenProject';
 
 export default function HomeScreen({ navigation }) {
   const runWithAccess = useProGate();
@@ -51,10 +44,7 @@ export default function HomeScreen({ navigation }) {
     [summaries, deferredQuery, deferredTags],
   );
 
-  const openProject = useCallback(
-    projectId => navigation.navigate(ROUTES.editor, { projectId }),
-    [navigation],
-  );
+  const openProject = useOpenProject();
   const closeSheet = () => setOpenSheet(null);
   const scrollToTop = () =>
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -74,7 +64,9 @@ export default function HomeScreen({ navigation }) {
   function createAndOpenProject(details) {
     closeSheet();
     clearFilter();
-    openProject(createProject(details).id);
+    navigation.navigate(ROUTES.editor, {
+      projectId: createProject(details).id,
+    });
   }
 
   return (
@@ -104,17 +96,11 @@ export default function HomeScreen({ navigation }) {
       <ProjectList
         ref={listRef}
         summaries={results}
-        emptyState={
-          summaries.length === 0 ? (
-            <NoProjects onImport={importFlow.pickFile} />
-          ) : (
-            <NoMatches
-              query={deferredQuery}
-              tagCount={deferredTags.length}
-              onClear={clearFilter}
-            />
-          )
-        }
+        hasProjects={summaries.length > 0}
+        query={deferredQuery}
+        tagCount={deferredTags.length}
+        onImport={importFlow.pickFile}
+        onClearFilter={clearFilter}
         onOpenProject={openProject}
         onOpenMenu={setMenuProjectId}
       />

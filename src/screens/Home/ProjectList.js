@@ -1,13 +1,21 @@
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import { contentColumn, sizes, spacing } from '../../constants/theme';
 import { NEW_PROJECT_BUTTON_SIZE_PX } from './NewProjectButton';
+import NoMatches from './NoMatches';
+import NoProjects from './NoProjects';
 import ProjectCard from './ProjectCard';
 
-export default function ProjectList({
+/** `summaries` are the projects that match `query` and the `tagCount` tags. */
+function ProjectList({
   ref,
   summaries,
-  emptyState,
+  hasProjects,
+  query,
+  tagCount,
+  onImport,
+  onClearFilter,
   onOpenProject,
   onOpenMenu,
 }) {
@@ -26,7 +34,17 @@ export default function ProjectList({
           onOpenMenu={onOpenMenu}
         />
       )}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={
+        hasProjects ? (
+          <NoMatches
+            query={query}
+            tagCount={tagCount}
+            onClear={onClearFilter}
+          />
+        ) : (
+          <NoProjects onImport={onImport} />
+        )
+      }
       initialNumToRender={7}
       maxToRenderPerBatch={6}
       windowSize={5}
@@ -42,6 +60,8 @@ export default function ProjectList({
     />
   );
 }
+
+export default memoIgnoringHandlers(ProjectList);
 
 const styles = StyleSheet.create({
   content: {

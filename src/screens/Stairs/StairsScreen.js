@@ -1,6 +1,6 @@
 import { useFormik } from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import Button from '../../components/Button';
 import DiscardSheet from '../../components/DiscardSheet';
 import { submitFormOrWarn } from '../../components/form/submitFormOrWarn';
@@ -70,11 +70,12 @@ export default function StairsScreen({ navigation, route: { params } }) {
   const { leaveScreen, discardSheetProps } = useDiscardGuard(
     formik.dirty || productId !== stairs.productId,
   );
-  // Formik renders three times for each key: the value, then validation's start and end.
+  // The field answers a key first, and the drawing follows.
+  const previewValues = useDeferredValue(formik.values);
   const preview = useMemo(() => {
-    const fields = previewStairsFormValues(stairs, formik.values, units);
+    const fields = previewStairsFormValues(stairs, previewValues, units);
     return fields && { ...stairs, ...fields };
-  }, [formik.values, stairs, units]);
+  }, [previewValues, stairs, units]);
 
   async function save(values) {
     if (!navigation.isFocused()) {

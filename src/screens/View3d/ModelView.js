@@ -28,12 +28,12 @@ const FAILURES = {
   unavailable: {
     title: '3D could not start',
     message:
-      "This phone's graphics did not respond. Your plan and estimate are not affected.",
+      "This device's graphics did not respond. Your plan and estimate are not affected.",
   },
   lost: {
     title: '3D was interrupted',
     message:
-      'The phone needed its graphics memory for something else. Your plan is not affected.',
+      'The device needed its graphics memory for something else. Your plan is not affected.',
   },
 };
 
