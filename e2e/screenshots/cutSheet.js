@@ -76,6 +76,8 @@ async function captureWarnings({ openApp, capture }) {
   await scrollTo(app.getText('Put the fill on the other side'), 'end');
   await capture(app, 'room-seam');
   await app.tapButton('Done');
+  // The list is virtualized, so the hint mounts only near the viewport.
+  await scrollTo(getCutRow(app, 3), 'start');
   await scrollTo(app.getText('Hold a cut to make it the first cut.'), 'start');
   await capture(app, 'rooms');
   await app.tapText('Sheet vinyl');

@@ -2,7 +2,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import EstimateDoubts from '../../components/EstimateDoubts';
@@ -14,6 +14,9 @@ import { useProGate } from '../../hooks/useProGate';
 import { useProject } from '../../hooks/useProject';
 import ReportPreview from './ReportPreview';
 
+// On a shorter window the icon would push the doubts out of view.
+const MIN_ILLUSTRATED_WINDOW_HEIGHT_PX = 740;
+
 export default function ReportScreen({ navigation, route }) {
   const { projectId, kind = 'quote' } = route.params;
   const project = useProject(projectId);
@@ -21,6 +24,8 @@ export default function ReportScreen({ navigation, route }) {
   const runWithAccess = useProGate();
   const { doubts, locations } = useEstimate(project);
   const [acceptedDoubtKinds, setAcceptedDoubtKinds] = useState([]);
+  const isTall =
+    useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT_PX;
   const headerProps = { title: 'Report', subtitle: project.name };
 
   if (!isPro) {
@@ -68,9 +73,9 @@ export default function ReportScreen({ navigation, route }) {
       >
         <View>
           <EmptyState
-            icon={ClipboardCheck}
+            icon={isTall ? ClipboardCheck : null}
             tone="amber"
-            title="Before the report goes out"
+            title="Before you send it"
             message="These can change what you order. Tap one to fix it."
           />
         </View>
