@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones } from '../constants/theme';
+import { radii, sizes, spacing, tones } from '../constants/theme';
 import AppText from './AppText';
 
 function Chip({
@@ -31,7 +31,7 @@ export default memo(Chip);
 
 const styles = StyleSheet.create({
   chip: {
-    minHeight: 24,
+    minHeight: sizes.chip,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

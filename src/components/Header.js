@@ -5,9 +5,10 @@ import { colors, CONSTRAINED_FONT_SCALE, spacing } from '../constants/theme';
 import AppText from './AppText';
 import HeaderGradient from './HeaderGradient';
 import IconButton from './IconButton';
+import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 
 /** `actions` are IconButtons of the 'header' or 'headerActive' variant. */
-export default function Header({ title, subtitle, actions, onBack, children }) {
+function Header({ title, subtitle, actions, onBack, children }) {
   const navigation = useNavigation();
   const goBackOnce = () => navigation.isFocused() && navigation.goBack();
   return (
@@ -46,6 +47,8 @@ export default function Header({ title, subtitle, actions, onBack, children }) {
     </HeaderGradient>
   );
 }
+
+export default memoIgnoringHandlers(Header);
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },

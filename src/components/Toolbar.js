@@ -7,7 +7,6 @@ import {
   View,
 } from 'react-native';
 import { colors, radii, sizes, spacing } from '../constants/theme';
-import { ignoreEmptyLayout } from '../utils/ignoreEmptyLayout';
 import AppText from './AppText';
 import Icon from './Icon';
 import { memoIgnoringHandlers } from './memoIgnoringHandlers';
@@ -82,7 +81,10 @@ export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
     <View
       role="toolbar"
       aria-label="Tools"
-      onLayout={ignoreEmptyLayout(layout => setWidth(layout.width))}
+      // A hidden toolbar has an empty layout.
+      onLayout={({ nativeEvent }) =>
+        setWidth(nativeEvent.layout.width || width)
+      }
       style={[styles.toolbar, style]}
     >
       <ScrollView

@@ -121,6 +121,7 @@ export const sizes = {
   row: 56,
   icon: 22,
   iconSmall: 16,
+  chip: 24,
   iconTile: 38,
   maxContentWidth: 720,
   maxSheetWidth: 560,

@@ -1,22 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 
-/**
- * Asks before a screen with unsaved changes is left. Spread `discardSheetProps`
- * on a DiscardSheet, and call `leaveScreen` after saving.
- */
+/** Spread `guardProps` on a DiscardGuard, and call `leaveScreen` after saving. */
 export function useDiscardGuard(hasUnsavedChanges) {
   const navigation = useNavigation();
   const isLeavingRef = useRef(false);
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (isLeavingRef.current) {
-      navigation.dispatch(data.action);
-    } else {
-      setBlockedAction(data.action);
-    }
-  });
 
   return {
     leaveScreen(navigate = navigation.goBack) {
@@ -25,10 +13,6 @@ export function useDiscardGuard(hasUnsavedChanges) {
         navigate();
       }
     },
-    discardSheetProps: {
-      isVisible: blockedAction !== null,
-      onDiscard: () => navigation.dispatch(blockedAction),
-      onClose: () => setBlockedAction(null),
-    },
+    guardProps: { hasUnsavedChanges, isLeavingRef },
   };
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import DiscardSheet from '../../components/DiscardSheet';
+import DiscardGuard from '../../components/DiscardGuard';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
@@ -23,9 +23,7 @@ export default function AssignProductScreen({ navigation, route: { params } }) {
   const { name, plan } = project;
   const [query, setQuery] = useState('');
   const assignment = useAssignment(params);
-  const { leaveScreen, discardSheetProps } = useDiscardGuard(
-    assignment.hasTypedWaste,
-  );
+  const { leaveScreen, guardProps } = useDiscardGuard(assignment.hasTypedWaste);
   const startCreation = useProductCreation({
     projectId,
     onCreated(product) {
@@ -99,7 +97,7 @@ export default function AssignProductScreen({ navigation, route: { params } }) {
           onCreateProduct={startCreation}
         />
       </AssignmentContext>
-      <DiscardSheet {...discardSheetProps} />
+      <DiscardGuard {...guardProps} />
     </Screen>
   );
 }

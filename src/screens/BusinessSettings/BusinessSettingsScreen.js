@@ -1,6 +1,6 @@
 import { useFormik } from 'formik';
 import Button from '../../components/Button';
-import DiscardSheet from '../../components/DiscardSheet';
+import DiscardGuard from '../../components/DiscardGuard';
 import { showError } from '../../components/messages';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
@@ -43,7 +43,7 @@ export default function BusinessSettingsScreen() {
       }
     },
   });
-  const { leaveScreen, discardSheetProps } = useDiscardGuard(formik.dirty);
+  const { leaveScreen, guardProps } = useDiscardGuard(formik.dirty);
   const [submit, isSaving] = useAsyncAction(formik.submitForm);
 
   return (
@@ -93,7 +93,7 @@ export default function BusinessSettingsScreen() {
         options={PAPER_OPTIONS}
         {...getChoiceProps(formik, 'paperSize')}
       />
-      <DiscardSheet {...discardSheetProps} />
+      <DiscardGuard {...guardProps} />
     </Screen>
   );
 }

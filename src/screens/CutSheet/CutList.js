@@ -110,7 +110,7 @@ function CutList({
       ]}
       renderItem={renderItem}
       initialNumToRender={3}
-      windowSize={3}
+      windowSize={2}
       contentContainerStyle={[
         styles.content,
         { paddingBottom: spacing.lg + insets.bottom },

@@ -1,4 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
@@ -19,19 +20,57 @@ const SELECTED_TONE = {
   foreground: colors.onAction,
 };
 
-function NumberTile({ cut, isSelected }) {
-  const restingTone = cut.isFirstCut ? tones.amber : tones.blue;
+function NumberTile({ number, isFirstCut, isSelected }) {
+  const restingTone = isFirstCut ? tones.amber : tones.blue;
   const { background, foreground } = isSelected ? SELECTED_TONE : restingTone;
   return (
     <View style={[styles.tile, { backgroundColor: background }]}>
       <AppText variant="measurement" color={foreground}>
-        {cut.number}
+        {number}
       </AppText>
     </View>
   );
 }
 
-function PieceLine({ label, description, size }) {
+// Every edit makes new cuts, so these parts take texts and skip the unchanged ones.
+const CutHeading = memo(function CutHeading({
+  number,
+  isFirstCut,
+  isSelected,
+  size,
+  description,
+  pattern,
+  roll,
+}) {
+  return (
+    <View style={styles.heading}>
+      <NumberTile
+        number={number}
+        isFirstCut={isFirstCut}
+        isSelected={isSelected}
+      />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText variant="measurement" style={styles.size}>
+            {size}
+          </AppText>
+          {isFirstCut && <Chip label="First cut" tone="amber" icon={Star} />}
+          {roll && <Chip label={roll} tone="grey" />}
+        </View>
+        <AppText color={colors.textSecondary} numberOfLines={2}>
+          {description}
+        </AppText>
+        {pattern && (
+          <AppText variant="caption" color={colors.textSecondary}>
+            {keepPhrasesTogether(pattern)}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const PieceLine = memo(function PieceLine({ label, description, size }) {
   return (
     <View style={styles.piece}>
       <AppText variant="control" color={colors.actionText} style={styles.label}>
@@ -50,7 +89,7 @@ function PieceLine({ label, description, size }) {
       </View>
     </View>
   );
-}
+});
 
 /** One cut with the pieces that it holds. `children` are its open details. */
 export default function CutRow({
@@ -92,28 +131,11 @@ export default function CutRow({
         onLongPress={onLongPress}
         style={styles.row}
       >
-        <View style={styles.heading}>
-          <NumberTile cut={cut} isSelected={isSelected} />
-          <View style={styles.texts}>
-            <View style={styles.titleLine}>
-              <AppText variant="measurement" style={styles.size}>
-                {size}
-              </AppText>
-              {cut.isFirstCut && (
-                <Chip label="First cut" tone="amber" icon={Star} />
-              )}
-              {roll && <Chip label={roll} tone="grey" />}
-            </View>
-            <AppText color={colors.textSecondary} numberOfLines={2}>
-              {description}
-            </AppText>
-            {pattern && (
-              <AppText variant="caption" color={colors.textSecondary}>
-                {keepPhrasesTogether(pattern)}
-              </AppText>
-            )}
-          </View>
-        </View>
+        <CutHeading
+          number={cut.number}
+          isFirstCut={cut.isFirstCut}
+          {...{ isSelected, size, description, pattern, roll }}
+        />
         {pieceLines.map(line => (
           <PieceLine key={line.label} {...line} />
         ))}
@@ -139,6 +161,8 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   titleLine: {
+    // A chip then does not change the row's height.
+    minHeight: sizes.chip,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

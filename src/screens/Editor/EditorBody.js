@@ -1,31 +1,25 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MeterOverlay from '../../components/meter/MeterOverlay';
 import { planColors } from '../../constants/theme';
-import { ignoreEmptyLayout } from '../../utils/ignoreEmptyLayout';
 import PlanCanvas from './canvas/PlanCanvas';
 import { useAutoFraming } from './canvas/useAutoFraming';
 import { useViewport } from './canvas/useViewport';
 import EmptyLevel from './EmptyLevel';
+import { useViewSize } from './useViewSize';
 
 /**
  * The canvas and what floats over it. `controls` and `dock` arrive as elements,
  * so that a change of layout or viewport does not render them again.
  */
 export default function EditorBody({ editor, controls, dock }) {
-  const [size, setSize] = useState(null);
-  const [bottomInset, setBottomInset] = useState(null);
+  const [size, bodyProps] = useViewSize();
+  const [dockSize, dockProps] = useViewSize();
+  const bottomInset = dockSize?.height ?? null;
   const viewportState = useViewport();
   const isFramed = useAutoFraming({ editor, viewportState, size, bottomInset });
 
   return (
-    <View
-      testID="editor-body"
-      onLayout={ignoreEmptyLayout(({ width, height }) =>
-        setSize({ width, height }),
-      )}
-      style={styles.body}
-    >
+    <View testID="editor-body" {...bodyProps} style={styles.body}>
       {isFramed && (
         <PlanCanvas editor={editor} viewportState={viewportState} size={size} />
       )}
@@ -33,14 +27,13 @@ export default function EditorBody({ editor, controls, dock }) {
         <EmptyLevel editor={editor} bottomInset={bottomInset ?? 0} />
       )}
       {controls}
-      <View
-        testID="editor-dock"
-        onLayout={ignoreEmptyLayout(({ height }) => setBottomInset(height))}
-        style={styles.dock}
-      >
+      <View testID="editor-dock" {...dockProps} style={styles.dock}>
         {dock}
       </View>
-      <MeterOverlay bottomInset={bottomInset ?? 0} />
+      <MeterOverlay
+        selectedSegment={editor.selection?.segment}
+        bottomInset={bottomInset ?? 0}
+      />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CardListItem from '../../components/CardListItem';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import DiscardSheet from '../../components/DiscardSheet';
+import DiscardGuard from '../../components/DiscardGuard';
 import EmptyState from '../../components/EmptyState';
 import { showError, showNotice } from '../../components/messages';
 import Screen from '../../components/Screen';
@@ -26,7 +26,7 @@ export default function ManageTagsScreen() {
   const [editedTag, setEditedTag] = useState(null);
   const [tagToDelete, setTagToDelete] = useState(null);
   const form = useTagForm({ onSubmit: ({ label }) => addTag(label) });
-  const { discardSheetProps } = useDiscardGuard(
+  const { guardProps } = useDiscardGuard(
     form.formik.values.label.trim() !== '',
   );
 
@@ -94,7 +94,7 @@ export default function ManageTagsScreen() {
           onClose={() => !isDeleting && setTagToDelete(null)}
         />
       )}
-      <DiscardSheet {...discardSheetProps} />
+      <DiscardGuard {...guardProps} />
     </Screen>
   );
 }

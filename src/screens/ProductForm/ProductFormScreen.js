@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import DiscardSheet from '../../components/DiscardSheet';
+import DiscardGuard from '../../components/DiscardGuard';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
@@ -56,7 +56,7 @@ export default function ProductFormScreen({ route: { params = {} } }) {
       }
     },
   });
-  const { leaveScreen, discardSheetProps } = useDiscardGuard(formik.dirty);
+  const { leaveScreen, guardProps } = useDiscardGuard(formik.dirty);
   const { values } = formik;
   const SizeFields = values.isRoll ? RollFields : BoxFields;
 
@@ -108,7 +108,7 @@ export default function ProductFormScreen({ route: { params = {} } }) {
           />
         </Section>
       )}
-      <DiscardSheet {...discardSheetProps} />
+      <DiscardGuard {...guardProps} />
       <ConfirmSheet
         isVisible={isConfirmingDeletion}
         title={`${isProjectCopy ? 'Remove' : 'Delete'} “${product.name}”?`}

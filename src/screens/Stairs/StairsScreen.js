@@ -2,7 +2,7 @@ import { useFormik } from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
 import { useDeferredValue, useMemo, useState } from 'react';
 import Button from '../../components/Button';
-import DiscardSheet from '../../components/DiscardSheet';
+import DiscardGuard from '../../components/DiscardGuard';
 import { submitFormOrWarn } from '../../components/form/submitFormOrWarn';
 import IconButton from '../../components/IconButton';
 import { showNotice } from '../../components/messages';
@@ -67,7 +67,7 @@ export default function StairsScreen({ navigation, route: { params } }) {
     onSubmit: save,
   });
   const productId = product?.id ?? null;
-  const { leaveScreen, discardSheetProps } = useDiscardGuard(
+  const { leaveScreen, guardProps } = useDiscardGuard(
     formik.dirty || productId !== stairs.productId,
   );
   // The field answers a key first, and the drawing follows.
@@ -161,7 +161,7 @@ export default function StairsScreen({ navigation, route: { params } }) {
         onSelect={setProduct}
         onClose={() => setIsPickingProduct(false)}
       />
-      <DiscardSheet {...discardSheetProps} />
+      <DiscardGuard {...guardProps} />
     </Screen>
   );
 }

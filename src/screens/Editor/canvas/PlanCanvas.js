@@ -1,45 +1,34 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import Chip from '../../../components/Chip';
+import { pickFields } from '../../../utils/pickFields';
 import GestureSurface from './GestureSurface';
 import PlanPicture from './PlanPicture';
 import { useCanvasTouches } from './useCanvasTouches';
 
+const SCENE_FIELDS = [
+  'project',
+  'levelId',
+  'levelBounds',
+  'selection',
+  'outline',
+  'units',
+  'gridMm',
+  'areSeamsVisible',
+];
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'List the rooms' }];
 
 export default function PlanCanvas({ editor, viewportState, size }) {
-  const { project, levelId, levelBounds, selection, outline } = editor;
-  const { units, gridMm, areSeamsVisible } = editor;
   const { viewport, liveViewport, commitGesture } = viewportState;
   const { handlers, preview } = useCanvasTouches(editor);
-  const currentScene = useMemo(
-    () => ({
-      project,
-      levelId,
-      levelBounds,
-      selection,
-      outline,
-      units,
-      gridMm,
-      areSeamsVisible,
-      viewport,
-      size,
-    }),
-    [
-      project,
-      levelId,
-      levelBounds,
-      selection,
-      outline,
-      units,
-      gridMm,
-      areSeamsVisible,
-      viewport,
-      size,
-    ],
-  );
+  const selectScene = useShallow(() => ({
+    ...pickFields(editor, SCENE_FIELDS),
+    viewport,
+    size,
+  }));
   // The panels answer first. The last picture follows `liveViewport` meanwhile.
-  const scene = useDeferredValue(currentScene);
+  const scene = useDeferredValue(selectScene());
 
   return (
     <View

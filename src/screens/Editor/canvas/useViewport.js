@@ -1,4 +1,10 @@
-import { useCallback, useRef, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 const INITIAL_VIEWPORT = { x: 64, y: 120, scale: 0.045 };
@@ -6,31 +12,39 @@ const MOVE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 
 /**
  * Holds the viewport twice. `liveViewport` follows gestures and animations on
- * the UI thread; `viewport` is the one that the plan was last rendered for.
+ * the UI thread; `viewport` is the one that the plan is rendered for.
  */
 export function useViewport() {
   const liveViewport = useSharedValue(INITIAL_VIEWPORT);
-  const [viewport, setViewport] = useState(INITIAL_VIEWPORT);
+  const [move, setMove] = useState({ viewport: INITIAL_VIEWPORT });
   const isUserPositionedRef = useRef(false);
 
   const moveViewport = useCallback(
     (nextViewport, { isAnimated = true } = {}) => {
       isUserPositionedRef.current = false;
-      setViewport(nextViewport);
-      liveViewport.set(
-        isAnimated ? withTiming(nextViewport, MOVE_TIMING) : nextViewport,
-      );
+      setMove({ viewport: nextViewport, isAnimated });
+      if (!isAnimated) {
+        liveViewport.set(nextViewport);
+      }
     },
     [liveViewport],
   );
 
   const commitGesture = useCallback(({ x, y, scale }) => {
     isUserPositionedRef.current = true;
-    setViewport({ x, y, scale });
+    setMove({ viewport: { x, y, scale } });
   }, []);
 
+  // The plan renders in the background, and starts to move when it has.
+  const renderedMove = useDeferredValue(move);
+  useLayoutEffect(() => {
+    if (renderedMove.isAnimated) {
+      liveViewport.set(withTiming(renderedMove.viewport, MOVE_TIMING));
+    }
+  }, [liveViewport, renderedMove]);
+
   return {
-    viewport,
+    viewport: move.viewport,
     liveViewport,
     isUserPositionedRef,
     moveViewport,
