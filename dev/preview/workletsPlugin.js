@@ -13,9 +13,10 @@ const WORKLET_PACKAGE_PATTERN =
 // Matches every file that the Babel plugin can change.
 const WORKLET_SOURCE_PATTERN = /worklet|reanimated|Gesture/i;
 
-async function transformWorklets(filePath, source) {
+async function transformWorklets(filePath, source, envName) {
   const { code } = await require('@babel/core').transformAsync(source, {
     filename: filePath,
+    envName,
     babelrc: false,
     configFile: false,
     parserOpts: { plugins: ['jsx'] },
@@ -24,17 +25,19 @@ async function transformWorklets(filePath, source) {
   return code;
 }
 
-async function transformWithCache(filePath, source) {
+async function transformWithCache(filePath, source, envName) {
   const hash = crypto
     .createHash('sha256')
-    .update([WORKLETS_VERSION, path.basename(filePath), source].join('\0'))
+    .update(
+      [WORKLETS_VERSION, envName, path.basename(filePath), source].join('\0'),
+    )
     .digest('hex');
   const cachePath = path.join(CACHE_DIRECTORY, hash);
   const cachedCode = await fs.readFile(cachePath, 'utf8').catch(() => null);
   if (cachedCode !== null) {
     return cachedCode;
   }
-  const code = await transformWorklets(filePath, source);
+  const code = await transformWorklets(filePath, source, envName);
   // The rename keeps a concurrent build from reading a partial file.
   const temporaryPath = `${cachePath}.${crypto.randomUUID()}`;
   await fs.mkdir(CACHE_DIRECTORY, { recursive: true });
@@ -43,8 +46,11 @@ async function transformWithCache(filePath, source) {
   return code;
 }
 
-/** esbuild plugin that runs the worklets Babel plugin, as Metro does. */
-const workletsPlugin = {
+/**
+ * Returns an esbuild plugin that runs the worklets Babel plugin, as Metro does.
+ * Unless `envName` is 'production', creating a worklet captures a stack trace.
+ */
+const createWorkletsPlugin = envName => ({
   name: 'worklets',
   setup(build) {
     build.onLoad({ filter: /\.js$/ }, async ({ path: filePath }) => {
@@ -54,11 +60,11 @@ const workletsPlugin = {
       }
       const source = await fs.readFile(filePath, 'utf8');
       const contents = WORKLET_SOURCE_PATTERN.test(source)
-        ? await transformWithCache(filePath, source)
+        ? await transformWithCache(filePath, source, envName)
         : source;
       return { contents, loader: 'jsx' };
     });
   },
-};
+});
 
-module.exports = { workletsPlugin };
+module.exports = { createWorkletsPlugin };

@@ -5,6 +5,7 @@ import { useDeferredValue } from 'react';
  * has answered. Until then their handlers are those of the previous render, so
  * they must not submit what the user has just entered elsewhere.
  */
-export default function Deferred({ children }) {
-  return useDeferredValue(children);
+export default function Deferred({ isEnabled = true, children }) {
+  const deferredChildren = useDeferredValue(children);
+  return isEnabled ? deferredChildren : children;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ROUTES } from '../constants/routes';
 import { colors, radii, shadows, spacing } from '../constants/theme';
@@ -10,10 +10,12 @@ import { formatOrderSummary } from '../domain/estimate/formatEstimate';
 import { formatMoney } from '../domain/pricing/money';
 import { useEstimate } from '../hooks/useEstimate';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { useUnits } from '../hooks/useUnits';
 import { formatCount } from '../utils/formatCount';
 import AppText from './AppText';
 import Chip from './Chip';
+import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
@@ -38,30 +40,21 @@ function describeEstimate(estimate, units) {
   };
 }
 
-/** The live estimate on the editor. Renders nothing for an empty plan. */
-function EstimateSummaryCard({ project, style }) {
-  const navigation = useNavigation();
-  const units = useUnits();
+function SummaryCard({
+  title,
+  summary,
+  doubtCount = 0,
+  isBusy,
+  onPress,
+  style,
+}) {
   const isNarrow = useIsNarrowLayout();
-  const estimate = useEstimate(project);
-  if (estimate.locations.length === 0) {
-    return null;
-  }
-  const { title, summary } = describeEstimate(estimate, units);
-  const hasOrders = estimate.orders.length > 0;
-  const doubtCount = hasOrders ? estimate.doubts.length : 0;
   const doubtText =
     doubtCount > 0 ? `, ${formatCount(doubtCount, 'thing')} to check` : '';
-
   return (
     <Touchable
       aria-label={`${title}, ${summary}${doubtText}`}
-      onPress={() =>
-        navigation.navigate(
-          hasOrders ? ROUTES.estimate : ROUTES.assignProduct,
-          { projectId: project.id },
-        )
-      }
+      onPress={onPress}
       style={[styles.card, style]}
     >
       {!isNarrow && <IconTile icon={Calculator} />}
@@ -73,12 +66,62 @@ function EstimateSummaryCard({ project, style }) {
           {summary}
         </AppText>
       </View>
-      {estimate.isOptimizing && <ActivityIndicator color={colors.action} />}
+      {isBusy && <ActivityIndicator color={colors.action} />}
       {doubtCount > 0 && (
         <Chip label={String(doubtCount)} tone="amber" icon={TriangleAlert} />
       )}
-      <ChevronRight size={20} color={colors.borderStrong} />
+      <Icon icon={ChevronRight} size={20} color={colors.borderStrong} />
     </Touchable>
+  );
+}
+
+const ComputedCard = memo(function ComputedCard({
+  project,
+  onOpenRoute,
+  style,
+}) {
+  const units = useUnits();
+  const estimate = useEstimate(project);
+  const hasOrders = estimate.orders.length > 0;
+  return (
+    <SummaryCard
+      {...describeEstimate(estimate, units)}
+      doubtCount={hasOrders ? estimate.doubts.length : 0}
+      isBusy={estimate.isOptimizing}
+      onPress={() =>
+        onOpenRoute(hasOrders ? ROUTES.estimate : ROUTES.assignProduct)
+      }
+      style={style}
+    />
+  );
+});
+
+/**
+ * The live estimate on the editor, computed in the background after the screen
+ * opens and after each edit. Renders nothing for an empty plan.
+ */
+function EstimateSummaryCard({ project, style }) {
+  const navigation = useNavigation();
+  const estimatedProject = useDeferredValue(project, null);
+  const openRoute = useStableCallback(name =>
+    navigation.navigate(name, { projectId: project.id }),
+  );
+  if (project.plan.rooms.length + project.plan.stairs.length === 0) {
+    return null;
+  }
+  return estimatedProject ? (
+    <ComputedCard
+      project={estimatedProject}
+      onOpenRoute={openRoute}
+      style={style}
+    />
+  ) : (
+    <SummaryCard
+      title="Estimate"
+      summary="Adding up…"
+      onPress={() => openRoute(ROUTES.estimate)}
+      style={style}
+    />
   );
 }
 

@@ -14,6 +14,8 @@ import SheetContent from './SheetContent';
 
 // The library's CloseRequestType.BACK_PRESS, which its entry point does not export.
 const BACK_PRESS_REQUEST = 1;
+// The spring starts slowly, so the sheet starts with its top edge in view.
+const START_POSITION_RATIO = 0.94;
 
 // Carries the content past SheetFrame, so a change does not render the library's views.
 const ContentContext = createContext(null);
@@ -41,6 +43,7 @@ const SheetFrame = memoIgnoringHandlers(function SheetFrame({
       isModal={false}
       gestureEnabled
       disableElevation
+      initialTranslateFactor={START_POSITION_RATIO}
       onRequestClose={requestClose}
       onClose={onHidden}
       overlayColor={colors.scrim}

@@ -2,10 +2,34 @@ import Tag from 'lucide-react-native/icons/tag';
 import { StyleSheet, View } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
 import { colors, spacing } from '../../constants/theme';
+import { useAnsweredChoice } from '../../hooks/useAnsweredChoice';
 import Checkbox from '../Checkbox';
 import ListRow from '../ListRow';
+import { memoIgnoringHandlers } from '../memoIgnoringHandlers';
 
 const Divider = () => <View style={styles.divider} />;
+
+const TagRow = memoIgnoringHandlers(function TagRow({
+  tag,
+  subtitle,
+  isChecked,
+  onToggle,
+}) {
+  const [isShownChecked, choose] = useAnsweredChoice(isChecked, onToggle);
+  return (
+    <ListRow
+      role="checkbox"
+      aria-label={tag.label}
+      aria-checked={isShownChecked}
+      icon={Tag}
+      tone={tag.tone}
+      title={tag.label}
+      subtitle={subtitle}
+      trailing={<Checkbox isChecked={isShownChecked} />}
+      onPress={() => choose(!isShownChecked)}
+    />
+  );
+});
 
 /** Every tag with a checkbox, for a Sheet without `isScrollable`. */
 export default function TagChecklist({
@@ -15,22 +39,14 @@ export default function TagChecklist({
   getSubtitle,
   emptyState,
 }) {
-  function renderTag({ item: tag }) {
-    const isChecked = checkedTagIds.includes(tag.id);
-    return (
-      <ListRow
-        role="checkbox"
-        aria-label={tag.label}
-        aria-checked={isChecked}
-        icon={Tag}
-        tone={tag.tone}
-        title={tag.label}
-        subtitle={getSubtitle?.(tag)}
-        trailing={<Checkbox isChecked={isChecked} />}
-        onPress={() => onToggle(tag.id)}
-      />
-    );
-  }
+  const renderTag = ({ item: tag }) => (
+    <TagRow
+      tag={tag}
+      subtitle={getSubtitle?.(tag)}
+      isChecked={checkedTagIds.includes(tag.id)}
+      onToggle={() => onToggle(tag.id)}
+    />
+  );
 
   return (
     <FlatList

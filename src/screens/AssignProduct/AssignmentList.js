@@ -15,6 +15,7 @@ import {
   listProductChoiceSections,
   MIN_SEARCHABLE_PRODUCT_COUNT,
 } from '../../domain/products/productChoices';
+import { useAnsweredChoice } from '../../hooks/useAnsweredChoice';
 import { useCatalogStore } from '../../hooks/useStores';
 import { AssignmentContext } from './AssignmentContext';
 import SelectedProductOptions from './SelectedProductOptions';
@@ -25,13 +26,8 @@ const INITIAL_CELL_COUNT = 10;
 
 function Targets({ plan }) {
   const { targetIds, selectTargets } = useContext(AssignmentContext);
-  return (
-    <TargetPicker
-      plan={plan}
-      selectedIds={targetIds}
-      onChange={selectTargets}
-    />
-  );
+  const [shownIds, choose] = useAnsweredChoice(targetIds, selectTargets);
+  return <TargetPicker plan={plan} selectedIds={shownIds} onChange={choose} />;
 }
 
 function ProductChoice({ projectId, product }) {

@@ -64,6 +64,7 @@ export default function CutSheetScreen({ navigation, route }) {
     );
   }
 
+  const isEditing = areOptionsVisible || Boolean(roomId);
   const openOptions = () => setAreOptionsVisible(true);
   const openReport = () =>
     runWithAccess('report', () =>
@@ -99,7 +100,7 @@ export default function CutSheetScreen({ navigation, route }) {
           onSelect={id => navigation.setParams({ productId: id })}
         />
       )}
-      <Deferred key={product.id}>
+      <Deferred key={product.id} isEnabled={isEditing}>
         <CutSheetBody
           project={project}
           productId={product.id}
@@ -107,7 +108,7 @@ export default function CutSheetScreen({ navigation, route }) {
           onOpenRoom={id => navigation.setParams({ roomId: id })}
         />
       </Deferred>
-      {(areOptionsVisible || Boolean(roomId)) && (
+      {isEditing && (
         <EditingSheets
           project={project}
           productId={product.id}

@@ -6,6 +6,7 @@ import {
 } from '../../domain/rollPlan/firstCut';
 import { usePlanEditor } from '../../hooks/usePlanEditor';
 import { useServices } from '../../hooks/useServices';
+import { waitForPaint } from '../../utils/waitForPaint';
 
 export const getFirstCutActionLabel = cut =>
   cut.isFirstCut ? 'Clear First Cut' : 'Set as First Cut';
@@ -32,8 +33,10 @@ export function useFirstCut(projectId, rollPlan) {
       setMenuCut(cut);
     },
     closeMenu: () => setMenuCut(null),
-    toggleFirstCut(cut) {
+    async toggleFirstCut(cut) {
       setMenuCut(null);
+      // The menu starts to close before every cut renders again.
+      await waitForPaint();
       applyEdit(plan =>
         cut.isFirstCut ? clearFirstCut(plan) : starCut(plan, cut),
       );

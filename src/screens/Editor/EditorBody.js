@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MeterOverlay from '../../components/meter/MeterOverlay';
 import { planColors } from '../../constants/theme';
@@ -17,10 +18,12 @@ export default function EditorBody({ editor, controls, dock }) {
   const bottomInset = dockSize?.height ?? null;
   const viewportState = useViewport();
   const isFramed = useAutoFraming({ editor, viewportState, size, bottomInset });
+  // The screen opens first, and its plan follows.
+  const isCanvasMounted = useDeferredValue(isFramed);
 
   return (
     <View testID="editor-body" {...bodyProps} style={styles.body}>
-      {isFramed && (
+      {isCanvasMounted && (
         <PlanCanvas editor={editor} viewportState={viewportState} size={size} />
       )}
       {editor.isLevelEmpty && (

@@ -1,6 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import BelowTheFold from '../../components/BelowTheFold';
 import Button from '../../components/Button';
@@ -35,8 +35,6 @@ export default function EstimateScreen({ navigation, route: { params } }) {
   const estimate = useEstimate(project, { shouldCompareMethods: true });
   const runWithAccess = useProGate();
   const [view, setView] = useState('product');
-  // The control answers first, and the rows follow.
-  const listedView = useDeferredValue(view);
   const openRoute = name =>
     navigation.navigate(name, { projectId }, { pop: true });
 
@@ -63,7 +61,7 @@ export default function EstimateScreen({ navigation, route: { params } }) {
     );
   }
 
-  const isByProduct = listedView === 'product';
+  const isByProduct = view === 'product';
   const rows = isByProduct ? estimate.orders : estimate.locations;
 
   return (

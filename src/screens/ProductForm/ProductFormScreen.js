@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import BelowTheFold from '../../components/BelowTheFold';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import DiscardGuard from '../../components/DiscardGuard';
@@ -96,18 +97,22 @@ export default function ProductFormScreen({ route: { params = {} } }) {
         currency={currency}
         storedPricing={product.pricing}
       />
-      <UnderlayerFields formik={formik} currency={currency} />
-      {!isPriceOnly && <ColorPicker {...getChoiceProps(formik, 'color')} />}
-      {isProjectCopy && (
-        <Section>
-          <SwitchRow
-            title="Also save to the catalog"
-            subtitle="Other projects keep their own copy"
-            isOn={values.shouldUpdateCatalog}
-            onChange={isOn => formik.setFieldValue('shouldUpdateCatalog', isOn)}
-          />
-        </Section>
-      )}
+      <BelowTheFold>
+        <UnderlayerFields formik={formik} currency={currency} />
+        {!isPriceOnly && <ColorPicker {...getChoiceProps(formik, 'color')} />}
+        {isProjectCopy && (
+          <Section>
+            <SwitchRow
+              title="Also save to the catalog"
+              subtitle="Other projects keep their own copy"
+              isOn={values.shouldUpdateCatalog}
+              onChange={isOn =>
+                formik.setFieldValue('shouldUpdateCatalog', isOn)
+              }
+            />
+          </Section>
+        )}
+      </BelowTheFold>
       <DiscardGuard {...guardProps} />
       <ConfirmSheet
         isVisible={isConfirmingDeletion}

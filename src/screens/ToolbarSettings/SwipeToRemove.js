@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import AppText from '../../components/AppText';
+import BelowTheFold from '../../components/BelowTheFold';
 import Touchable from '../../components/Touchable';
 import { colors, CONSTRAINED_FONT_SCALE } from '../../constants/theme';
 
@@ -67,20 +68,22 @@ export default function SwipeToRemove({ label, onRemove, children }) {
         aria-hidden={!isRevealed}
         style={[styles.background, actionStyle]}
       >
-        <Touchable
-          aria-label={`Remove ${label}`}
-          onPress={() => onRemove()}
-          style={styles.action}
-        >
-          <Trash size={18} color={colors.onAction} />
-          <AppText
-            variant="tool"
-            color={colors.onAction}
-            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+        <BelowTheFold>
+          <Touchable
+            aria-label={`Remove ${label}`}
+            onPress={() => onRemove()}
+            style={styles.action}
           >
-            Remove
-          </AppText>
-        </Touchable>
+            <Trash size={18} color={colors.onAction} />
+            <AppText
+              variant="tool"
+              color={colors.onAction}
+              maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+            >
+              Remove
+            </AppText>
+          </Touchable>
+        </BelowTheFold>
       </Animated.View>
       <GestureDetector gesture={swipe}>
         <Animated.View style={[styles.row, rowStyle]}>{children}</Animated.View>

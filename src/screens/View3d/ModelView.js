@@ -43,6 +43,19 @@ function showWallTileHint() {
   );
 }
 
+function AddToReportButton({ isDisabled, ...options }) {
+  const [addToReport, isAdding] = useAddToReport(options);
+  return (
+    <Button
+      label="Add to report"
+      icon={ImagePlus}
+      isDisabled={isDisabled}
+      isBusy={isAdding}
+      onPress={addToReport}
+    />
+  );
+}
+
 /** The 3D screen of a project that has rooms. `initialScopeId` is a level's or a room's id. */
 export default function ModelView({
   project,
@@ -56,11 +69,6 @@ export default function ModelView({
   const rollPlans = useRollPlans(project);
   const canvas = useCanvasStatus();
   const sceneRef = useRef(null);
-  const [addToReport, isAdding] = useAddToReport({
-    projectId,
-    sceneRef,
-    onReview: onReviewSnapshots,
-  });
   const [scopeId, setScopeId] = useState(initialScopeId);
   const [switches, setSwitches] = useState({
     areWallsTransparent: false,
@@ -108,12 +116,11 @@ export default function ModelView({
             onChange={setSwitches}
             onMissingWallTile={showWallTileHint}
           />
-          <Button
-            label="Add to report"
-            icon={ImagePlus}
+          <AddToReportButton
+            projectId={projectId}
+            sceneRef={sceneRef}
             isDisabled={!isReady}
-            isBusy={isAdding}
-            onPress={addToReport}
+            onReview={onReviewSnapshots}
           />
         </>
       }

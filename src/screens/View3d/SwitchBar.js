@@ -5,8 +5,10 @@ import Layers2 from 'lucide-react-native/icons/layers-2';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useAnsweredChoice } from '../../hooks/useAnsweredChoice';
 
 const SWITCHES = [
   { name: 'areWallsTransparent', label: 'Transparent walls', icon: Blend },
@@ -25,7 +27,12 @@ const SWITCHES = [
   { name: 'isUnderlayerVisible', label: 'Underlying product', icon: Layers2 },
 ];
 
-function SwitchTile({ label, icon: Icon, isOn, onPress }) {
+const SwitchTile = memoIgnoringHandlers(function SwitchTile({
+  label,
+  icon: Icon,
+  isOn,
+  onPress,
+}) {
   const color = isOn ? colors.actionText : colors.textSecondary;
   return (
     <Touchable
@@ -53,7 +60,7 @@ function SwitchTile({ label, icon: Icon, isOn, onPress }) {
       )}
     </Touchable>
   );
-}
+});
 
 /** Without `hasWallTile`, the two wall tile switches are off and call `onMissingWallTile`. */
 export default function SwitchBar({
@@ -62,6 +69,7 @@ export default function SwitchBar({
   onChange,
   onMissingWallTile,
 }) {
+  const [shownSwitches, choose] = useAnsweredChoice(switches, onChange);
   return (
     <View style={styles.bar}>
       {SWITCHES.map(({ name, needsWallTile, ...tileProps }) => {
@@ -70,10 +78,11 @@ export default function SwitchBar({
           <SwitchTile
             key={name}
             {...tileProps}
-            isOn={isAvailable && switches[name]}
+            isOn={isAvailable && shownSwitches[name]}
             onPress={
               isAvailable
-                ? () => onChange({ ...switches, [name]: !switches[name] })
+                ? () =>
+                    choose({ ...shownSwitches, [name]: !shownSwitches[name] })
                 : onMissingWallTile
             }
           />

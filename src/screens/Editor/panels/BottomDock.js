@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EstimateSummaryCard from '../../../components/EstimateSummaryCard';
@@ -29,8 +28,6 @@ function selectFirstRoom(editor) {
 
 function FloatingCard({ editor, hasKeypad }) {
   const { project, mode, selection } = editor;
-  // The estimate follows an edit in the background, as the plan's picture does.
-  const estimatedProject = useDeferredValue(project);
   const isSelectionShown = selection !== null && !hasKeypad;
   const isSummaryShown = mode === 'select' && selection === null;
   const panelEditor = isSelectionShown ? editor : selectFirstRoom(editor);
@@ -44,7 +41,7 @@ function FloatingCard({ editor, hasKeypad }) {
         <UnfinishedRoomBanner editor={editor} />
       )}
       <EstimateSummaryCard
-        project={estimatedProject}
+        project={project}
         style={!isSummaryShown && styles.hidden}
       />
     </View>

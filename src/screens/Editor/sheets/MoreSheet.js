@@ -6,6 +6,7 @@ import BelowTheFold from '../../../components/BelowTheFold';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import ListRow from '../../../components/ListRow';
+import { memoIgnoringHandlers } from '../../../components/memoIgnoringHandlers';
 import { showNotice } from '../../../components/messages';
 import SectionTitle from '../../../components/SectionTitle';
 import Sheet from '../../../components/Sheet';
@@ -19,7 +20,12 @@ import { TOOL_GROUPS, getToolState, runTool } from '../../../tools/registry';
 // These groups fill the open sheet on a phone.
 const VISIBLE_GROUP_COUNT = 2;
 
-function ToolRow({ tool, isPinned, onPress, onTogglePin }) {
+const ToolRow = memoIgnoringHandlers(function ToolRow({
+  isPinned,
+  onPress,
+  onTogglePin,
+  ...tool
+}) {
   return (
     <View style={styles.row}>
       <ListRow
@@ -46,7 +52,7 @@ function ToolRow({ tool, isPinned, onPress, onTogglePin }) {
       </Touchable>
     </View>
   );
-}
+});
 
 export default function MoreSheet({ editor }) {
   const navigation = useNavigation();
@@ -83,7 +89,7 @@ export default function MoreSheet({ editor }) {
         .map(tool => (
           <ToolRow
             key={tool.id}
-            tool={tool}
+            {...tool}
             isPinned={isPinned(tool)}
             onPress={() => pressTool(tool)}
             onTogglePin={() => togglePin(tool)}
