@@ -9,6 +9,7 @@ import { colors, radii, shadows, spacing } from '../constants/theme';
 import { formatOrderSummary } from '../domain/estimate/formatEstimate';
 import { formatMoney } from '../domain/pricing/money';
 import { useEstimate } from '../hooks/useEstimate';
+import { useHasIdled } from '../hooks/useHasIdled';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { useUnits } from '../hooks/useUnits';
@@ -102,14 +103,15 @@ const ComputedCard = memo(function ComputedCard({
  */
 function EstimateSummaryCard({ project, style }) {
   const navigation = useNavigation();
-  const estimatedProject = useDeferredValue(project, null);
+  const estimatedProject = useDeferredValue(project);
+  const hasIdled = useHasIdled();
   const openRoute = useStableCallback(name =>
     navigation.navigate(name, { projectId: project.id }),
   );
   if (project.plan.rooms.length + project.plan.stairs.length === 0) {
     return null;
   }
-  return estimatedProject ? (
+  return hasIdled ? (
     <ComputedCard
       project={estimatedProject}
       onOpenRoute={openRoute}

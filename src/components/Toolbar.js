@@ -66,10 +66,15 @@ const ToolButton = memoIgnoringHandlers(function ToolButton({
 });
 
 /**
- * The row of favorite tools, then More. Each of `tools` is a registry entry, with
- * `isActive` and `isAvailable` where they apply.
+ * The row of favorite tools, then More. Each of `tools` is a registry entry.
  */
-export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
+function Toolbar({
+  tools,
+  activeIds = [],
+  unavailableIds = [],
+  onPressTool,
+  onPressMore,
+}) {
   // The window's width is right in the editor, so the first frame needs no layout.
   const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(windowWidth);
@@ -85,7 +90,7 @@ export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
       onLayout={({ nativeEvent }) =>
         setWidth(nativeEvent.layout.width || width)
       }
-      style={[styles.toolbar, style]}
+      style={styles.toolbar}
     >
       <ScrollView
         horizontal
@@ -99,8 +104,8 @@ export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
             label={tool.label}
             shortLabel={tool.shortLabel}
             icon={tool.icon}
-            isActive={tool.isActive}
-            isAvailable={tool.isAvailable}
+            isActive={activeIds.includes(tool.id)}
+            isAvailable={!unavailableIds.includes(tool.id)}
             width={toolWidth}
             onPress={() => onPressTool?.(tool)}
           />
@@ -115,6 +120,8 @@ export default function Toolbar({ tools, onPressTool, onPressMore, style }) {
     </View>
   );
 }
+
+export default memoIgnoringHandlers(Toolbar);
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', justifyContent: 'center' },

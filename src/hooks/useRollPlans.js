@@ -4,19 +4,25 @@ import { FIRST_CUT_CLEARED_NOTICE } from '../domain/rollPlan/firstCut';
 import { getRollPlans } from '../domain/rollPlan/getRollPlans';
 import { useRollPlansStore, useStores } from './useStores';
 
+const NO_ROLL_PLANS = {};
+
 /**
  * Returns `{ rollPlan, isOptimizing, savingMm }` by product id for the plan of
  * `project`. `shouldCompareMethods` also finds `savingMm` for Standard products.
+ * Without `isEnabled` it returns none, and only keeps the searches running.
  */
-export function useRollPlans(project, { shouldCompareMethods = false } = {}) {
+export function useRollPlans(
+  project,
+  { shouldCompareMethods = false, isEnabled = true } = {},
+) {
   const store = useStores().rollPlans;
   const { id: projectId, plan } = project;
   const searchResults = useRollPlansStore(
     state => state.resultsByProjectId[projectId],
   );
   const rollPlans = useMemo(
-    () => getRollPlans(plan, searchResults),
-    [plan, searchResults],
+    () => (isEnabled ? getRollPlans(plan, searchResults) : NO_ROLL_PLANS),
+    [isEnabled, plan, searchResults],
   );
 
   useEffect(() => {
@@ -25,7 +31,7 @@ export function useRollPlans(project, { shouldCompareMethods = false } = {}) {
     if (clearMissingFirstCut(projectId)) {
       showNotice(FIRST_CUT_CLEARED_NOTICE);
     }
-  }, [store, projectId, shouldCompareMethods, rollPlans]);
+  }, [store, projectId, shouldCompareMethods, plan, searchResults]);
 
   return rollPlans;
 }

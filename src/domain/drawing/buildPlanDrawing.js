@@ -25,7 +25,11 @@ import {
 import { buildRoomLabels } from './roomLabels';
 import { mergeDrawings } from './shapes';
 import { buildStairsCutNumbers } from './stairsCutNumbers';
-import { buildStairsLabels, buildStairsShapes } from './stairsShapes';
+import {
+  buildStairsLabels,
+  buildStairsShapes,
+  listDetailedFlights,
+} from './stairsShapes';
 import { CENTERLINE_OFFSET_MM, getRoomCenterline } from './wallCenterline';
 
 const DIMMED_OPACITY = 0.35;
@@ -120,6 +124,14 @@ function dimDrawing({ shapes, labels }) {
     })),
     labels: labels.map(label => ({ ...label, opacity: DIMMED_LABEL_OPACITY })),
   };
+}
+
+/** Returns whether a drawing at `scale` with no focused room can show seams or cut numbers. */
+export function hasRollMarks(plan, scale) {
+  return (
+    plan.rooms.some(room => isRoomAnnotated(room, scale)) ||
+    listDetailedFlights(plan.stairs, scale).length > 0
+  );
 }
 
 /**

@@ -85,14 +85,17 @@ function describePiece(outline, { coveredBounds, pileAngleRad }) {
   const { minAlongMm, maxAlongMm, minAcrossMm, maxAcrossMm } = coveredBounds;
   const strip = clipPolygonToRange(outline, 'y', minAcrossMm, maxAcrossMm);
   const floor = clipPolygonToRange(strip, 'x', minAlongMm, maxAlongMm);
-  // A fill that covers only a measured shortfall has no floor on the drawing.
-  const labelPoint =
-    computePolygonArea(floor) > MIN_FLOOR_AREA_MM2
-      ? findLabelPoint(floor)
-      : {
-          x: (minAlongMm + maxAlongMm) / 2,
-          y: (minAcrossMm + maxAcrossMm) / 2,
-        };
+  const floorAreaMm2 = computePolygonArea(floor);
+  const coveredAreaMm2 =
+    (maxAlongMm - minAlongMm) * (maxAcrossMm - minAcrossMm);
+  // A fill that covers only a measured shortfall has no floor on the drawing,
+  // and most other pieces are all floor.
+  const isIrregular =
+    floorAreaMm2 > MIN_FLOOR_AREA_MM2 &&
+    coveredAreaMm2 - floorAreaMm2 > MIN_FLOOR_AREA_MM2;
+  const labelPoint = isIrregular
+    ? findLabelPoint(floor)
+    : { x: (minAlongMm + maxAlongMm) / 2, y: (minAcrossMm + maxAcrossMm) / 2 };
   return {
     labelPoint: convertToPlanFrame([labelPoint], pileAngleRad)[0],
     outline: convertToPlanFrame(floor, pileAngleRad),

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
@@ -11,7 +13,8 @@ import { getTool, getToolState } from '../../tools/registry';
 // A narrower header has no space for a third button; More has the project menu.
 const MIN_WIDTH_FOR_MENU_PX = 375;
 
-function describeScreen({ project, plan, selection, units }) {
+function describeScreen(project, selection, units) {
+  const { plan } = project;
   if (selection?.kind === 'wall') {
     const { room, index } = selection.segment;
     const area = formatArea(computeRoomArea(plan, room), units);
@@ -61,20 +64,30 @@ const HeaderBar = memoIgnoringHandlers(function HeaderBar({
 });
 
 export default function EditorHeader({ editor }) {
+  const navigation = useNavigation();
   const { width } = useWindowDimensions();
+  // The title follows the panels; the actions always use the current editor.
+  const project = useDeferredValue(editor.project);
+  const selection = useDeferredValue(editor.selection);
   const grid = getToolState(getTool('grid'), editor);
-  const hasMenu =
-    width >= MIN_WIDTH_FOR_MENU_PX && editor.selection?.kind !== 'wall';
-  const isPanelOpen =
-    editor.mode !== 'select' || editor.selection?.kind === 'wall';
+  const hasMenu = width >= MIN_WIDTH_FOR_MENU_PX && selection?.kind !== 'wall';
   const openMenu = () => getTool('projectMenu').run(editor);
+
+  function goBack() {
+    if (editor.mode !== 'select' || editor.selection?.kind === 'wall') {
+      editor.stepBack();
+    } else if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return (
     <HeaderBar
-      {...describeScreen(editor)}
+      {...describeScreen(project, selection, editor.units)}
       isGridVisible={grid.isActive}
       onToggleGrid={() => grid.run(editor)}
       onOpenMenu={hasMenu ? openMenu : undefined}
-      onBack={isPanelOpen ? editor.stepBack : undefined}
+      onBack={goBack}
     />
   );
 }

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import Deferred from '../../../components/Deferred';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 import {
@@ -12,7 +13,8 @@ import {
   sizes,
   spacing,
 } from '../../../constants/theme';
-import { getTool, getToolState } from '../../../tools/registry';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import { getTool, getToolState, runTool } from '../../../tools/registry';
 
 const HISTORY_TOOL_IDS_BY_MODE = {
   select: ['undo', 'redo'],
@@ -20,7 +22,7 @@ const HISTORY_TOOL_IDS_BY_MODE = {
   draw: [],
 };
 
-function ToolGroup({ toolIds, editor }) {
+function ToolGroup({ toolIds, editor, onRunTool }) {
   return (
     <View style={styles.pill}>
       {toolIds.map(getTool).map(tool => (
@@ -30,19 +32,19 @@ function ToolGroup({ toolIds, editor }) {
           label={tool.label}
           color={colors.text}
           isDisabled={!getToolState(tool, editor).isAvailable}
-          onPress={() => tool.run(editor)}
+          onPress={() => onRunTool(tool)}
         />
       ))}
     </View>
   );
 }
 
-function LevelButton({ editor }) {
+function LevelButton({ editor, onPress }) {
   const { name } = editor.plan.levels.find(({ id }) => id === editor.levelId);
   return (
     <Touchable
       aria-label={`Level: ${name}`}
-      onPress={() => editor.openSheet('levels')}
+      onPress={onPress}
       style={[styles.pill, styles.level]}
     >
       <AppText variant="control" numberOfLines={1} style={styles.levelName}>
@@ -53,8 +55,7 @@ function LevelButton({ editor }) {
   );
 }
 
-/** The buttons that float over the top of the plan. */
-export default function CanvasControls({ editor }) {
+function ControlRow({ editor, onRunTool, onDone }) {
   const { plan, mode, selection } = editor;
   const isWallSelected = selection?.kind === 'wall';
   const isBrowsing = mode === 'select' && !isWallSelected;
@@ -64,23 +65,53 @@ export default function CanvasControls({ editor }) {
   }
   return (
     <View style={styles.controls}>
-      <ToolGroup toolIds={HISTORY_TOOL_IDS_BY_MODE[mode]} editor={editor} />
-      {isBrowsing && plan.levels.length > 1 && <LevelButton editor={editor} />}
+      <ToolGroup
+        toolIds={HISTORY_TOOL_IDS_BY_MODE[mode]}
+        editor={editor}
+        onRunTool={onRunTool}
+      />
+      {isBrowsing && plan.levels.length > 1 && (
+        <LevelButton
+          editor={editor}
+          onPress={() => onRunTool(getTool('levels'))}
+        />
+      )}
       {isWallSelected ? (
         <Button
           isCompact
           label="Done"
           icon={Check}
-          onPress={editor.wallEntry.finish}
+          onPress={onDone}
           style={styles.done}
         />
       ) : (
         <ToolGroup
           toolIds={isBrowsing ? ['rooms', 'fit'] : ['fit']}
           editor={editor}
+          onRunTool={onRunTool}
         />
       )}
     </View>
+  );
+}
+
+/**
+ * The buttons that float over the top of the plan. They are drawn after the
+ * panels, and always act on the current editor.
+ */
+export default function CanvasControls({ editor }) {
+  const runCurrentTool = useStableCallback(tool => runTool(tool, editor));
+  const finishWall = useStableCallback(
+    () => editor.selection?.kind === 'wall' && editor.wallEntry.finish(),
+  );
+  return (
+    <Deferred>
+      <ControlRow
+        editor={editor}
+        onRunTool={runCurrentTool}
+        onDone={finishWall}
+      />
+    </Deferred>
   );
 }
 

@@ -1,4 +1,5 @@
 import { memo, useMemo } from 'react';
+import { hasRollMarks } from '../../../domain/drawing/buildPlanDrawing';
 import {
   convertToPlanBounds,
   doBoundsContain,
@@ -16,7 +17,10 @@ const MAGNIFIED_KINDS = ['corner', 'wall'];
 /** Draws the canvas's `scene`, or the `preview` of a drag. */
 function PlanPicture({ scene, preview, liveViewport }) {
   const { project, levelId, levelBounds, viewport, size } = scene;
-  const rollPlansByProductId = useRollPlans(project);
+  const rollPlansByProductId = useRollPlans(project, {
+    isEnabled:
+      scene.selection !== null || hasRollMarks(project.plan, viewport.scale),
+  });
   const bounds = useMemo(
     () =>
       convertToPlanBounds(

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EstimateSummaryCard from '../../../components/EstimateSummaryCard';
-import Toolbar from '../../../components/Toolbar';
 import {
   colors,
   radii,
@@ -10,9 +9,8 @@ import {
   spacing,
 } from '../../../constants/theme';
 import { resolveSelection } from '../../../domain/editing/resolveSelection';
-import { useFavoriteTools } from '../../../hooks/useFavoriteTools';
-import { getToolState, runTool } from '../../../tools/registry';
 import WallByWallPanel from '../shape/WallByWallPanel';
+import EditorToolbar from './EditorToolbar';
 import Prerendered from './Prerendered';
 import SelectionPanel from './SelectionPanel';
 import SketchPanel from './SketchPanel';
@@ -51,7 +49,6 @@ function FloatingCard({ editor, hasKeypad }) {
 /** The bottom of the editor: a keypad panel, or a card above the toolbar. */
 export default function BottomDock({ editor }) {
   const insets = useSafeAreaInsets();
-  const { favoriteTools } = useFavoriteTools();
   const isWallByWall = editor.mode === 'wallByWall';
   const hasKeypad = isWallByWall || editor.selection?.kind === 'wall';
   const keypadPanelStyle = [
@@ -62,17 +59,15 @@ export default function BottomDock({ editor }) {
   return (
     <>
       <FloatingCard editor={editor} hasKeypad={hasKeypad} />
-      <Prerendered isVisible={!hasKeypad}>
-        <Toolbar
-          tools={favoriteTools.map(tool => getToolState(tool, editor))}
-          onPressTool={tool => runTool(tool, editor)}
-          onPressMore={() => editor.openSheet('more')}
-          style={[
-            styles.surface,
-            styles.toolbar,
-            { paddingBottom: Math.max(insets.bottom, spacing.xs) },
-          ]}
-        />
+      <Prerendered
+        isVisible={!hasKeypad}
+        style={[
+          styles.surface,
+          styles.toolbar,
+          { paddingBottom: Math.max(insets.bottom, spacing.xs) },
+        ]}
+      >
+        <EditorToolbar editor={editor} />
       </Prerendered>
       <View style={hasKeypad ? keypadPanelStyle : styles.hidden}>
         {isWallByWall ? (

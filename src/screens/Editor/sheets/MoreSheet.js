@@ -14,6 +14,7 @@ import Touchable from '../../../components/Touchable';
 import { MAX_TOOLBAR_TOOL_COUNT } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
 import { colors, sizes, spacing } from '../../../constants/theme';
+import { useAnsweredChoice } from '../../../hooks/useAnsweredChoice';
 import { useFavoriteTools } from '../../../hooks/useFavoriteTools';
 import { TOOL_GROUPS, getToolState, runTool } from '../../../tools/registry';
 
@@ -26,6 +27,7 @@ const ToolRow = memoIgnoringHandlers(function ToolRow({
   onTogglePin,
   ...tool
 }) {
+  const [isShownPinned, choose] = useAnsweredChoice(isPinned, onTogglePin);
   return (
     <View style={styles.row}>
       <ListRow
@@ -40,14 +42,14 @@ const ToolRow = memoIgnoringHandlers(function ToolRow({
         style={styles.tool}
       />
       <Touchable
-        aria-label={`${isPinned ? 'Unpin' : 'Pin'} ${tool.label}`}
-        onPress={onTogglePin}
+        aria-label={`${isShownPinned ? 'Unpin' : 'Pin'} ${tool.label}`}
+        onPress={() => choose(!isShownPinned)}
         style={styles.pin}
       >
         <Pin
           size={20}
-          color={isPinned ? colors.action : colors.textOnCard}
-          fill={isPinned ? colors.action : colors.transparent}
+          color={isShownPinned ? colors.action : colors.textOnCard}
+          fill={isShownPinned ? colors.action : colors.transparent}
         />
       </Touchable>
     </View>
