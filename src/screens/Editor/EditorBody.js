@@ -2,6 +2,7 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MeterOverlay from '../../components/meter/MeterOverlay';
 import { planColors } from '../../constants/theme';
+import Backdrop from './canvas/Backdrop';
 import PlanCanvas from './canvas/PlanCanvas';
 import { useAutoFraming } from './canvas/useAutoFraming';
 import { useViewport } from './canvas/useViewport';
@@ -18,7 +19,7 @@ export default function EditorBody({ editor, controls, dock }) {
   const bottomInset = dockSize?.height ?? null;
   const viewportState = useViewport();
   const isFramed = useAutoFraming({ editor, viewportState, size, bottomInset });
-  // The screen opens first, and its plan follows.
+  // The screen opens with the plan's outline, and the details follow.
   const isCanvasMounted = useDeferredValue(isFramed);
 
   return (
@@ -26,10 +27,19 @@ export default function EditorBody({ editor, controls, dock }) {
       {isCanvasMounted && (
         <PlanCanvas editor={editor} viewportState={viewportState} size={size} />
       )}
+      {isFramed && !isCanvasMounted && editor.levelBounds && (
+        <Backdrop
+          plan={editor.plan}
+          levelId={editor.levelId}
+          levelBounds={editor.levelBounds}
+          liveViewport={viewportState.liveViewport}
+          size={size}
+        />
+      )}
       {editor.isLevelEmpty && (
         <EmptyLevel editor={editor} bottomInset={bottomInset ?? 0} />
       )}
-      {controls}
+      {isCanvasMounted && controls}
       <View testID="editor-dock" {...dockProps} style={styles.dock}>
         {dock}
       </View>
