@@ -7,26 +7,24 @@ import {
   sizes,
   spacing,
 } from '../constants/theme';
-import { useAnsweredChoice } from '../hooks/useAnsweredChoice';
 import AppText from './AppText';
 import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 import Touchable from './Touchable';
 
 /** `options` is a list of `{ value, label }`; `label` names the whole group. */
 function SegmentedControl({ label, options, value, onChange, style }) {
-  const [shownValue, choose] = useAnsweredChoice(value, onChange);
   const { fontScale } = useWindowDimensions();
   const widthStyle = fontScale > 1 ? styles.contentWidth : styles.equalWidth;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map(option => {
-        const isSelected = option.value === shownValue;
+        const isSelected = option.value === value;
         return (
           <Touchable
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => choose(option.value)}
+            onPress={() => onChange(option.value)}
             style={[styles.target, widthStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>

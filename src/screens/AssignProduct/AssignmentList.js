@@ -15,7 +15,6 @@ import {
   listProductChoiceSections,
   MIN_SEARCHABLE_PRODUCT_COUNT,
 } from '../../domain/products/productChoices';
-import { useAnsweredChoice } from '../../hooks/useAnsweredChoice';
 import { useCatalogStore } from '../../hooks/useStores';
 import { AssignmentContext } from './AssignmentContext';
 import SelectedProductOptions from './SelectedProductOptions';
@@ -26,8 +25,13 @@ const INITIAL_CELL_COUNT = 10;
 
 function Targets({ plan }) {
   const { targetIds, selectTargets } = useContext(AssignmentContext);
-  const [shownIds, choose] = useAnsweredChoice(targetIds, selectTargets);
-  return <TargetPicker plan={plan} selectedIds={shownIds} onChange={choose} />;
+  return (
+    <TargetPicker
+      plan={plan}
+      selectedIds={targetIds}
+      onChange={selectTargets}
+    />
+  );
 }
 
 function ProductChoice({ projectId, product }) {

@@ -1,4 +1,4 @@
-import SegmentedControl from '../../components/SegmentedControl';
+import ViewSwitch from '../../components/ViewSwitch';
 import {
   PLANNING_METHOD_LABELS,
   getProductRollOptions,
@@ -23,7 +23,7 @@ export default function MethodSwitch({ sheet: { projectId, product } }) {
   }
 
   return (
-    <SegmentedControl
+    <ViewSwitch
       label="Planning method"
       options={METHOD_OPTIONS}
       value={getProductRollOptions(product).planningMethod}

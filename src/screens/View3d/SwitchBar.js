@@ -8,7 +8,6 @@ import AppText from '../../components/AppText';
 import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { useAnsweredChoice } from '../../hooks/useAnsweredChoice';
 
 const SWITCHES = [
   { name: 'areWallsTransparent', label: 'Transparent walls', icon: Blend },
@@ -69,7 +68,6 @@ export default function SwitchBar({
   onChange,
   onMissingWallTile,
 }) {
-  const [shownSwitches, choose] = useAnsweredChoice(switches, onChange);
   return (
     <View style={styles.bar}>
       {SWITCHES.map(({ name, needsWallTile, ...tileProps }) => {
@@ -78,11 +76,10 @@ export default function SwitchBar({
           <SwitchTile
             key={name}
             {...tileProps}
-            isOn={isAvailable && shownSwitches[name]}
+            isOn={isAvailable && switches[name]}
             onPress={
               isAvailable
-                ? () =>
-                    choose({ ...shownSwitches, [name]: !shownSwitches[name] })
+                ? () => onChange({ ...switches, [name]: !switches[name] })
                 : onMissingWallTile
             }
           />
