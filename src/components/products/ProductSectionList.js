@@ -13,6 +13,8 @@ export default function ProductSectionList({ renderProduct, ...listProps }) {
       keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}
       initialNumToRender={INITIAL_CELL_COUNT}
+      maxToRenderPerBatch={4}
+      windowSize={3}
       contentContainerStyle={styles.content}
       renderSectionHeader={({ section }) => (
         <SectionTitle style={styles.title}>{section.title}</SectionTitle>
