@@ -1,6 +1,6 @@
 import PanelBottom from 'lucide-react-native/icons/panel-bottom';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { LinearTransition } from 'react-native-reanimated';
@@ -30,6 +30,8 @@ export default function ToolbarSettingsScreen() {
   const { favoriteTools, isFull, addTool, removeTool, moveTool, resetTools } =
     useFavoriteTools();
   const [isAdding, setIsAdding] = useState(false);
+  // Each row sets up gestures and animations, so the screen opens first.
+  const isListMounted = useDeferredValue(true, false);
   // The list pans only after a row is picked up, which leaves swipe and scroll alone.
   const dragGesture = useMemo(
     () => Gesture.Pan().activateAfterLongPress(DRAG_HOLD_MS + 20),
@@ -80,57 +82,59 @@ export default function ToolbarSettingsScreen() {
         </Card>
         <SectionTitle style={styles.listTitle}>Your tools</SectionTitle>
       </View>
-      <ReorderableList
-        data={favoriteTools}
-        keyExtractor={tool => tool.id}
-        panGesture={dragGesture}
-        cellAnimations={DRAGGED_CELL_STYLE}
-        itemLayoutAnimation={LinearTransition}
-        shouldUpdateActiveItem
-        onReorder={dropTool}
-        contentContainerStyle={[
-          styles.column,
-          { paddingBottom: insets.bottom + spacing.lg },
-        ]}
-        renderItem={({ item: tool, index }) => (
-          <ToolRow
-            tool={tool}
-            index={index}
-            toolCount={favoriteTools.length}
-            onMove={newIndex => moveTool(tool.id, newIndex)}
-            onRemove={() => removeWithUndo(tool, index)}
-          />
-        )}
-        ListEmptyComponent={
-          <Card isPadded={false} style={styles.emptyCard}>
-            <EmptyState
-              icon={PanelBottom}
-              title="No favorite tools"
-              message="Add the ones you use all day."
-              actionLabel="Choose tools"
-              onAction={() => setIsAdding(true)}
+      {isListMounted && (
+        <ReorderableList
+          data={favoriteTools}
+          keyExtractor={tool => tool.id}
+          panGesture={dragGesture}
+          cellAnimations={DRAGGED_CELL_STYLE}
+          itemLayoutAnimation={LinearTransition}
+          shouldUpdateActiveItem
+          onReorder={dropTool}
+          contentContainerStyle={[
+            styles.column,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+          renderItem={({ item: tool, index }) => (
+            <ToolRow
+              tool={tool}
+              index={index}
+              toolCount={favoriteTools.length}
+              onMove={newIndex => moveTool(tool.id, newIndex)}
+              onRemove={() => removeWithUndo(tool, index)}
             />
-          </Card>
-        }
-        ListFooterComponent={
-          <View style={styles.footer}>
-            <AppText
-              variant="caption"
-              color={colors.textSecondary}
-              style={styles.footnote}
-            >
-              {favoriteTools.length > 0
-                ? 'Swipe left to remove a tool. Hold and drag to reorder. Every other tool stays under More.'
-                : 'Every tool stays under More.'}
-            </AppText>
-            <Button
-              label="Reset to default"
-              variant="raised"
-              onPress={resetWithUndo}
-            />
-          </View>
-        }
-      />
+          )}
+          ListEmptyComponent={
+            <Card isPadded={false} style={styles.emptyCard}>
+              <EmptyState
+                icon={PanelBottom}
+                title="No favorite tools"
+                message="Add the ones you use all day."
+                actionLabel="Choose tools"
+                onAction={() => setIsAdding(true)}
+              />
+            </Card>
+          }
+          ListFooterComponent={
+            <View style={styles.footer}>
+              <AppText
+                variant="caption"
+                color={colors.textSecondary}
+                style={styles.footnote}
+              >
+                {favoriteTools.length > 0
+                  ? 'Swipe left to remove a tool. Hold and drag to reorder. Every other tool stays under More.'
+                  : 'Every tool stays under More.'}
+              </AppText>
+              <Button
+                label="Reset to default"
+                variant="raised"
+                onPress={resetWithUndo}
+              />
+            </View>
+          }
+        />
+      )}
       <AddToolSheet
         isVisible={isAdding}
         favoriteTools={favoriteTools}
