@@ -1,20 +1,26 @@
 import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { opacities } from '../constants/theme';
-import { SheetClosingContext } from './sheet/SheetClosingContext';
+import { InertContext } from './Inert';
 
 /** A pressable area with the app's pressed and disabled feedback. */
 export default function Touchable({
   style,
   isDisabled = false,
+  onPress,
+  onLongPress,
   ...pressableProps
 }) {
-  const isSheetClosing = useContext(SheetClosingContext);
+  const isInertRef = useContext(InertContext);
+  const ignoreWhileInert = handler =>
+    handler && (event => (isInertRef.current ? undefined : handler(event)));
   return (
     <Pressable
       role="button"
-      disabled={isDisabled || isSheetClosing}
+      disabled={isDisabled}
       {...pressableProps}
+      onPress={ignoreWhileInert(onPress)}
+      onLongPress={ignoreWhileInert(onLongPress)}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -7,6 +7,7 @@ import {
   createPlan,
   createRectanglePlan,
   getWallId,
+  L_SHAPE_POINTS,
 } from '../planFixtures';
 import { renderScreen } from '../renderApp';
 import { pressButtons, renderEditor } from '../renderEditor';
@@ -14,12 +15,23 @@ import { doubleTap, pressButton } from '../userActions';
 
 const { plan } = addLevel(createRectanglePlan(), { name: 'Attic' });
 const doorPlan = createDoorPlan();
+const lShapePlan = createPlan([L_SHAPE_POINTS]);
 const roomId = plan.rooms[0].id;
 const EDITOR_STATES = {
   empty: [createPlan([])],
   plan: [plan],
   room: [plan, { selection: { kind: 'room', roomId } }],
   wall: [plan, { selection: { kind: 'wall', wallId: getWallId(plan, 0) } }],
+  corner: [
+    lShapePlan,
+    {
+      selection: {
+        kind: 'corner',
+        roomId: lShapePlan.rooms[0].id,
+        vertexIndex: 3,
+      },
+    },
+  ],
   door: [
     doorPlan,
     { selection: { kind: 'door', doorId: doorPlan.doors[0].id } },
@@ -31,6 +43,7 @@ const countUndoSteps = ({ editor }) => editor.getState().pastPlans.length;
 test.each([
   ['adds a room', 'empty', ['More'], 'L-shape'],
   ['deletes a room', 'room', [], 'Delete'],
+  ['deletes a corner', 'corner', [], 'Delete'],
   ['adds a cut-out', 'room', [/^Cut-out/], 'Add cut-out'],
   ['adds a door', 'wall', [/^Door/], 'Add door'],
   ['adds an alcove', 'wall', [/^Alcove/], 'Add to wall'],

@@ -9,7 +9,7 @@ import { colors, spacing } from '../../constants/theme';
 import AppText from '../AppText';
 import FormBody from '../form/FormBody';
 import IconButton from '../IconButton';
-import { SheetClosingContext } from './SheetClosingContext';
+import Inert from '../Inert';
 
 function SheetTitle({ title, subtitle, onClose }) {
   return (
@@ -45,7 +45,7 @@ export default function SheetContent({
   return (
     <NavigationContext value={navigation}>
       <NavigationRouteContext value={route}>
-        <SheetClosingContext value={!isOpen}>
+        <Inert isInert={!isOpen}>
           <View
             role="dialog"
             aria-label={title}
@@ -67,7 +67,7 @@ export default function SheetContent({
               {children}
             </FormBody>
           </View>
-        </SheetClosingContext>
+        </Inert>
       </NavigationRouteContext>
     </NavigationContext>
   );
