@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ROUTES } from '../../constants/routes';
 import { colors, spacing } from '../../constants/theme';
-import { toggleTagId } from '../../domain/tags/tags';
+import { setTagIncluded } from '../../domain/tags/tags';
 import { useStores, useTagsStore } from '../../hooks/useStores';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -16,16 +16,17 @@ export default function ProjectTagsSheet({ project, onClose }) {
   const stores = useStores();
   const tags = useTagsStore(state => state.tags);
 
-  function toggleTag(tagId) {
+  function changeTag(tagId, isChecked) {
     const { projectsById, setProjectTagIds } = stores.projects.getState();
     setProjectTagIds(
       project.id,
-      toggleTagId(projectsById[project.id].tagIds, tagId),
+      setTagIncluded(projectsById[project.id].tagIds, tagId, isChecked),
     );
   }
 
   const form = useTagForm({
-    onSubmit: ({ label }) => toggleTag(stores.tags.getState().addTag(label).id),
+    onSubmit: ({ label }) =>
+      changeTag(stores.tags.getState().addTag(label).id, true),
   });
   const hasTypedLabel = form.formik.values.label.trim() !== '';
 
@@ -57,7 +58,7 @@ export default function ProjectTagsSheet({ project, onClose }) {
       <TagChecklist
         tags={tags}
         checkedTagIds={project.tagIds}
-        onToggle={toggleTag}
+        onChange={changeTag}
         emptyState={
           <AppText color={colors.textSecondary} style={styles.empty}>
             No tags yet. Add one above, then use it to filter your projects.

@@ -2,7 +2,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { StyleSheet, View } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
 import { colors, spacing } from '../../constants/theme';
-import { useAnsweredChoice } from '../../hooks/useAnsweredChoice';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import Checkbox from '../Checkbox';
 import ListRow from '../ListRow';
 import { memoIgnoringHandlers } from '../memoIgnoringHandlers';
@@ -13,9 +13,12 @@ const TagRow = memoIgnoringHandlers(function TagRow({
   tag,
   subtitle,
   isChecked,
-  onToggle,
+  onChange,
 }) {
-  const [isShownChecked, choose] = useAnsweredChoice(isChecked, onToggle);
+  const [isShownChecked, setIsChecked] = useOptimisticValue(
+    isChecked,
+    onChange,
+  );
   return (
     <ListRow
       role="checkbox"
@@ -26,16 +29,19 @@ const TagRow = memoIgnoringHandlers(function TagRow({
       title={tag.label}
       subtitle={subtitle}
       trailing={<Checkbox isChecked={isShownChecked} />}
-      onPress={() => choose(!isShownChecked)}
+      onPress={() => setIsChecked(!isShownChecked)}
     />
   );
 });
 
-/** Every tag with a checkbox, for a Sheet without `isScrollable`. */
+/**
+ * Every tag with a checkbox, for a Sheet without `isScrollable`. Several calls of
+ * `onChange(tagId, isChecked)` can arrive between two renders.
+ */
 export default function TagChecklist({
   tags,
   checkedTagIds,
-  onToggle,
+  onChange,
   getSubtitle,
   emptyState,
 }) {
@@ -44,7 +50,7 @@ export default function TagChecklist({
       tag={tag}
       subtitle={getSubtitle?.(tag)}
       isChecked={checkedTagIds.includes(tag.id)}
-      onToggle={() => onToggle(tag.id)}
+      onChange={isChecked => onChange(tag.id, isChecked)}
     />
   );
 

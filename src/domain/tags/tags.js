@@ -41,10 +41,9 @@ export function selectTags(tags, tagIds) {
     .filter(Boolean);
 }
 
-export function toggleTagId(tagIds, tagId) {
-  return tagIds.includes(tagId)
-    ? tagIds.filter(id => id !== tagId)
-    : [...tagIds, tagId];
+export function setTagIncluded(tagIds, tagId, isIncluded) {
+  const otherIds = tagIds.filter(id => id !== tagId);
+  return isIncluded ? [...otherIds, tagId] : otherIds;
 }
 
 /** Returns a Map from tag id to the number of `summaries` that carry it. */

@@ -1,4 +1,4 @@
-import ViewSwitch from '../../components/ViewSwitch';
+import OptimisticSegmentedControl from '../../components/OptimisticSegmentedControl';
 import {
   PLANNING_METHOD_LABELS,
   getProductRollOptions,
@@ -23,7 +23,7 @@ export default function MethodSwitch({ sheet: { projectId, product } }) {
   }
 
   return (
-    <ViewSwitch
+    <OptimisticSegmentedControl
       label="Planning method"
       options={METHOD_OPTIONS}
       value={getProductRollOptions(product).planningMethod}

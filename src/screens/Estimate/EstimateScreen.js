@@ -7,8 +7,8 @@ import Button from '../../components/Button';
 import CardListItem from '../../components/CardListItem';
 import EmptyState from '../../components/EmptyState';
 import EstimateDoubts from '../../components/EstimateDoubts';
+import OptimisticSegmentedControl from '../../components/OptimisticSegmentedControl';
 import Screen from '../../components/Screen';
-import ViewSwitch from '../../components/ViewSwitch';
 import { ROUTES } from '../../constants/routes';
 import { contentColumn, spacing } from '../../constants/theme';
 import { useEstimate } from '../../hooks/useEstimate';
@@ -106,7 +106,7 @@ export default function EstimateScreen({ navigation, route: { params } }) {
           <View style={styles.block}>
             <TotalCard project={project} estimate={estimate} />
             <EstimateDoubts projectId={projectId} doubts={estimate.doubts} />
-            <ViewSwitch
+            <OptimisticSegmentedControl
               label="Group the estimate"
               options={VIEW_OPTIONS}
               value={view}

@@ -6,7 +6,7 @@ import ImportSheets from '../../components/transfer/ImportSheets';
 import { useArchiveImport } from '../../components/transfer/useArchiveImport';
 import { ROUTES } from '../../constants/routes';
 import { filterSummaries } from '../../domain/project/filterSummaries';
-import { selectTags, toggleTagId } from '../../domain/tags/tags';
+import { selectTags, setTagIncluded } from '../../domain/tags/tags';
 import { useProGate } from '../../hooks/useProGate';
 import { useProjectsStore, useTagsStore } from '../../hooks/useStores';
 import ActiveFilters from './ActiveFilters';
@@ -49,15 +49,25 @@ export default function HomeScreen({ navigation }) {
   const scrollToTop = () =>
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
 
-  function changeFilter(nextQuery, nextTagIds) {
+  function changeQuery(nextQuery) {
     setQuery(nextQuery);
-    setSelectedTagIds(nextTagIds);
     scrollToTop();
   }
-  const clearFilter = () => changeFilter('', []);
-  const clearTags = () => changeFilter(query, []);
-  const toggleTag = tagId =>
-    changeFilter(query, toggleTagId(selectedTagIds, tagId));
+
+  function changeTag(tagId, isSelected) {
+    setSelectedTagIds(tagIds => setTagIncluded(tagIds, tagId, isSelected));
+    scrollToTop();
+  }
+
+  function clearTags() {
+    setSelectedTagIds([]);
+    scrollToTop();
+  }
+
+  function clearFilter() {
+    setQuery('');
+    clearTags();
+  }
 
   const importFlow = useArchiveImport({ onImported: clearFilter });
 
@@ -78,7 +88,7 @@ export default function HomeScreen({ navigation }) {
           resultCount={results.length}
           filterCount={filterTags.length}
           query={query}
-          onChangeQuery={text => changeFilter(text, selectedTagIds)}
+          onChangeQuery={changeQuery}
           onOpenFilter={() => setOpenSheet('filter')}
           isOpeningFile={importFlow.isOpening}
           onImport={importFlow.pickFile}
@@ -89,7 +99,7 @@ export default function HomeScreen({ navigation }) {
       {filterTags.length > 0 && (
         <ActiveFilters
           tags={filterTags}
-          onRemove={toggleTag}
+          onRemove={tagId => changeTag(tagId, false)}
           onClear={clearTags}
         />
       )}
@@ -120,7 +130,7 @@ export default function HomeScreen({ navigation }) {
         <TagFilterSheet
           filterTags={filterTags}
           resultCount={results.length}
-          onToggle={toggleTag}
+          onChange={changeTag}
           onClear={clearTags}
           onClose={closeSheet}
         />

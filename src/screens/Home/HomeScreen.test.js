@@ -5,7 +5,7 @@ import { SAMPLE_TAGS } from '../../../dev/samples/createSampleHome';
 import { shareProject } from '../../../test/archiveData';
 import { createTestStores } from '../../../test/createTestStores';
 import { addSampleHome, listProjectNames } from '../../../test/projectData';
-import { renderScreen } from '../../../test/renderApp';
+import { advanceTime, renderScreen } from '../../../test/renderApp';
 import {
   enterText,
   pressButton,
@@ -99,6 +99,17 @@ describe('search and filter', () => {
     expect(
       screen.getByLabelText('Filter by tag, 1 selected'),
     ).toBeOnTheScreen();
+  });
+
+  test('two tags that are tapped within one frame are both selected', async () => {
+    await renderTwoProjects();
+    await pressButton('Filter by tag');
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Retail' }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Quoted' }));
+    await advanceTime();
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
   });
 
   test('a chip removes its tag from the filter', async () => {

@@ -14,7 +14,7 @@ import { formatCount } from '../../utils/formatCount';
 export default function TagFilterSheet({
   filterTags,
   resultCount,
-  onToggle,
+  onChange,
   onClear,
   onClose,
 }) {
@@ -57,7 +57,7 @@ export default function TagFilterSheet({
       <TagChecklist
         tags={tags}
         checkedTagIds={filterTags.map(tag => tag.id)}
-        onToggle={onToggle}
+        onChange={onChange}
         getSubtitle={describeUsage}
         emptyState={
           <EmptyState

@@ -14,8 +14,8 @@ import Touchable from '../../../components/Touchable';
 import { MAX_TOOLBAR_TOOL_COUNT } from '../../../constants/limits';
 import { ROUTES } from '../../../constants/routes';
 import { colors, sizes, spacing } from '../../../constants/theme';
-import { useAnsweredChoice } from '../../../hooks/useAnsweredChoice';
 import { useFavoriteTools } from '../../../hooks/useFavoriteTools';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue';
 import { TOOL_GROUPS, getToolState, runTool } from '../../../tools/registry';
 
 // These groups fill the open sheet on a phone.
@@ -24,10 +24,13 @@ const VISIBLE_GROUP_COUNT = 2;
 const ToolRow = memoIgnoringHandlers(function ToolRow({
   isPinned,
   onPress,
-  onTogglePin,
+  onChangePin,
   ...tool
 }) {
-  const [isShownPinned, choose] = useAnsweredChoice(isPinned, onTogglePin);
+  const [isShownPinned, setIsPinned] = useOptimisticValue(
+    isPinned,
+    onChangePin,
+  );
   return (
     <View style={styles.row}>
       <ListRow
@@ -43,7 +46,7 @@ const ToolRow = memoIgnoringHandlers(function ToolRow({
       />
       <Touchable
         aria-label={`${isShownPinned ? 'Unpin' : 'Pin'} ${tool.label}`}
-        onPress={() => choose(!isShownPinned)}
+        onPress={() => setIsPinned(!isShownPinned)}
         style={styles.pin}
       >
         <Pin
@@ -68,8 +71,8 @@ export default function MoreSheet({ editor }) {
     runTool(tool, editor);
   }
 
-  function togglePin(tool) {
-    if (isPinned(tool)) {
+  function changePin(tool, shouldPin) {
+    if (!shouldPin) {
       removeTool(tool.id);
     } else if (!addTool(tool.id)) {
       showNotice(
@@ -94,7 +97,7 @@ export default function MoreSheet({ editor }) {
             {...tool}
             isPinned={isPinned(tool)}
             onPress={() => pressTool(tool)}
-            onTogglePin={() => togglePin(tool)}
+            onChangePin={shouldPin => changePin(tool, shouldPin)}
           />
         ))}
     </View>
