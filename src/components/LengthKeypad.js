@@ -1,9 +1,8 @@
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing, tones } from '../constants/theme';
 import { useServices } from '../hooks/useServices';
-import { useStableCallback } from '../hooks/useStableCallback';
 import { useUnits } from '../hooks/useUnits';
 import AppText from './AppText';
 import {
@@ -12,6 +11,7 @@ import {
   appendUnit,
   removeLastKey,
 } from './form/keypadText';
+import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 import Touchable from './Touchable';
 
 const COMPACT_WINDOW_HEIGHT_PX = 700;
@@ -67,15 +67,19 @@ function Key({
 }
 
 /** `onEditText` receives a function from the current text to the next. */
-const KeyGrid = memo(function KeyGrid({ submitLabel, onEditText, onSubmit }) {
+const KeyGrid = memoIgnoringHandlers(function KeyGrid({
+  areFractionsShown,
+  submitLabel,
+  onEditText,
+  onToggleFractions,
+  onSubmit,
+}) {
   const units = useUnits();
   const { haptics } = useServices();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT_PX;
-  const [areFractionsShown, setAreFractionsShown] = useState(false);
 
   function editText(edit) {
     haptics.playSelection();
-    setAreFractionsShown(false);
     onEditText(edit);
   }
 
@@ -96,7 +100,7 @@ const KeyGrid = memo(function KeyGrid({ submitLabel, onEditText, onSubmit }) {
     label: areFractionsShown ? '123' : '½ ¼',
     spokenLabel: areFractionsShown ? 'Digits' : 'Fractions',
     kind: 'unit',
-    onPress: () => setAreFractionsShown(!areFractionsShown),
+    onPress: onToggleFractions,
   };
   const sideKeys =
     units === 'metric'
@@ -138,21 +142,35 @@ const KeyGrid = memo(function KeyGrid({ submitLabel, onEditText, onSubmit }) {
   );
 });
 
-/** The app's keypad for lengths. It edits the text `value` in the account's units. */
+/**
+ * The app's keypad for lengths. It edits the text `value` in the account's units.
+ * A new `fieldId` brings back the digits if the fractions are shown.
+ */
 export default function LengthKeypad({
+  fieldId,
   value,
   onChangeText,
   submitLabel = 'Next',
   onSubmit,
 }) {
-  // Stable handlers keep the keys from rendering on each press.
-  const editText = useStableCallback(edit => onChangeText(edit(value)));
-  const submit = useStableCallback(onSubmit);
+  const [fractionsPage, setFractionsPage] = useState(null);
+  const areFractionsShown =
+    fractionsPage !== null && fractionsPage.fieldId === fieldId;
+
+  function editText(edit) {
+    setFractionsPage(null);
+    onChangeText(edit(value));
+  }
+
   return (
     <KeyGrid
+      areFractionsShown={areFractionsShown}
       submitLabel={submitLabel}
       onEditText={editText}
-      onSubmit={submit}
+      onToggleFractions={() =>
+        setFractionsPage(areFractionsShown ? null : { fieldId })
+      }
+      onSubmit={onSubmit}
     />
   );
 }

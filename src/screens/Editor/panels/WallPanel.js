@@ -83,6 +83,7 @@ export default function WallPanel({ editor }) {
       <Prerendered isVisible={Boolean(segment)} style={styles.panel}>
         <ActionRow actions={actions} />
         <LengthKeypad
+          fieldId={wallId}
           value={wallEntry.text ?? ''}
           onChangeText={wallEntry.changeText}
           submitLabel={isLastWall ? 'Finish' : 'Next'}

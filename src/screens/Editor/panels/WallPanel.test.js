@@ -93,6 +93,18 @@ test('going back saves a length that was typed', async () => {
   expect(listDrawnLengths(getPlan())[0]).toBe(6000);
 });
 
+test('another wall opens with the digits after the fractions were shown', async () => {
+  const plan = createRectanglePlan();
+  await renderEditor(plan, {
+    selection: { kind: 'wall', wallId: getWallId(plan, 0) },
+    settings: { units: 'imperial' },
+  });
+
+  await pressButtons('Fractions', 'Done', 'Walls', /^Wall 2/);
+
+  expect(screen.getByRole('button', { name: '7' })).toBeOnTheScreen();
+});
+
 test('a length that disagrees with the others asks before it changes anything', async () => {
   const plan = createRectanglePlan({ source: 'typed' });
   const { getPlan } = await openWall(plan);
