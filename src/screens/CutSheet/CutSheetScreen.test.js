@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { createCarpetProject } from '../../../test/rollPlanFixtures';
-import { pressText } from '../../../test/userActions';
+import { doubleTap, pressButton, pressText } from '../../../test/userActions';
 
 const HOME = { Lounge: [6000, 5000], Study: [3900, 3000] };
 
@@ -55,6 +55,21 @@ test('the accessibility action moves a cut to the top', async () => {
   });
   await advanceTime();
   expect(listCutNumbers()).toEqual([3, 1, 2]);
+});
+
+test('a double tap on the menu stars a cut in one undo step', async () => {
+  const { editor } = await renderSheet(createCarpetProject(HOME));
+  fireEvent(getCutRow(3), 'longPress');
+  await advanceTime();
+  await doubleTap('Set as First Cut');
+  expect(editor.getState().pastPlans).toHaveLength(1);
+});
+
+test("a second tap in a cut's details clears the star that the first set", async () => {
+  await renderSheet(createCarpetProject(HOME));
+  await pressButton(/^Cut 3,/);
+  await doubleTap('Set as First Cut');
+  expect(listCutNumbers()).toEqual([1, 2, 3]);
 });
 
 test('a star whose piece is gone clears with a message', async () => {

@@ -34,9 +34,11 @@ export function useFirstCut(projectId, rollPlan) {
     },
     closeMenu: () => setMenuCut(null),
     async toggleFirstCut(cut) {
-      setMenuCut(null);
-      // The menu starts to close before every cut renders again.
-      await waitForPaint();
+      if (menuCut) {
+        setMenuCut(null);
+        // The menu starts to close before every cut renders again.
+        await waitForPaint();
+      }
       applyEdit(plan =>
         cut.isFirstCut ? clearFirstCut(plan) : starCut(plan, cut),
       );
