@@ -14,6 +14,7 @@ import {
   pressButtons,
   renderEditor,
 } from '../../../test/renderEditor';
+import { doubleTap } from '../../../test/userActions';
 import EditorScreen from './EditorScreen';
 
 const openRoom = (plan, roomIndex = 0) =>
@@ -133,6 +134,15 @@ test('a screen reader reaches a wall through the lists', async () => {
   expect(screen.getByText(/^Wall 3 of 4/)).toBeOnTheScreen();
 });
 
+test('the VoiceOver double tap on the plan lists the rooms', async () => {
+  await renderEditor(createTwoRoomPlan());
+
+  fireEvent(screen.getByLabelText('Floor plan'), 'accessibilityTap');
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: /^Room 2/ })).toBeOnTheScreen();
+});
+
 describe('More', () => {
   test('reaches a tool when the toolbar is empty', async () => {
     const { getPlan } = await renderEditor(createPlan([]), {
@@ -152,6 +162,17 @@ describe('More', () => {
     await pressButtons('More', 'Pin Stairs');
 
     expect(settings.getState().toolbar).toEqual(['draw', 'stairs']);
+  });
+
+  test('a double tap on a pin leaves the tool unpinned', async () => {
+    const { settings } = await renderEditor(createPlan([]), {
+      settings: { toolbar: ['draw'] },
+    });
+    await pressButtons('More');
+
+    await doubleTap('Pin Stairs');
+
+    expect(settings.getState().toolbar).toEqual(['draw']);
   });
 
   test('says how to make room on a full toolbar', async () => {

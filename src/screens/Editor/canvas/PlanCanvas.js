@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import Chip from '../../../components/Chip';
+import { useShallowStableValue } from '../../../hooks/useShallowStableValue';
 import { pickFields } from '../../../utils/pickFields';
 import GestureSurface from './GestureSurface';
 import PlanPicture from './PlanPicture';
@@ -22,13 +22,14 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'List the rooms' }];
 export default function PlanCanvas({ editor, viewportState, size }) {
   const { viewport, liveViewport, commitGesture } = viewportState;
   const { handlers, preview } = useCanvasTouches(editor);
-  const selectScene = useShallow(() => ({
+  const currentScene = useShallowStableValue({
     ...pickFields(editor, SCENE_FIELDS),
     viewport,
     size,
-  }));
-  // The panels answer first. The last picture follows `liveViewport` meanwhile.
-  const scene = useDeferredValue(selectScene());
+  });
+  // The panels render first. The last picture follows `liveViewport` meanwhile.
+  const scene = useDeferredValue(currentScene);
+  const openRooms = () => editor.openSheet('rooms');
 
   return (
     <View
@@ -37,7 +38,9 @@ export default function PlanCanvas({ editor, viewportState, size }) {
       aria-label="Floor plan"
       accessibilityHint="Opens the list of rooms"
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => editor.openSheet('rooms')}
+      onAccessibilityAction={openRooms}
+      // VoiceOver's double tap does not send the 'activate' action.
+      onAccessibilityTap={openRooms}
       style={StyleSheet.absoluteFill}
     >
       <PlanPicture

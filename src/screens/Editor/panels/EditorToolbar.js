@@ -1,6 +1,6 @@
-import { useShallow } from 'zustand/react/shallow';
 import Toolbar from '../../../components/Toolbar';
 import { useFavoriteTools } from '../../../hooks/useFavoriteTools';
+import { useShallowStableValue } from '../../../hooks/useShallowStableValue';
 import { getToolState, runTool } from '../../../tools/registry';
 
 const listIds = tools => tools.map(tool => tool.id);
@@ -9,9 +9,11 @@ const listIds = tools => tools.map(tool => tool.id);
 export default function EditorToolbar({ editor }) {
   const { favoriteTools } = useFavoriteTools();
   const states = favoriteTools.map(tool => getToolState(tool, editor));
-  const activeIds = useShallow(listIds)(states.filter(tool => tool.isActive));
-  const unavailableIds = useShallow(listIds)(
-    states.filter(tool => !tool.isAvailable),
+  const activeIds = useShallowStableValue(
+    listIds(states.filter(tool => tool.isActive)),
+  );
+  const unavailableIds = useShallowStableValue(
+    listIds(states.filter(tool => !tool.isAvailable)),
   );
   return (
     <Toolbar
