@@ -20,7 +20,7 @@ import { createProduct } from '../products/createProduct';
 import { assignProduct } from '../products/productEdits';
 import { setFirstCut } from '../rollPlan/firstCut';
 import { getRollPlans } from '../rollPlan/getRollPlans';
-import { buildPlanDrawing } from './buildPlanDrawing';
+import { buildPlanDrawing, hasRollMarks } from './buildPlanDrawing';
 import { getLabelBounds } from './labelLayout';
 import { listWallCenterlines } from './wallCenterline';
 
@@ -280,6 +280,20 @@ describe('roll goods', () => {
 
     expect(findShape(drawing, 'seams')).toBeUndefined();
     expect(findShape(drawing, 'pile-arrows')).toBeDefined();
+  });
+});
+
+describe('hasRollMarks', () => {
+  test('is true at a scale that shows seams', () => {
+    expect(hasRollMarks(createCarpetedPlan(), 0.06)).toBe(true);
+  });
+
+  test('is false at a scale where roll plans do not change the drawing', () => {
+    const plan = createCarpetedPlan();
+    const scale = 0.005;
+
+    expect(hasRollMarks(plan, scale)).toBe(false);
+    expect(drawCarpet({ scale }, plan)).toEqual(draw(plan, { scale }));
   });
 });
 

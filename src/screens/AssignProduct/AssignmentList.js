@@ -53,7 +53,7 @@ function ProductChoice({ projectId, product }) {
 
 function NoProductChoice() {
   const { canRemove, product, selectProduct } = useContext(AssignmentContext);
-  // It is at the end of the list, so it can follow the tap that adds it.
+  // The option is below the products, so it can render in the background.
   return (
     <Deferred>
       {canRemove && (

@@ -66,7 +66,7 @@ const HeaderBar = memoIgnoringHandlers(function HeaderBar({
 export default function EditorHeader({ editor }) {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  // The title follows the panels; the actions always use the current editor.
+  // The title renders in the background; the actions use the current editor.
   const project = useDeferredValue(editor.project);
   const selection = useDeferredValue(editor.selection);
   const grid = getToolState(getTool('grid'), editor);

@@ -70,7 +70,7 @@ export default function StairsScreen({ navigation, route: { params } }) {
   const { leaveScreen, guardProps } = useDiscardGuard(
     formik.dirty || productId !== stairs.productId,
   );
-  // The field answers a key first, and the drawing follows.
+  // The field shows a key first, and the drawing renders in the background.
   const previewValues = useDeferredValue(formik.values);
   const preview = useMemo(() => {
     const fields = previewStairsFormValues(stairs, previewValues, units);
