@@ -9,7 +9,7 @@ import { colors, spacing } from '../../constants/theme';
 import AppText from '../AppText';
 import FormBody from '../form/FormBody';
 import IconButton from '../IconButton';
-import Inert from '../Inert';
+import { SheetClosingContext } from './SheetClosingContext';
 
 function SheetTitle({ title, subtitle, onClose }) {
   return (
@@ -45,7 +45,7 @@ export default function SheetContent({
   return (
     <NavigationContext value={navigation}>
       <NavigationRouteContext value={route}>
-        <Inert isInert={!isOpen}>
+        <SheetClosingContext value={!isOpen}>
           <View
             role="dialog"
             aria-label={title}
@@ -67,7 +67,7 @@ export default function SheetContent({
               {children}
             </FormBody>
           </View>
-        </Inert>
+        </SheetClosingContext>
       </NavigationRouteContext>
     </NavigationContext>
   );
