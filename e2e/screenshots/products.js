@@ -61,6 +61,7 @@ async function captureAssignment(app, capture) {
   await app.tapButton('Waste 10%');
   await capture(app, 'room-waste');
   await app.tapButton('Close');
+  await app.swipe(app.getText('Porcelain tile'), { dy: -200 });
   await app.tapText('Oak plank');
   await app.tapButton('Edit product');
   await app.page.getByLabel('Material price', { exact: true }).fill('6.49');
