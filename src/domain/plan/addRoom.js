@@ -6,6 +6,7 @@ import { finalizeEdit } from './finalizeEdit';
 import { doRoomsOverlap } from './findOverlappingRoomIds';
 import { moveToFreePosition } from './placeRoom';
 import { createRefusal } from './refusals';
+import { markSketchedAngle } from './sketchedAngles';
 
 const TEMPLATE_STEP_MM = { metric: 1000, imperial: 3 * MM_PER_FOOT };
 const TEMPLATES = {
@@ -91,5 +92,8 @@ export function addPolygonRoom(plan, { levelId, vertices, units }) {
   const errorCode = validatePolygon(vertices);
   return errorCode
     ? createRefusal(errorCode)
-    : addRoom(plan, createNextRoom(plan, { levelId, units, vertices }));
+    : addRoom(
+        plan,
+        markSketchedAngle(createNextRoom(plan, { levelId, units, vertices })),
+      );
 }

@@ -1,3 +1,4 @@
+import { replaceById } from '../../utils/replaceById';
 import { computeIncludedAngle } from '../geometry/computeIncludedAngle';
 import { getCyclicItem } from '../geometry/polygon';
 import {
@@ -12,7 +13,8 @@ import { createRefusal } from './refusals';
 import { listRoomNodes, reshapeRoom } from './reshapeRoom';
 import { defineRoomEdit } from './roomEdits';
 import { applyLegs, isUnmeasuredLeg, listRoomLegs } from './roomTraverse';
-import { computeCornerAngle, listWallSegments } from './walls';
+import { markSketchedAngle } from './sketchedAngles';
+import { computeCornerAngle, findRoom, listWallSegments } from './walls';
 
 const MIN_ANGLE_RAD = convertToRadians(1);
 const MAX_ANGLE_RAD = convertToRadians(359);
@@ -31,7 +33,13 @@ export const moveCorner = defineCornerEdit(
   (plan, room, { vertexIndex, point }) => {
     const nodes = listRoomNodes(room);
     nodes[vertexIndex].vertex = { x: point.x, y: point.y };
-    return reshapeRoom(plan, room, nodes);
+    const result = reshapeRoom(plan, room, nodes);
+    if (result.errorCode) {
+      return result;
+    }
+    const movedRoom = markSketchedAngle(findRoom(result.plan, room.id));
+    const rooms = replaceById(result.plan.rooms, movedRoom);
+    return { ...result, plan: { ...result.plan, rooms } };
   },
 );
 

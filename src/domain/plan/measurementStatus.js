@@ -1,5 +1,6 @@
 import { memoizeByIdentity } from '../../utils/memoize';
 import { areNearlyParallel } from '../geometry/vector';
+import { hasUnknownAngle } from './sketchedAngles';
 import { listWallSegments } from './walls';
 
 export const MAX_UNCHECKED_GAP_MM = 25;
@@ -12,7 +13,7 @@ function listUnmeasuredSegments(room) {
 /**
  * Returns the unmeasured walls whose length the other walls do not fix. A wall
  * is derived when no combination of the other unmeasured walls could make up
- * for a change in its length.
+ * for a change in its length, and no angle of the room is a guess.
  */
 export const listGuessedWallIds = memoizeByIdentity(room => {
   const unmeasured = listUnmeasuredSegments(room);
@@ -24,7 +25,10 @@ export const listGuessedWallIds = memoizeByIdentity(room => {
         !areNearlyParallel(direction, others[0].direction),
     );
   };
-  return unmeasured.filter(isGuessed).map(({ wall }) => wall.id);
+  const guessed = hasUnknownAngle(room)
+    ? unmeasured
+    : unmeasured.filter(isGuessed);
+  return guessed.map(({ wall }) => wall.id);
 });
 
 /** Returns 'measured', 'derived' or 'guessed'. */
@@ -38,6 +42,9 @@ export function getWallStatus(room, wall) {
 /** Returns how many more lengths would leave no wall guessed. */
 export function countMissingMeasurements(room) {
   const unmeasured = listUnmeasuredSegments(room);
+  if (hasUnknownAngle(room)) {
+    return unmeasured.length;
+  }
   const spansBothAxes = unmeasured.some(
     ({ direction }) => !areNearlyParallel(direction, unmeasured[0].direction),
   );

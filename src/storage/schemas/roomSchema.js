@@ -56,6 +56,7 @@ export const roomSchema = v.pipe(
     cutouts: v.array(cutoutSchema),
     layout: allowNull(layoutSchema),
     rollOptions: allowNull(roomRollOptionsSchema),
+    hasSketchedAngle: v.optional(v.boolean()),
     firstCutPoint: v.optional(pointField),
   }),
   v.check(room => room.walls.length === room.vertices.length),
