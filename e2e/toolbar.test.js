@@ -1,4 +1,5 @@
 import { createSampleHome } from '../dev/samples/createSampleHome';
+import { restPointer } from './support/createTouchInput';
 import { openApp } from './support/openApp';
 import { getToolRow, openToolbarSettings } from './support/toolbarSettings';
 
@@ -39,7 +40,10 @@ test('Stairs joins the editor toolbar when added and leaves it when swiped left'
   expect(await readToolLabels(app)).toContain('Stairs');
 
   await openSettingsFromEditor(app);
-  await app.swipe(getToolRow(app, 'Stairs'), { dx: -190 });
+  await app.swipe(getToolRow(app, 'Stairs'), {
+    dx: -190,
+    onBeforeRelease: restPointer,
+  });
   await app.getText('Stairs removed').waitFor();
   await returnToEditor(app);
   expect(await readToolLabels(app)).not.toContain('Stairs');
@@ -48,7 +52,10 @@ test('Stairs joins the editor toolbar when added and leaves it when swiped left'
 test('a partial swipe removes the tool only after Remove is tapped', async () => {
   const app = await openApp({ settings: { toolbar: ['draw', 'rectangle'] } });
   await openToolbarSettings(app);
-  await app.swipe(getToolRow(app, 'Draw'), { dx: -100 });
+  await app.swipe(getToolRow(app, 'Draw'), {
+    dx: -100,
+    onBeforeRelease: restPointer,
+  });
   await app.getButton('Remove Draw').waitFor();
   expect(await readToolLabels(app)).toEqual(['Draw', 'Rectangle', 'More']);
   await app.tapButton('Remove Draw');

@@ -3,6 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 const MOVE_STEP_COUNT = 12;
 const FRAME_MS = 16;
 const LONG_PRESS_MS = 800;
+const REST_MS = 200;
 const PINCH_RADIUS_PX = 50;
 
 /** A target is a page point `{ x, y }` or a locator, which means its center. */
@@ -15,6 +16,12 @@ export async function resolvePoint(target) {
   const { x, y, width, height } = await target.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
+
+/**
+ * A swipe's `onBeforeRelease` that ends it without velocity. After a fling,
+ * Chromium uses the next tap to stop the fling and sends no click.
+ */
+export const restPointer = () => delay(REST_MS);
 
 /** Returns gestures that reach `page` as real touch events. */
 export function createTouchInput(page, cdpSession) {
