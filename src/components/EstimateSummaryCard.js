@@ -41,14 +41,7 @@ function describeEstimate(estimate, units) {
   };
 }
 
-function SummaryCard({
-  title,
-  summary,
-  doubtCount = 0,
-  isBusy,
-  onPress,
-  style,
-}) {
+function SummaryCard({ title, summary, doubtCount = 0, isBusy, onPress }) {
   const isNarrow = useIsNarrowLayout();
   const doubtText =
     doubtCount > 0 ? `, ${formatCount(doubtCount, 'thing')} to check` : '';
@@ -56,7 +49,7 @@ function SummaryCard({
     <Touchable
       aria-label={`${title}, ${summary}${doubtText}`}
       onPress={onPress}
-      style={[styles.card, style]}
+      style={styles.card}
     >
       {!isNarrow && <IconTile icon={Calculator} />}
       <View style={styles.texts}>
@@ -76,11 +69,7 @@ function SummaryCard({
   );
 }
 
-const ComputedCard = memo(function ComputedCard({
-  project,
-  onOpenRoute,
-  style,
-}) {
+const ComputedCard = memo(function ComputedCard({ project, onOpenRoute }) {
   const units = useUnits();
   const estimate = useEstimate(project);
   const hasOrders = estimate.orders.length > 0;
@@ -92,7 +81,6 @@ const ComputedCard = memo(function ComputedCard({
       onPress={() =>
         onOpenRoute(hasOrders ? ROUTES.estimate : ROUTES.assignProduct)
       }
-      style={style}
     />
   );
 });
@@ -101,7 +89,7 @@ const ComputedCard = memo(function ComputedCard({
  * The live estimate on the editor, computed in the background after the screen
  * opens and after each edit. Renders nothing for an empty plan.
  */
-function EstimateSummaryCard({ project, style }) {
+function EstimateSummaryCard({ project }) {
   const navigation = useNavigation();
   const estimatedProject = useDeferredValue(project);
   const hasIdled = useHasIdled();
@@ -112,17 +100,12 @@ function EstimateSummaryCard({ project, style }) {
     return null;
   }
   return hasIdled ? (
-    <ComputedCard
-      project={estimatedProject}
-      onOpenRoute={openRoute}
-      style={style}
-    />
+    <ComputedCard project={estimatedProject} onOpenRoute={openRoute} />
   ) : (
     <SummaryCard
       title="Estimate"
       summary="Adding up…"
       onPress={() => openRoute(ROUTES.estimate)}
-      style={style}
     />
   );
 }

@@ -14,14 +14,12 @@ import UnsavedBanner from './UnsavedBanner';
  * A header, a body and an optional `footer` for the main action. The body scrolls
  * with the screen margin; without `isScrollable` it is a bare area for a list or
  * a canvas, which keeps clear of the bottom inset itself. `header` replaces the
- * standard header. Clear `shouldAvoidKeyboard` if the body has no input and must
- * keep its size while a sheet or another screen shows the keyboard.
+ * standard header.
  */
 export default function Screen({
   header,
   footer,
   isScrollable = true,
-  shouldAvoidKeyboard = true,
   scrollRef,
   children,
   ...headerProps
@@ -29,11 +27,7 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = { paddingBottom: Math.max(insets.bottom, spacing.md) };
   return (
-    <KeyboardAvoidingView
-      enabled={shouldAvoidKeyboard}
-      behavior="padding"
-      style={styles.screen}
-    >
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header ?? <Header {...headerProps} />}
       <UnsavedBanner />
       <FormBody

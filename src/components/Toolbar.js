@@ -86,7 +86,7 @@ function Toolbar({
     <View
       role="toolbar"
       aria-label="Tools"
-      // A hidden toolbar has an empty layout.
+      // A screen that another one covers can have an empty layout.
       onLayout={({ nativeEvent }) =>
         setWidth(nativeEvent.layout.width || width)
       }

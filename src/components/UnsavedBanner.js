@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useStores } from '../hooks/useStores';
@@ -25,10 +26,12 @@ function StorageBanner({ storage }) {
 }
 
 /** Shows that a write failed. It renders nothing while no account is signed in. */
-export default function UnsavedBanner() {
+function UnsavedBanner() {
   const stores = useStores();
   return stores && <StorageBanner storage={stores.storage} />;
 }
+
+export default memo(UnsavedBanner);
 
 const styles = StyleSheet.create({
   banner: { borderRadius: 0 },

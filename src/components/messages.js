@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { showMessage } from 'react-native-flash-message';
 
 const NOTICE_DURATION_MS = 3000;
@@ -6,12 +7,15 @@ const ACTION_DURATION_MS = 6000;
 
 /** Shows a short confirmation. `action` is an optional `{ label, onPress }`. */
 export function showNotice(message, action) {
-  showMessage({
-    message,
-    type: 'info',
-    action,
-    duration: action ? ACTION_DURATION_MS : NOTICE_DURATION_MS,
-  });
+  // The change that it confirms is drawn first.
+  startTransition(() =>
+    showMessage({
+      message,
+      type: 'info',
+      action,
+      duration: action ? ACTION_DURATION_MS : NOTICE_DURATION_MS,
+    }),
+  );
 }
 
 /** Shows a refusal or a failure. `action` is an optional `{ label, onPress }`. */

@@ -5,6 +5,7 @@ import Button from '../Button';
 import Sheet from '../Sheet';
 import MeasureButton from './MeasureButton';
 import MeterOverlay from './MeterOverlay';
+import MeterTarget from './MeterTarget';
 
 function WallSelector({ onReading }) {
   const [wallId, setWallId] = useState('A');
@@ -16,13 +17,14 @@ function WallSelector({ onReading }) {
       <Button label="Door" onPress={() => setIsSheetVisible(true)} />
       <Sheet isVisible={isSheetVisible} title="Door" />
       {wallId && (
-        <MeasureButton
+        <MeterTarget
           targetId={wallId}
           onReading={(lengthMm, options) =>
             onReading({ wallId, lengthMm, ...options })
           }
         />
       )}
+      {wallId && <MeasureButton />}
       <MeterOverlay />
     </>
   );

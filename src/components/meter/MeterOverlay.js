@@ -14,11 +14,11 @@ const MIN_BOTTOM_WALL_NORMAL_Y = 0.5;
 const PENDING_FEEDBACK = { kind: 'pending' };
 
 /**
- * The editor's one listener for shots, and their feedback over the canvas.
- * `bottomInset` is the height of the canvas that a panel covers. The card
- * moves to the top while `selectedSegment` is a wall that it would hide.
+ * The editor's one listener for shots, and their feedback at the bottom of the
+ * parent view. The card moves to the top while `selectedSegment` is a wall that
+ * it would hide.
  */
-export default function MeterOverlay({ bottomInset = 0, selectedSegment }) {
+export default function MeterOverlay({ selectedSegment }) {
   const units = useUnits();
   const { startListening, stopListening, confirmReading, dismissFeedback } =
     useStores().measuring.getState();
@@ -49,20 +49,20 @@ export default function MeterOverlay({ bottomInset = 0, selectedSegment }) {
   }, [feedback, isTransient, dismissFeedback]);
 
   return (
-    <View
-      style={[
-        styles.overlay,
-        isAtTop ? styles.belowControls : { bottom: bottomInset + spacing.sm },
-      ]}
-    >
-      {content && (
+    content && (
+      <View
+        style={[
+          styles.overlay,
+          isAtTop ? styles.belowControls : styles.aboveDock,
+        ]}
+      >
         <FeedbackCard
           content={content}
           onConfirm={confirmReading}
           onDismiss={dismissFeedback}
         />
-      )}
-    </View>
+      </View>
+    )
   );
 }
 
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     right: spacing.lg,
     pointerEvents: 'box-none',
   },
+  aboveDock: { bottom: spacing.sm },
   belowControls: { top: sizes.touchTarget + spacing.lg },
 });

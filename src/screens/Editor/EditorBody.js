@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MeterOverlay from '../../components/meter/MeterOverlay';
 import { planColors } from '../../constants/theme';
@@ -7,18 +7,21 @@ import PlanCanvas from './canvas/PlanCanvas';
 import { useAutoFraming } from './canvas/useAutoFraming';
 import { useViewport } from './canvas/useViewport';
 import EmptyLevel from './EmptyLevel';
-import { useViewSize } from './useViewSize';
+import { useResizeObserver } from './useResizeObserver';
 
 /**
  * The canvas and what floats over it. `controls` and `dock` arrive as elements,
  * so that a change of layout or viewport does not render them again.
  */
 export default function EditorBody({ editor, controls, dock }) {
-  const [size, bodyProps] = useViewSize();
-  const [dockSize, dockProps] = useViewSize();
-  const bottomInset = dockSize?.height ?? null;
+  const [size, setSize] = useState(null);
+  const bodyProps = useResizeObserver(setSize);
   const viewportState = useViewport();
-  const isFramed = useAutoFraming({ editor, viewportState, size, bottomInset });
+  const { isFramed, dockProps } = useAutoFraming({
+    editor,
+    viewportState,
+    size,
+  });
   // The screen opens with the plan's outline, and the details follow.
   const isCanvasMounted = useDeferredValue(isFramed);
 
@@ -36,28 +39,20 @@ export default function EditorBody({ editor, controls, dock }) {
           size={size}
         />
       )}
-      {editor.isLevelEmpty && (
-        <EmptyLevel editor={editor} bottomInset={bottomInset ?? 0} />
-      )}
-      {isCanvasMounted && controls}
+      <View style={styles.clearArea}>
+        {editor.isLevelEmpty && <EmptyLevel editor={editor} />}
+        {isCanvasMounted && controls}
+        <MeterOverlay selectedSegment={editor.selection?.segment} />
+      </View>
       <View testID="editor-dock" {...dockProps} style={styles.dock}>
         {dock}
       </View>
-      <MeterOverlay
-        selectedSegment={editor.selection?.segment}
-        bottomInset={bottomInset ?? 0}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1, overflow: 'hidden', backgroundColor: planColors.canvas },
-  dock: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    pointerEvents: 'box-none',
-  },
+  clearArea: { flex: 1, pointerEvents: 'box-none' },
+  dock: { pointerEvents: 'box-none' },
 });

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import Screen from '../../components/Screen';
+import { StyleSheet, View } from 'react-native';
+import UnsavedBanner from '../../components/UnsavedBanner';
+import { colors } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import CanvasControls from './canvas/CanvasControls';
 import EditorBody from './EditorBody';
@@ -14,15 +16,14 @@ function BackButtonHandler({ editor }) {
   return null;
 }
 
+/** Not a `Screen`: the canvas keeps its size while a sheet shows the keyboard. */
 export default function EditorScreen({ route }) {
   const editor = useEditor(route.params);
 
   return (
-    <Screen
-      isScrollable={false}
-      shouldAvoidKeyboard={false}
-      header={<EditorHeader editor={editor} />}
-    >
+    <View style={styles.screen}>
+      <EditorHeader editor={editor} />
+      <UnsavedBanner />
       <EditorBody
         editor={editor}
         controls={<CanvasControls editor={editor} />}
@@ -30,6 +31,10 @@ export default function EditorScreen({ route }) {
       />
       <EditorSheets editor={editor} />
       <BackButtonHandler editor={editor} />
-    </Screen>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+});

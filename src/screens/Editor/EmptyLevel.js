@@ -22,14 +22,11 @@ const TOP_INSET_PX = 56;
 const MIN_HEIGHT_FOR_TILES_PX = 640;
 
 /** Offers the ways to add a room on a level that has none. */
-export default function EmptyLevel({ editor, bottomInset }) {
+export default function EmptyLevel({ editor }) {
   const isFirstRoom = editor.plan.rooms.length === 0;
   const { height } = useWindowDimensions();
   return (
-    <ScrollView
-      style={[styles.area, { bottom: bottomInset }]}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollView style={styles.area} contentContainerStyle={styles.content}>
       <AppText role="heading" variant="heading" style={styles.centered}>
         {isFirstRoom ? 'Add your first room' : 'Add a room to this level'}
       </AppText>
@@ -76,7 +73,7 @@ export default function EmptyLevel({ editor, bottomInset }) {
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', top: TOP_INSET_PX, left: 0, right: 0 },
+  area: { marginTop: TOP_INSET_PX },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -17,6 +17,8 @@ import {
   listBoundsCorners,
 } from '../../../domain/geometry/bounds';
 import { chooseViewport } from '../../../domain/editing/chooseViewport';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import { useResizeObserver } from '../useResizeObserver';
 
 const CONTROLS_HEIGHT_PX = 52;
 // Space around the plan for its dimensions, a wall's badge or an outline's handles.
@@ -60,19 +62,23 @@ function frameSketch(levelBounds, { minX, minY, maxX, maxY }) {
 
 /**
  * Moves the plan so that the selection or the outline stays visible above the
- * panel, and fits the whole level when the Fit tool asks for it. Returns whether
- * the first viewport has been chosen.
+ * panel, and fits the whole level when the Fit tool asks for it. Returns
+ * `isFramed`, which turns true with the first viewport, and the `dockProps` for
+ * the view that covers the bottom of the canvas.
  */
-export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
+export function useAutoFraming({ editor, viewportState, size }) {
   const { levelId, levelBounds, selection, mode, outline } = editor;
-  const { viewport, moveViewport, isUserPositionedRef } = viewportState;
+  const { getTargetViewport, moveViewport, isUserPositionedRef } =
+    viewportState;
   const previousRef = useRef({});
+  // Not state, since the tap that changes the panel would then render twice.
+  const dockHeightRef = useRef(null);
   const [isFramed, setIsFramed] = useState(false);
 
   const getScreenBounds = () =>
-    computeScreenBounds(size, bottomInset, getSubject(editor));
+    computeScreenBounds(size, dockHeightRef.current, getSubject(editor));
 
-  function chooseNextViewport(isNewLevel) {
+  function chooseNextViewport(viewport, isNewLevel) {
     const screenBounds = getScreenBounds();
     const isUserPositioned = isUserPositionedRef.current;
     if (mode === 'wallByWall') {
@@ -108,7 +114,10 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
     });
   }
 
-  const updateViewport = useEffectEvent(() => {
+  const updateViewport = useStableCallback(() => {
+    if (size === null || dockHeightRef.current === null) {
+      return;
+    }
     const previous = previousRef.current;
     const current = {
       levelId,
@@ -124,18 +133,30 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
     if (isNewLevel || hasNewSubject) {
       isUserPositionedRef.current = false;
     }
-    const nextViewport = chooseNextViewport(isNewLevel);
+    const viewport = getTargetViewport();
+    const nextViewport = chooseNextViewport(viewport, isNewLevel);
     if (nextViewport !== viewport) {
       moveViewport(nextViewport, { isAnimated: !isNewLevel });
     }
-  });
-
-  useLayoutEffect(() => {
-    if (size && bottomInset !== null) {
-      updateViewport();
+    if (!isFramed) {
       setIsFramed(true);
     }
-  }, [bottomInset, levelBounds, levelId, mode, outline, selection, size]);
+  });
+
+  const dockProps = useResizeObserver(({ height }) => {
+    dockHeightRef.current = height;
+    updateViewport();
+  });
+
+  useLayoutEffect(updateViewport, [
+    levelBounds,
+    levelId,
+    mode,
+    outline,
+    selection,
+    size,
+    updateViewport,
+  ]);
 
   const fitLevel = useEffectEvent(() => {
     const points = [
@@ -153,5 +174,5 @@ export function useAutoFraming({ editor, viewportState, size, bottomInset }) {
     }
   }, [editor.fitRequestCount]);
 
-  return isFramed;
+  return { isFramed, dockProps };
 }

@@ -1,24 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
 import { memoIgnoringHandlers } from '../../../components/memoIgnoringHandlers';
 import Touchable from '../../../components/Touchable';
 import { colors, sizes } from '../../../constants/theme';
 
-const Action = memoIgnoringHandlers(function Action({
-  label,
-  icon,
-  isDestructive,
-  onPress,
-}) {
+function Action({ action: { label, icon: Icon, isDestructive }, onPress }) {
   const color = isDestructive ? colors.danger : colors.actionText;
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() => onPress()}
-      style={styles.action}
-    >
-      <Icon icon={icon} size={20} color={color} />
+    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+      <Icon size={20} color={color} />
       <AppText
         variant="tool"
         color={color}
@@ -30,18 +20,27 @@ const Action = memoIgnoringHandlers(function Action({
       </AppText>
     </Touchable>
   );
-});
+}
 
-/** A row of equal icon buttons. An action is `{ label, icon, onPress }`. */
-export default function ActionRow({ actions }) {
+/**
+ * A row of equal icon buttons, which call `onPress(action)`. Each of the constant
+ * `actions` has `{ label, icon, isDestructive }`.
+ */
+function ActionRow({ actions, onPress }) {
   return (
     <View style={styles.row}>
       {actions.map(action => (
-        <Action key={action.label} {...action} />
+        <Action
+          key={action.label}
+          action={action}
+          onPress={() => onPress(action)}
+        />
       ))}
     </View>
   );
 }
+
+export default memoIgnoringHandlers(ActionRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

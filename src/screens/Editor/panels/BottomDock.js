@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EstimateSummaryCard from '../../../components/EstimateSummaryCard';
+import { showError } from '../../../components/messages';
+import MeterTarget from '../../../components/meter/MeterTarget';
 import {
   colors,
   radii,
@@ -11,6 +13,7 @@ import {
 import { resolveSelection } from '../../../domain/editing/resolveSelection';
 import WallByWallPanel from '../shape/WallByWallPanel';
 import EditorToolbar from './EditorToolbar';
+import Offscreen from './Offscreen';
 import Prerendered from './Prerendered';
 import SelectionPanel from './SelectionPanel';
 import SketchPanel from './SketchPanel';
@@ -24,33 +27,26 @@ function selectFirstRoom(editor) {
   return selection && { ...editor, selection };
 }
 
-function FloatingCard({ editor, hasKeypad }) {
-  const { project, mode, selection } = editor;
-  const isSelectionShown = selection !== null && !hasKeypad;
-  const isSummaryShown = mode === 'select' && selection === null;
-  const panelEditor = isSelectionShown ? editor : selectFirstRoom(editor);
-  return (
-    <View style={hasKeypad ? styles.hidden : styles.card}>
-      {mode === 'draw' && <SketchPanel editor={editor} />}
-      <Prerendered isVisible={isSelectionShown}>
-        {panelEditor && <SelectionPanel editor={panelEditor} />}
-      </Prerendered>
-      {isSummaryShown && project.outlineDraft && (
-        <UnfinishedRoomBanner editor={editor} />
-      )}
-      <EstimateSummaryCard
-        project={project}
-        style={!isSummaryShown && styles.hidden}
-      />
-    </View>
-  );
+/** A shot must not change or deselect the wall that an open sheet is editing. */
+function refuseReading() {
+  const message = 'Close this sheet to measure the wall';
+  showError(message);
+  return { errorCode: 'sheetOpen', message };
 }
 
 /** The bottom of the editor: a keypad panel, or a card above the toolbar. */
 export default function BottomDock({ editor }) {
+  const { project, mode, selection, sheetName, wallEntry } = editor;
   const insets = useSafeAreaInsets();
-  const isWallByWall = editor.mode === 'wallByWall';
-  const hasKeypad = isWallByWall || editor.selection?.kind === 'wall';
+  const isWallSelected = selection?.kind === 'wall';
+  const isSelectionShown = selection !== null && !isWallSelected;
+  const isSummaryShown = mode === 'select' && selection === null;
+  const panelEditor = isSelectionShown ? editor : selectFirstRoom(editor);
+  const toolbarStyle = [
+    styles.surface,
+    styles.toolbar,
+    { paddingBottom: Math.max(insets.bottom, spacing.xs) },
+  ];
   const keypadPanelStyle = [
     styles.surface,
     styles.keypadPanel,
@@ -58,24 +54,40 @@ export default function BottomDock({ editor }) {
   ];
   return (
     <>
-      <FloatingCard editor={editor} hasKeypad={hasKeypad} />
+      {mode === 'draw' && (
+        <View style={styles.card}>
+          <SketchPanel editor={editor} />
+        </View>
+      )}
+      <Prerendered isVisible={isSelectionShown} style={styles.card}>
+        {panelEditor && <SelectionPanel editor={panelEditor} />}
+      </Prerendered>
+      <Offscreen isVisible={isSummaryShown} style={styles.card}>
+        {isSummaryShown && project.outlineDraft && (
+          <UnfinishedRoomBanner editor={editor} />
+        )}
+        <EstimateSummaryCard project={project} />
+      </Offscreen>
       <Prerendered
-        isVisible={!hasKeypad}
-        style={[
-          styles.surface,
-          styles.toolbar,
-          { paddingBottom: Math.max(insets.bottom, spacing.xs) },
-        ]}
+        isVisible={mode !== 'wallByWall' && !isWallSelected}
+        style={toolbarStyle}
       >
         <EditorToolbar editor={editor} />
       </Prerendered>
-      <View style={hasKeypad ? keypadPanelStyle : styles.hidden}>
-        {isWallByWall ? (
+      <Prerendered isVisible={isWallSelected} style={keypadPanelStyle}>
+        <WallPanel editor={editor} />
+      </Prerendered>
+      {isWallSelected && (
+        <MeterTarget
+          targetId={selection.wallId}
+          onReading={sheetName ? refuseReading : wallEntry.applyReading}
+        />
+      )}
+      {mode === 'wallByWall' && (
+        <View style={keypadPanelStyle}>
           <WallByWallPanel editor={editor} />
-        ) : (
-          <WallPanel editor={editor} />
-        )}
-      </View>
+        </View>
+      )}
     </>
   );
 }
@@ -95,6 +107,7 @@ const styles = StyleSheet.create({
   },
   keypadPanel: {
     ...centeredColumn,
+    gap: spacing.xs + 2,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
@@ -105,6 +118,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',
   },
-  hidden: { display: 'none' },
-  toolbar: { paddingTop: spacing.xs },
+  toolbar: { width: '100%', paddingTop: spacing.xs },
 });

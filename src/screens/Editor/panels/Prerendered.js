@@ -1,15 +1,13 @@
 import { useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Inert from '../../../components/Inert';
 import { useHasIdled } from '../../../hooks/useHasIdled';
+import Offscreen from './Offscreen';
 
 /**
  * Mounts `children` ahead of time, so that the tap that shows them only updates
- * them. While hidden they keep their last props and ignore presses, and their
- * effects keep running.
+ * them. While hidden they keep their last props, and their effects keep running.
  */
 export default function Prerendered({ isVisible, style, children }) {
-  const hasIdled = useHasIdled();
+  const hasIdled = useHasIdled({ isEnabled: Boolean(children) });
   const lastChildrenRef = useRef(null);
   const shouldPrerender = hasIdled && !lastChildrenRef.current;
   const renderedChildren =
@@ -20,12 +18,8 @@ export default function Prerendered({ isVisible, style, children }) {
   });
 
   return (
-    <View style={isVisible ? style : styles.hidden}>
-      <Inert isInert={!isVisible}>{renderedChildren}</Inert>
-    </View>
+    <Offscreen isVisible={isVisible} style={style}>
+      {renderedChildren}
+    </Offscreen>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: { display: 'none' },
-});

@@ -3,12 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 import { colors, shadows, sizes, spacing } from '../../../constants/theme';
 import ActionRow from './ActionRow';
 import { describeSelection } from './describeSelection';
-import { listSelectionActions } from './selectionActions';
+import { ACTIONS_BY_SELECTION_KIND } from './selectionActions';
 import SelectionChips from './SelectionChips';
 
 /** The card for a selected room, flight, door, cut-out or corner. */
@@ -30,7 +31,13 @@ export default function SelectionPanel({ editor }) {
             <AppText variant="heading" numberOfLines={1} style={styles.title}>
               {title}
             </AppText>
-            {isRoom && <Pencil size={sizes.iconSmall} color={colors.action} />}
+            {isRoom && (
+              <Icon
+                icon={Pencil}
+                size={sizes.iconSmall}
+                color={colors.action}
+              />
+            )}
           </View>
           <AppText
             variant="caption"
@@ -48,7 +55,10 @@ export default function SelectionPanel({ editor }) {
       </View>
       {hasFlooring && <SelectionChips editor={editor} />}
       <View style={styles.actions}>
-        <ActionRow actions={listSelectionActions(editor)} />
+        <ActionRow
+          actions={ACTIONS_BY_SELECTION_KIND[selection.kind]}
+          onPress={action => action.run(editor)}
+        />
       </View>
     </Card>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import LengthKeypad from '../../../components/LengthKeypad';
 import MeasureButton from '../../../components/meter/MeasureButton';
+import MeterTarget from '../../../components/meter/MeterTarget';
 import { spacing, tones } from '../../../constants/theme';
 import { findSpreadableGap } from '../../../domain/plan/closeOutline';
 import { formatLength } from '../../../domain/units/formatLength';
@@ -35,7 +36,7 @@ export default function WallByWallPanel({ editor }) {
   }
 
   return (
-    <View style={styles.panel}>
+    <>
       <OutlineHeader
         draft={draft}
         correctedIndex={entry.correctedIndex}
@@ -56,7 +57,8 @@ export default function WallByWallPanel({ editor }) {
           isTentative
           hasError={entry.error !== null}
         />
-        <MeasureButton
+        <MeasureButton />
+        <MeterTarget
           targetId={`outline:${wallIndex}`}
           onReading={outline.saveReading}
         />
@@ -112,11 +114,10 @@ export default function WallByWallPanel({ editor }) {
           onClose={closeSheet}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.xs + 2 },
   lengthRow: { flexDirection: 'row', gap: spacing.sm },
 });
