@@ -1,12 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import DiscardSheet from './DiscardSheet';
 
 /**
  * Asks before a screen with unsaved changes is left; see `useDiscardGuard`. It is
  * a component because `usePreventRemove` renders its caller a second time.
  */
-export default function DiscardGuard({ hasUnsavedChanges, isLeavingRef }) {
+function DiscardGuard({ hasUnsavedChanges, isLeavingRef }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -26,3 +26,5 @@ export default function DiscardGuard({ hasUnsavedChanges, isLeavingRef }) {
     />
   );
 }
+
+export default memo(DiscardGuard);

@@ -32,10 +32,8 @@ function LengthField({
   callbacks.current = { onChangeText, onBlur };
   const [hasTyped, setHasTyped] = useState(false);
   const isActive = useStore(form, state => state.activeFrameRef === frameRef);
-  const nextInputRef = useStore(
-    form,
-    ({ lengthInputRefs }) =>
-      lengthInputRefs[lengthInputRefs.indexOf(inputRef) + 1],
+  const nextInputRef = useStore(form, ({ lengthInputRefs }) =>
+    isActive ? lengthInputRefs[lengthInputRefs.indexOf(inputRef) + 1] : null,
   );
 
   useEffect(() => form.getState().addLengthInput(inputRef), [form]);

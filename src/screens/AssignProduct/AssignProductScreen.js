@@ -6,7 +6,9 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import DiscardGuard from '../../components/DiscardGuard';
 import EmptyState from '../../components/EmptyState';
+import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import Screen from '../../components/Screen';
 import { ROUTES } from '../../constants/routes';
 import { colors } from '../../constants/theme';
@@ -16,6 +18,26 @@ import { useProject } from '../../hooks/useProject';
 import { AssignmentContext } from './AssignmentContext';
 import AssignmentList from './AssignmentList';
 import { useAssignment } from './useAssignment';
+
+const AssignmentHeader = memoIgnoringHandlers(function AssignmentHeader({
+  projectName,
+  onCreateProduct,
+}) {
+  return (
+    <Header
+      title="Assign product"
+      subtitle={projectName}
+      actions={
+        <IconButton
+          icon={Plus}
+          label="New product"
+          variant="header"
+          onPress={onCreateProduct}
+        />
+      }
+    />
+  );
+});
 
 export default function AssignProductScreen({ navigation, route: { params } }) {
   const { projectId } = params;
@@ -57,17 +79,10 @@ export default function AssignProductScreen({ navigation, route: { params } }) {
 
   return (
     <Screen
-      title="Assign product"
-      subtitle={name}
-      isScrollable={false}
-      actions={
-        <IconButton
-          icon={Plus}
-          label="New product"
-          variant="header"
-          onPress={startCreation}
-        />
+      header={
+        <AssignmentHeader projectName={name} onCreateProduct={startCreation} />
       }
+      isScrollable={false}
       footer={
         <>
           {assignment.isReady && assignment.product && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Icon from '../../components/Icon';
 import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import ProductSwatch from '../../components/products/ProductSwatch';
 import Touchable from '../../components/Touchable';
@@ -17,6 +18,7 @@ import { sumBy } from '../../utils/sumBy';
 
 const COLLAPSED_TARGET_COUNT = 9;
 const MARK_SIZE_PX = 20;
+const CHIP_PADDING_PX = spacing.sm + 2;
 
 const TargetChip = memoIgnoringHandlers(function TargetChip({
   name,
@@ -32,17 +34,11 @@ const TargetChip = memoIgnoringHandlers(function TargetChip({
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
-      {isSelected ? (
-        <Check size={MARK_SIZE_PX} color={colors.actionText} />
-      ) : (
-        <ProductSwatch product={product} size={MARK_SIZE_PX} />
-      )}
-      <AppText
-        variant="control"
-        color={isSelected ? colors.actionText : colors.text}
-        numberOfLines={1}
-        style={styles.chipLabel}
-      >
+      <ProductSwatch product={product} size={MARK_SIZE_PX} />
+      <View style={[styles.check, !isSelected && styles.hidden]}>
+        <Icon icon={Check} size={MARK_SIZE_PX} color={colors.actionText} />
+      </View>
+      <AppText variant="control" numberOfLines={1} style={styles.chipLabel}>
         {name}
       </AppText>
     </Touchable>
@@ -134,11 +130,19 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs + 2,
-    paddingHorizontal: spacing.sm + 2,
+    paddingHorizontal: CHIP_PADDING_PX,
     borderWidth: 1.5,
     borderColor: colors.border,
     borderRadius: radii.field,
   },
   selectedChip: { borderColor: colors.action, backgroundColor: colors.tint },
+  // Covers the swatch. Both stay mounted, so that All replaces no drawings.
+  check: {
+    position: 'absolute',
+    left: CHIP_PADDING_PX - 1,
+    padding: 1,
+    backgroundColor: colors.tint,
+  },
+  hidden: { opacity: 0 },
   chipLabel: { flexShrink: 1 },
 });

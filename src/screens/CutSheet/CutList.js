@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import EstimateDoubts from '../../components/EstimateDoubts';
 import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import SectionTitle from '../../components/SectionTitle';
 import { colors, contentColumn, spacing } from '../../constants/theme';
+import { getProductRollOptions } from '../../domain/rollPlan/rollOptions';
 import CutDetails from './CutDetails';
 import CutRow from './CutRow';
 import LayoutNotices from './LayoutNotices';
@@ -15,6 +16,8 @@ import MethodSwitch from './MethodSwitch';
 import RollDiagram from './RollDiagram';
 import RollSummaryCard from './RollSummaryCard';
 import RoomLayoutRow from './RoomLayoutRow';
+
+const INITIAL_ROW_COUNT = 3;
 
 /** Returns list items for `records`, which together look like one card. */
 const listCardItems = (kind, records, getId) =>
@@ -41,6 +44,15 @@ function CutList({
   const insets = useSafeAreaInsets();
   const [selection, setSelection] = useState(null);
   const selectedCut = rollPlan.cuts.find(cut => cut.id === selection?.cutId);
+
+  const items = [
+    ...listCardItems('cut', rollPlan.cuts, cut => cut.id),
+    { key: 'divider', kind: 'divider' },
+    ...listCardItems('room', rollPlan.rooms, room => room.roomId),
+  ];
+  // Another method replaces every row, so those below the first screen follow.
+  const { planningMethod } = getProductRollOptions(sheet.product);
+  const isNewMethod = useDeferredValue(planningMethod) !== planningMethod;
 
   const toggleSelection = (cut, source) =>
     setSelection(
@@ -103,13 +115,9 @@ function CutList({
   return (
     <Animated.FlatList
       itemLayoutAnimation={LinearTransition}
-      data={[
-        ...listCardItems('cut', rollPlan.cuts, cut => cut.id),
-        { key: 'divider', kind: 'divider' },
-        ...listCardItems('room', rollPlan.rooms, room => room.roomId),
-      ]}
+      data={isNewMethod ? items.slice(0, INITIAL_ROW_COUNT) : items}
       renderItem={renderItem}
-      initialNumToRender={3}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={2}
       contentContainerStyle={[
         styles.content,

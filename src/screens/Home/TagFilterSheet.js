@@ -10,6 +10,7 @@ import { ROUTES } from '../../constants/routes';
 import { spacing } from '../../constants/theme';
 import { useTagsStore } from '../../hooks/useStores';
 import { formatCount } from '../../utils/formatCount';
+import { waitForPaint } from '../../utils/waitForPaint';
 
 export default function TagFilterSheet({
   filterTags,
@@ -22,6 +23,12 @@ export default function TagFilterSheet({
   const tags = useTagsStore(state => state.tags);
   const { describeUsage } = useTagUsage();
   const hasTags = tags.length > 0;
+
+  async function clearTags() {
+    // The checklist reports a tap after a paint, and an earlier tap must come first.
+    await waitForPaint();
+    onClear();
+  }
 
   return (
     <Sheet
@@ -39,7 +46,7 @@ export default function TagFilterSheet({
               label="Clear"
               variant="neutral"
               isDisabled={filterTags.length === 0}
-              onPress={onClear}
+              onPress={clearTags}
             />
             <Button
               label={
