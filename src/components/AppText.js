@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { colors, typography } from '../constants/theme';
 
 const MAX_FONT_SCALE = 1.5;
@@ -14,9 +14,11 @@ function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[typography[variant], { color }, style]}
+      style={[styles[variant], { color }, style]}
     />
   );
 }
 
 export default memo(AppText);
+
+const styles = StyleSheet.create(typography);
