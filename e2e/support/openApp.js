@@ -11,6 +11,9 @@ export const VIEWPORTS = {
 const ACTION_TIMEOUT_MS = 30000;
 // Chromium logs every refused request, such as a wrong password, as an error.
 const NETWORK_ERROR_PATTERN = /^Failed to load resource/;
+// Playwright counts the editor's offscreen panels as visible.
+const ON_SCREEN_SELECTOR =
+  ':not([data-testid="editor-dock"] > [aria-hidden="true"] *)';
 
 let browserPromise = null;
 const openSessions = [];
@@ -30,7 +33,11 @@ function collectErrors(page) {
 }
 
 function createDriver(page, touchInput) {
-  const findVisible = locator => locator.filter({ visible: true }).last();
+  const findVisible = locator =>
+    locator
+      .and(page.locator(ON_SCREEN_SELECTOR))
+      .filter({ visible: true })
+      .last();
   const getButton = name =>
     findVisible(page.getByRole('button', { name, exact: true }));
   const getText = text => findVisible(page.getByText(text, { exact: true }));

@@ -9,6 +9,7 @@ import { buildDimensions, createWallBadge } from './dimensionLabels';
 import {
   buildDoorShapes,
   buildFloorShapes,
+  buildOverlapShape,
   buildWallShapes,
 } from './floorShapes';
 import {
@@ -74,6 +75,7 @@ function buildStructure(rooms, flights, seams, context) {
   return {
     shapes: [
       ...buildFloorShapes(plan, rooms, scale),
+      buildOverlapShape(plan, rooms),
       ...(areSeamsVisible
         ? buildSeamShapes(listAnnotated(rooms, context), seams, context)
         : []),

@@ -12,6 +12,7 @@ import { formatLength } from '../units/formatLength';
 import {
   buildDoorShapes,
   buildFloorShapes,
+  buildOverlapShape,
   buildWallShapes,
 } from './floorShapes';
 import {
@@ -97,6 +98,7 @@ export function buildRoomPreview(plan, { room, marks, minScale, units, size }) {
     {
       shapes: [
         ...buildFloorShapes(plan, [room], scale),
+        buildOverlapShape(plan, [room]),
         ...buildWallShapes([room], scale),
         ...buildDoorShapes(plan, listRoomDoors(plan, room), scale),
         ...marks.map(buildMarkShape),

@@ -41,14 +41,14 @@ const getRoomPaths = memoizeByIdentity(room => {
   };
 });
 
-/** Returns the fills and textures of `rooms`, and their overlap flags. */
+/** Returns the fills and textures of `rooms`. */
 export function buildFloorShapes(plan, rooms, scale) {
   const entries = rooms.map(room => ({
     room,
     product: findProduct(plan, room.productId),
   }));
   const hasTextures = !isOverviewScale(scale);
-  const floorShapes = Object.entries(floorColors).flatMap(([type, color]) => {
+  return Object.entries(floorColors).flatMap(([type, color]) => {
     const entriesOfType = entries.filter(
       ({ product }) => (product?.type ?? 'none') === type,
     );
@@ -75,17 +75,18 @@ export function buildFloorShapes(plan, rooms, scale) {
       }),
     ];
   });
+}
+
+/** Returns the flag on those of `rooms` that overlap another room. */
+export function buildOverlapShape(plan, rooms) {
   const overlappingRoomIds = findOverlappingRoomIds(plan);
-  return [
-    ...floorShapes,
-    createShape(
-      'overlaps',
-      rooms
-        .filter(room => overlappingRoomIds.includes(room.id))
-        .map(room => getRoomPaths(room).outline),
-      { fill: colors.danger, opacity: 0.16 },
-    ),
-  ];
+  return createShape(
+    'overlaps',
+    rooms
+      .filter(room => overlappingRoomIds.includes(room.id))
+      .map(room => getRoomPaths(room).outline),
+    { fill: colors.danger, opacity: 0.16 },
+  );
 }
 
 /** Returns the walls and cut-outs of `rooms`. Guessed walls are dashed. */

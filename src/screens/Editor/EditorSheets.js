@@ -1,3 +1,4 @@
+import { useStore } from 'zustand';
 import ProjectMenu from '../../components/ProjectMenu/ProjectMenu';
 import AlcoveSheet from './shape/AlcoveSheet';
 import CornerSheet from './shape/CornerSheet';
@@ -27,7 +28,8 @@ const SELECTION_SHEETS = {
 };
 
 export default function EditorSheets({ editor }) {
-  const { projectId, levelId, selection, sheetName, wallEntry } = editor;
+  const { projectId, levelId, selection, wallEntry } = editor;
+  const sheetName = useStore(editor.sheetStore, sheet => sheet.name);
   const SelectionSheet = SELECTION_SHEETS[sheetName];
   const shapeProps = {
     projectId,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { createStore } from 'zustand/vanilla';
 import { GRID_SPACING_MM } from '../../domain/drawing/buildGridShape';
 import { getLevelBounds } from '../../domain/drawing/levelBounds';
 import { addTemplateRoom } from '../../domain/plan/addRoom';
@@ -50,7 +51,9 @@ export function useEditor({ projectId, selection: routeSelection }) {
   const history = usePlanEditor(projectId);
   const { applyEdit } = history;
   const state = useEditorState(project, routeSelection);
-  const { levelId, selection, mode, setSelection, setSheetName } = state;
+  const { levelId, selection, mode, setSelection } = state;
+  // A store, so that opening a sheet renders only `EditorSheets`.
+  const [sheetStore] = useState(() => createStore(() => ({ name: null })));
   const gridMm = isGridVisible ? GRID_SPACING_MM[units] : null;
 
   const selectFirstWall = ({ wallId }) =>
@@ -141,7 +144,7 @@ export function useEditor({ projectId, selection: routeSelection }) {
     targetRoom: findTargetRoom(plan, levelId, selection),
     mode,
     outline,
-    sheetName: state.sheetName,
+    sheetStore,
     canStepBack: mode !== 'select' || selection !== null,
     wallEntry,
     sketch,
@@ -154,9 +157,9 @@ export function useEditor({ projectId, selection: routeSelection }) {
     showLevel: state.showLevel,
     updateSettings: stores.settings.getState().updateSettings,
     select: nextSelection => wallEntry.leave() && setSelection(nextSelection),
-    openSheet: sheetName => wallEntry.leave() && setSheetName(sheetName),
+    openSheet: name => wallEntry.leave() && sheetStore.setState({ name }),
     fitLevel: () => setFitRequestCount(count => count + 1),
-    closeSheet: () => setSheetName(null),
+    closeSheet: () => sheetStore.setState({ name: null }),
     openScreen: (routeName, params) =>
       wallEntry.leave() &&
       navigation.navigate(routeName, { projectId, ...params }),

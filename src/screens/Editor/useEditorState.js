@@ -2,8 +2,8 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { resolveSelection } from '../../domain/editing/resolveSelection';
 
 /**
- * What the editor shows: its level, selection, mode ('select', 'draw' or
- * 'wallByWall') and open sheet. A selection or level that an edit or an undo
+ * What the editor shows: its level, selection and mode ('select', 'draw' or
+ * 'wallByWall'). A selection or level that an edit or an undo
  * removed falls back to none and to the first level.
  */
 export function useEditorState({ plan, outlineDraft }, routeSelection) {
@@ -12,7 +12,6 @@ export function useEditorState({ plan, outlineDraft }, routeSelection) {
     selection: routeSelection ?? null,
     mode: outlineDraft && !routeSelection ? 'wallByWall' : 'select',
   });
-  const [sheetName, setSheetName] = useState(null);
 
   const selection = useMemo(
     () => resolveSelection(plan, state.selection),
@@ -46,9 +45,7 @@ export function useEditorState({ plan, outlineDraft }, routeSelection) {
     levelId,
     selection,
     mode: state.mode,
-    sheetName,
     setSelection,
-    setSheetName,
     showLevel: (nextLevelId, mode = 'select') =>
       setState({ levelId: nextLevelId, selection: null, mode }),
   };

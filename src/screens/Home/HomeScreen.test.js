@@ -112,6 +112,18 @@ describe('search and filter', () => {
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
   });
 
+  test('Clear removes a tag that was tapped within the same frame', async () => {
+    await renderTwoProjects();
+    await pressButton('Filter by tag');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Quoted' }));
+    await advanceTime();
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Retail' }));
+    await pressButton('Clear');
+
+    expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+  });
+
   test('a chip removes its tag from the filter', async () => {
     await renderTwoProjects();
     await filterByQuoted();

@@ -14,6 +14,15 @@ test('an animated move ends at its viewport', async () => {
   expect(result.current.liveViewport.get()).toMatchObject(TARGET);
 });
 
+test('the target is known before an animated move has rendered', () => {
+  const { result } = renderHook(useViewport);
+
+  act(() => {
+    result.current.moveViewport(TARGET);
+    expect(result.current.getTargetViewport()).toBe(TARGET);
+  });
+});
+
 test('a move without animation applies at once', () => {
   const { result } = renderHook(useViewport);
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EstimateSummaryCard from '../../../components/EstimateSummaryCard';
-import { showError } from '../../../components/messages';
 import MeterTarget from '../../../components/meter/MeterTarget';
 import {
   colors,
@@ -27,16 +26,9 @@ function selectFirstRoom(editor) {
   return selection && { ...editor, selection };
 }
 
-/** A shot must not change or deselect the wall that an open sheet is editing. */
-function refuseReading() {
-  const message = 'Close this sheet to measure the wall';
-  showError(message);
-  return { errorCode: 'sheetOpen', message };
-}
-
 /** The bottom of the editor: a keypad panel, or a card above the toolbar. */
 export default function BottomDock({ editor }) {
-  const { project, mode, selection, sheetName, wallEntry } = editor;
+  const { project, mode, selection, wallEntry } = editor;
   const insets = useSafeAreaInsets();
   const isWallSelected = selection?.kind === 'wall';
   const isSelectionShown = selection !== null && !isWallSelected;
@@ -80,7 +72,7 @@ export default function BottomDock({ editor }) {
       {isWallSelected && (
         <MeterTarget
           targetId={selection.wallId}
-          onReading={sheetName ? refuseReading : wallEntry.applyReading}
+          onReading={wallEntry.applyReading}
         />
       )}
       {mode === 'wallByWall' && (

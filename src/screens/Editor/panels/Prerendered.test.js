@@ -31,6 +31,15 @@ test('hidden children mount when the app is idle', async () => {
   expect(queryMountedText('Delete')).not.toBeVisible();
 });
 
+test('hidden children that arrive later wait for the next idle period', async () => {
+  render(<Prerendered isVisible={false} />);
+  await advanceTime();
+
+  screen.rerender(createPanel({ isVisible: false }));
+
+  expect(queryMountedText('Delete')).toBeNull();
+});
+
 test('hidden children keep their last props', () => {
   render(createPanel({ isVisible: true }));
 
