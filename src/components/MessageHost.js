@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import FlashMessage, { hideMessage } from 'react-native-flash-message';
+import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   colors,
@@ -13,6 +13,7 @@ import {
   spacing,
 } from '../constants/theme';
 import AppText from './AppText';
+import { dismissMessage } from './messages';
 import Touchable from './Touchable';
 
 function Message({ message: { message, type, action } }) {
@@ -24,7 +25,7 @@ function Message({ message: { message, type, action } }) {
   }, [message]);
 
   function runAction() {
-    hideMessage();
+    dismissMessage();
     action.onPress();
   }
 
@@ -66,7 +67,11 @@ export default function MessageHost() {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.host, { top: insets.top + spacing.xs }]}>
-      <FlashMessage position="top" MessageComponent={Message} />
+      <FlashMessage
+        position="top"
+        hideOnPress={false}
+        MessageComponent={Message}
+      />
     </View>
   );
 }
