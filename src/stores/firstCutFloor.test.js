@@ -92,6 +92,14 @@ describe.each(['standard', 'leastWaste'])('in %s, the star', planningMethod => {
     expect(await room.getStarredBounds()).toEqual([2000, 0, 6000, 5000]);
   });
 
+  test('stays on its floor when the pile turns straight after a seam move', async () => {
+    const room = await openRoom(rollOptions);
+    const [layout] = (await room.getRollPlan()).rooms;
+    room.applyEdit(plan => moveSeam(plan, { layout, offsetMm: 3000 }));
+    room.applyEdit(setPile(Math.PI / 2));
+    expect(await room.getStarredBounds()).toEqual([2000, 0, 6000, 5000]);
+  });
+
   test('returns to its piece when the pile is turned back', async () => {
     const room = await openRoom(rollOptions);
     room.applyEdit(setPile(Math.PI));

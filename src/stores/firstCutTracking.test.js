@@ -23,7 +23,12 @@ const setDepth = depthMm => plan => {
 };
 
 /** Opens a 10000 × 5000 mm room on a 4000 mm roll, with a moved seam and a star. */
-async function openRoom({ offsetMm, stripIndex, planningMethod = 'standard' }) {
+async function openRoom({
+  seamAngleRad = 0,
+  offsetMm,
+  stripIndex,
+  planningMethod = 'standard',
+}) {
   const { editor, projects, rollPlans } = await createTestStores();
   const project = createCarpetProject(
     { [roomId]: [10000, 5000] },
@@ -31,7 +36,7 @@ async function openRoom({ offsetMm, stripIndex, planningMethod = 'standard' }) {
   );
   projects.getState().addProjects([project]);
   const applyEdit = edit => editor.getState().applyEdit(project.id, edit);
-  applyEdit(setSeam({ pileAngleRad: 0, offsetMm }));
+  applyEdit(setSeam({ pileAngleRad: seamAngleRad, offsetMm }));
   applyEdit(plan =>
     setFirstCut(plan, {
       productId: 'carpet',
@@ -106,8 +111,20 @@ describe('after a seam reset', () => {
     expect(await room.getStarredSpanMm()).toEqual([2000, 5000]);
   });
 
-  test('a Least waste star clears with a notice', async () => {
+  test('a Least waste star stays on its floor', async () => {
     const room = await openRoom({
+      offsetMm: 2000,
+      stripIndex: 0,
+      planningMethod: 'leastWaste',
+    });
+    room.applyEdit(resetSeam);
+    // Least waste turns the pile. The span is along -x, and the star's x is 5000.
+    expect(await room.getStarredSpanMm()).toEqual([-6000, -2000]);
+  });
+
+  test('a Least waste star that has no point yet clears with a notice', async () => {
+    const room = await openRoom({
+      seamAngleRad: Math.PI,
       offsetMm: 2000,
       stripIndex: 0,
       planningMethod: 'leastWaste',

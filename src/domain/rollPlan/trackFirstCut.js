@@ -69,6 +69,18 @@ const clearWithNotice = plan => ({
   notice: FIRST_CUT_CLEARED_NOTICE,
 });
 
+/** Returns whether a moved seam gives the star the same whole strip in both methods. */
+function hasFinalStrip(plan, standardRollPlan) {
+  const { roomId, seam } = findStarredRoom(plan) ?? {};
+  const layout = standardRollPlan.rooms.find(room => room.roomId === roomId);
+  const [, , partIndex] = getStar(plan).pieceKey.split('/');
+  return (
+    Boolean(seam && layout) &&
+    partIndex === undefined &&
+    isSameDirection(layout.pileAngleRad, seam.pileAngleRad)
+  );
+}
+
 /**
  * Returns a starred `plan` with its star anchored to the floor, ready for an edit.
  * `searchResults` are those of `getRollPlans`.
@@ -76,8 +88,9 @@ const clearWithNotice = plan => ({
 export function prepareFirstCut(plan, searchResults) {
   const star = getStar(plan);
   const entry = getRollPlans(plan, searchResults)[star.productId];
-  // A key without a point names a piece of the result that is not known yet.
-  return entry && (star.point || !entry.isOptimizing)
+  // A key without a point can name a piece of a result that is not known yet.
+  return entry &&
+    (star.point || !entry.isOptimizing || hasFinalStrip(plan, entry.rollPlan))
     ? anchorFirstCut(plan, entry.rollPlan)
     : plan;
 }
