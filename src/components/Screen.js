@@ -13,7 +13,7 @@ import UnsavedBanner from './UnsavedBanner';
 /**
  * A header, a body and an optional `footer` for the main action. The body scrolls
  * with the screen margin; without `isScrollable` it is a bare area for a list or
- * a canvas, which keeps clear of the bottom inset itself. `header` replaces the
+ * a viewer, which keeps clear of the bottom inset itself. `header` replaces the
  * standard header.
  */
 export default function Screen({

@@ -43,8 +43,6 @@ const SheetFrame = memoIgnoringHandlers(function SheetFrame({
       isModal={false}
       gestureEnabled
       disableElevation
-      // The status bar's white text would vanish on a tall sheet.
-      drawUnderStatusBar={false}
       initialTranslateFactor={START_POSITION_RATIO}
       onRequestClose={requestClose}
       onClose={onHidden}

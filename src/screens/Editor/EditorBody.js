@@ -52,7 +52,13 @@ export default function EditorBody({ editor, controls, dock }) {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, overflow: 'hidden', backgroundColor: planColors.canvas },
-  clearArea: { flex: 1, pointerEvents: 'box-none' },
+  body: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    backgroundColor: planColors.canvas,
+  },
+  // On a short screen the meter's card extends over the dock.
+  clearArea: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
   dock: { pointerEvents: 'box-none' },
 });

@@ -5,6 +5,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { shallow } from 'zustand/shallow';
 import { PLAN_MARGIN_PX } from '../../../domain/drawing/levelBounds';
 import {
   convertToPlanBounds,
@@ -17,7 +18,6 @@ import {
   listBoundsCorners,
 } from '../../../domain/geometry/bounds';
 import { chooseViewport } from '../../../domain/editing/chooseViewport';
-import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useResizeObserver } from '../useResizeObserver';
 
 const CONTROLS_HEIGHT_PX = 52;
@@ -114,12 +114,27 @@ export function useAutoFraming({ editor, viewportState, size }) {
     });
   }
 
-  const updateViewport = useStableCallback(() => {
-    if (size === null || dockHeightRef.current === null) {
+  function updateViewport() {
+    const dockHeight = dockHeightRef.current;
+    const inputs = {
+      size,
+      dockHeight,
+      levelId,
+      levelBounds,
+      selection,
+      mode,
+      outline,
+    };
+    if (
+      size === null ||
+      dockHeight === null ||
+      shallow(inputs, previousRef.current.inputs)
+    ) {
       return;
     }
     const previous = previousRef.current;
     const current = {
+      inputs,
       levelId,
       measuredRoomId: selection?.segment?.room.id,
       stairsCount: editor.plan.stairs.length,
@@ -141,22 +156,14 @@ export function useAutoFraming({ editor, viewportState, size }) {
     if (!isFramed) {
       setIsFramed(true);
     }
-  });
+  }
 
   const dockProps = useResizeObserver(({ height }) => {
     dockHeightRef.current = height;
     updateViewport();
   });
 
-  useLayoutEffect(updateViewport, [
-    levelBounds,
-    levelId,
-    mode,
-    outline,
-    selection,
-    size,
-    updateViewport,
-  ]);
+  useLayoutEffect(updateViewport);
 
   const fitLevel = useEffectEvent(() => {
     const points = [

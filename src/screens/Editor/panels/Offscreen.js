@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Inert from '../../../components/Inert';
 
+// Measured from the top of the dock, and larger than any dock's height.
+const OFFSCREEN_TOP_PX = 2000;
+
 /**
  * A view of the dock. Unless `isVisible`, it lies below the screen and ignores
  * presses. Unlike `display: 'none'`, that keeps its native views and their layout.
@@ -18,6 +21,5 @@ export default function Offscreen({ isVisible, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  // Without `opacity`, the shadow of a panel would reach into the screen.
-  offscreen: { position: 'absolute', top: '100%', opacity: 0 },
+  offscreen: { position: 'absolute', top: OFFSCREEN_TOP_PX },
 });
