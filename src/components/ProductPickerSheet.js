@@ -12,6 +12,7 @@ import { useProject } from '../hooks/useProject';
 import { useCatalogStore } from '../hooks/useStores';
 import AppText from './AppText';
 import Button from './Button';
+import { memoIgnoringHandlers } from './memoIgnoringHandlers';
 import ProductOption from './products/ProductOption';
 import ProductSearchField from './products/ProductSearchField';
 import SectionTitle from './SectionTitle';
@@ -22,7 +23,7 @@ import Sheet from './Sheet';
  * `type` narrows the choice, and `isOptional` offers null. Keep it mounted while
  * hidden, and pass the result of `onSelect` through `addProductToPlan`.
  */
-export default function ProductPickerSheet({
+function ProductPickerSheet({
   projectId,
   isVisible,
   selectedProductId,
@@ -107,6 +108,8 @@ export default function ProductPickerSheet({
     </Sheet>
   );
 }
+
+export default memoIgnoringHandlers(ProductPickerSheet);
 
 const styles = StyleSheet.create({
   margins: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },

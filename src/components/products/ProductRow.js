@@ -3,10 +3,11 @@ import { describeProduct } from '../../domain/products/describeProduct';
 import { useUnits } from '../../hooks/useUnits';
 import { keepPhrasesTogether } from '../../utils/keepPhrasesTogether';
 import ListRow from '../ListRow';
+import { memoIgnoringHandlers } from '../memoIgnoringHandlers';
 import ProductSwatch from './ProductSwatch';
 
 /** A ListRow for a product, or for "No product" when it is null. */
-export default function ProductRow({ product, ...rowProps }) {
+function ProductRow({ product, ...rowProps }) {
   const units = useUnits();
   const price = product?.pricing?.material;
   const details = [
@@ -22,3 +23,5 @@ export default function ProductRow({ product, ...rowProps }) {
     />
   );
 }
+
+export default memoIgnoringHandlers(ProductRow);

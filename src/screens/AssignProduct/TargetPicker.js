@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   selectedChip: { borderColor: colors.action, backgroundColor: colors.tint },
-  // Covers the swatch. Both stay mounted, so that All replaces no drawings.
+  // Covers the swatch. Both stay mounted, so that selecting all targets remounts no SVG.
   check: {
     position: 'absolute',
     left: CHIP_PADDING_PX - 1,

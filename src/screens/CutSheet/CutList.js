@@ -50,7 +50,7 @@ function CutList({
     { key: 'divider', kind: 'divider' },
     ...listCardItems('room', rollPlan.rooms, room => room.roomId),
   ];
-  // Another method replaces every row, so those below the first screen follow.
+  // Another method replaces every row, so only the initial rows render at once.
   const { planningMethod } = getProductRollOptions(sheet.product);
   const isNewMethod = useDeferredValue(planningMethod) !== planningMethod;
 

@@ -5,6 +5,7 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import Button from '../../components/Button';
+import Deferred from '../../components/Deferred';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import { showNotice } from '../../components/messages';
@@ -155,15 +156,17 @@ export default function ModelView({
           />
         </View>
         {isReady && (
-          <SceneCaption
-            initialOrbit={initialOrbit}
-            underlayers={
-              switches.isUnderlayerVisible
-                ? listVisibleUnderlayers(plan, rooms)
-                : []
-            }
-            orbitStore={orbitStore}
-          />
+          <Deferred>
+            <SceneCaption
+              initialOrbit={initialOrbit}
+              underlayers={
+                switches.isUnderlayerVisible
+                  ? listVisibleUnderlayers(plan, rooms)
+                  : []
+              }
+              orbitStore={orbitStore}
+            />
+          </Deferred>
         )}
       </View>
     </Screen>

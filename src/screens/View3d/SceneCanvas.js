@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import ErrorBoundary from '../../components/ErrorBoundary';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import { useServices } from '../../hooks/useServices';
 
 function LoadedCanvas({ onReady, ...contentProps }) {
@@ -14,10 +15,12 @@ function LoadedCanvas({ onReady, ...contentProps }) {
 }
 
 /** The canvas throws while rendering if it cannot create a GL context. */
-export default function SceneCanvas({ onError, ...canvasProps }) {
+function SceneCanvas({ onError, ...canvasProps }) {
   return (
     <ErrorBoundary onError={onError} fallback={<View />}>
       <LoadedCanvas {...canvasProps} />
     </ErrorBoundary>
   );
 }
+
+export default memoIgnoringHandlers(SceneCanvas);

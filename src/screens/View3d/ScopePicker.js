@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import Sheet from '../../components/Sheet';
 import Touchable from '../../components/Touchable';
 import { colors, radii, shadows, sizes, spacing } from '../../constants/theme';
@@ -18,7 +19,7 @@ const APPEARANCES = {
   room: { icon: VectorSquare, tone: 'grey' },
 };
 
-export default function ScopePicker({ scopes, selectedScope, onSelect }) {
+function ScopePicker({ scopes, selectedScope, onSelect }) {
   const [isOpen, setIsOpen] = useState(false);
   const Icon = APPEARANCES[selectedScope.kind].icon;
 
@@ -70,6 +71,8 @@ export default function ScopePicker({ scopes, selectedScope, onSelect }) {
     </>
   );
 }
+
+export default memoIgnoringHandlers(ScopePicker);
 
 const styles = StyleSheet.create({
   button: {

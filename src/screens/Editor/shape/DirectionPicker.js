@@ -2,6 +2,8 @@ import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import { memoIgnoringHandlers } from '../../../components/memoIgnoringHandlers';
 import Touchable from '../../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 import DirectionArrow from './DirectionArrow';
@@ -44,8 +46,22 @@ function DirectionKey({ label, isSelected, onPress, children }) {
   );
 }
 
+const ArrowKey = memoIgnoringHandlers(function ArrowKey({
+  angleRad,
+  ...keyProps
+}) {
+  return (
+    <DirectionKey {...keyProps}>
+      <DirectionArrow
+        angleRad={angleRad}
+        color={getColor(keyProps.isSelected)}
+      />
+    </DirectionKey>
+  );
+});
+
 /** Four arrows, a key that turns them by 45°, and a key for any other angle. */
-export default function DirectionPicker({ angleRad, onSelect, onOtherAngle }) {
+function DirectionPicker({ angleRad, onSelect, onOtherAngle }) {
   const [isDiagonal, setIsDiagonal] = useState(false);
   const directions = isDiagonal ? DIAGONAL_DIRECTIONS : SQUARE_DIRECTIONS;
   const selected = directions.find(direction =>
@@ -60,17 +76,12 @@ export default function DirectionPicker({ angleRad, onSelect, onOtherAngle }) {
   return (
     <View role="group" aria-label="Wall direction" style={styles.row}>
       {directions.map(direction => (
-        <DirectionKey
+        <ArrowKey
           key={direction.label}
-          label={direction.label}
+          {...direction}
           isSelected={direction === selected}
           onPress={() => selectDirection(direction)}
-        >
-          <DirectionArrow
-            angleRad={direction.angleRad}
-            color={getColor(direction === selected)}
-          />
-        </DirectionKey>
+        />
       ))}
       <DirectionKey
         label={isDiagonal ? 'Square directions' : '45 degree directions'}
@@ -87,7 +98,7 @@ export default function DirectionPicker({ angleRad, onSelect, onOtherAngle }) {
         onPress={onOtherAngle}
       >
         {selected || isDiagonal ? (
-          <DraftingCompass size={sizes.icon} color={colors.text} />
+          <Icon icon={DraftingCompass} size={sizes.icon} color={colors.text} />
         ) : (
           <DirectionArrow angleRad={angleRad} color={colors.onAction} />
         )}
@@ -95,6 +106,8 @@ export default function DirectionPicker({ angleRad, onSelect, onOtherAngle }) {
     </View>
   );
 }
+
+export default memoIgnoringHandlers(DirectionPicker);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },

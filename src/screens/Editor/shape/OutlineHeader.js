@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
+import { memoIgnoringHandlers } from '../../../components/memoIgnoringHandlers';
 import Touchable from '../../../components/Touchable';
 import { colors, sizes, spacing, tones } from '../../../constants/theme';
 import {
@@ -33,7 +34,7 @@ function describeStatus(draft, isCorrecting, units) {
 }
 
 /** The wall being entered, the outline's gap, and the ways back and out. */
-export default function OutlineHeader({
+function OutlineHeader({
   draft,
   correctedIndex,
   onStepBack,
@@ -85,6 +86,8 @@ export default function OutlineHeader({
     </View>
   );
 }
+
+export default memoIgnoringHandlers(OutlineHeader);
 
 const styles = StyleSheet.create({
   row: {
