@@ -40,4 +40,6 @@ export default async function captureMeasuring({ openApp, capture }) {
   await tapWall(app, (await readPlan(app)).rooms[0], 2);
   await app.tapButton('Measure');
   await capture(app, 'bottom-wall');
+  await app.callControl('bluetooth', 'fireArea', 12.5);
+  await capture(app, 'bottom-wall-confirm');
 }
