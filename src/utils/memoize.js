@@ -10,15 +10,20 @@ export function memoizeByIdentity(compute) {
 }
 
 /**
- * Caches `compute(record)` for the latest record only. Suits large results
- * keyed on data that the undo history retains.
+ * Caches `compute(record)` for the two latest records, such as a plan before and
+ * after an edit. Suits large results keyed on data that the undo history retains.
  */
 export function memoizeLatest(compute) {
-  let cache = new WeakMap();
+  let latest = new WeakMap();
+  let previous = new WeakMap();
   return record => {
-    if (!cache.has(record)) {
-      cache = new WeakMap([[record, compute(record)]]);
+    if (!latest.has(record)) {
+      const result = previous.has(record)
+        ? previous.get(record)
+        : compute(record);
+      previous = latest;
+      latest = new WeakMap([[record, result]]);
     }
-    return cache.get(record);
+    return latest.get(record);
   };
 }

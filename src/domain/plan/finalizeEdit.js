@@ -7,6 +7,9 @@ import { FIT_TOLERANCE_MM, validateRoom } from './validateRoom';
 import { findWall } from './walls';
 
 function listMissingItems(items, others) {
+  if (items === others) {
+    return [];
+  }
   const otherSet = new Set(others);
   return items.filter(item => !otherSet.has(item));
 }

@@ -7,7 +7,7 @@ import {
 import { findDoor, getDoorGeometry, projectOntoWall } from './doorGeometry';
 import { getRoomBounds } from './roomGeometry';
 import { FIT_TOLERANCE_MM } from './validateRoom';
-import { findWall, listWallSegments } from './walls';
+import { listWallSegments } from './walls';
 import { getWallThickness } from './wallThickness';
 
 const MAX_WALL_THICKNESS_MM = 600;
@@ -27,6 +27,14 @@ export function doesSpanFitWall({ offsetMm, widthMm }, { chordMm }) {
   );
 }
 
+function listNearbyRooms(plan, levelId, bounds) {
+  return plan.rooms.filter(
+    room =>
+      room.levelId === levelId &&
+      doBoundsOverlap(getRoomBounds(room), bounds, MAX_WALL_THICKNESS_MM),
+  );
+}
+
 /**
  * Returns `{ segment, offsetMm, widthMm, thicknessMm }` for the nearest wall of
  * another room that backs onto the whole of the door, or null.
@@ -37,17 +45,8 @@ function findFacingWall(plan, door) {
     door,
   );
   const doorBounds = computeBounds([start, end]);
-  const candidates = plan.rooms
-    .filter(
-      other =>
-        other !== room &&
-        other.levelId === room.levelId &&
-        doBoundsOverlap(
-          getRoomBounds(other),
-          doorBounds,
-          MAX_WALL_THICKNESS_MM,
-        ),
-    )
+  const candidates = listNearbyRooms(plan, room.levelId, doorBounds)
+    .filter(other => other !== room)
     .flatMap(listWallSegments)
     .filter(
       segment =>
@@ -97,17 +96,14 @@ function resolveDepth(previousPlan, door, facing) {
   return followsWall ? thicknessMm : door.depthMm;
 }
 
-function isDoorNear(plan, door, rooms) {
-  const { room } = findWall(plan, door.wallId);
-  return rooms.some(
-    other =>
-      other.levelId === room.levelId &&
-      doBoundsOverlap(
-        getRoomBounds(other),
-        getRoomBounds(room),
-        MAX_WALL_THICKNESS_MM,
-      ),
+/** Returns the doors of every room that is within a wall's thickness of `rooms`. */
+function listNearbyDoors(plan, rooms) {
+  const nearbyWallIds = new Set(
+    [...new Set(rooms)]
+      .flatMap(room => listNearbyRooms(plan, room.levelId, getRoomBounds(room)))
+      .flatMap(room => room.walls.map(wall => wall.id)),
   );
+  return plan.doors.filter(door => nearbyWallIds.has(door.wallId));
 }
 
 /** Returns whether the facing wall has its own, no narrower, door there. */
@@ -134,9 +130,10 @@ function isFacingWallFree(doors, facing) {
  */
 export function linkDoors(previousPlan, plan, affectedRooms) {
   const facingByDoor = new Map(
-    plan.doors
-      .filter(door => isDoorNear(plan, door, affectedRooms))
-      .map(door => [door, findFacingWall(plan, door)]),
+    listNearbyDoors(plan, affectedRooms).map(door => [
+      door,
+      findFacingWall(plan, door),
+    ]),
   );
   let doors = plan.doors;
   for (const [door, facing] of facingByDoor) {

@@ -42,18 +42,23 @@ export function findFreePosition(plan, { levelId, widthMm, heightMm }) {
   const thicknessMm = getWallThickness(plan);
   const left = Math.min(...occupied.map(bounds => bounds.minX));
   const top = Math.min(...occupied.map(bounds => bounds.minY));
-  const findFreeX = y =>
+  const computeExtent = corner =>
     Math.max(
-      left,
-      ...occupied
-        .filter(bounds => bounds.maxY + thicknessMm > y)
-        .map(bounds => bounds.maxX + thicknessMm),
+      (corner.x + widthMm - left) * TARGET_ASPECT_RATIO,
+      corner.y + heightMm - top,
     );
-  const computeExtent = ({ x, y }) =>
-    Math.max((x + widthMm - left) * TARGET_ASPECT_RATIO, y + heightMm - top);
-  return [top, ...occupied.map(bounds => bounds.maxY + thicknessMm)]
-    .map(y => ({ x: findFreeX(y), y }))
-    .sort((a, b) => computeExtent(a) - computeExtent(b))[0];
+
+  // From the bottom up, the free space steps right past each wider item.
+  const corners = [];
+  let x = left;
+  for (const { maxX, maxY } of occupied.sort((a, b) => b.maxY - a.maxY)) {
+    if (maxX + thicknessMm > x) {
+      corners.push({ x, y: maxY + thicknessMm });
+      x = maxX + thicknessMm;
+    }
+  }
+  corners.push({ x, y: top });
+  return corners.sort((a, b) => computeExtent(a) - computeExtent(b))[0];
 }
 
 export function moveToFreePosition(plan, room) {
