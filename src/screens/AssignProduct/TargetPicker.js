@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -46,15 +46,16 @@ const TargetChip = memoIgnoringHandlers(function TargetChip({
 });
 
 /** Selects rooms and stairs. Those that start selected are listed first. */
-export default function TargetPicker({ plan, selectedIds, onChange }) {
+function TargetPicker({ plan, selectedIds, onChange }) {
   const units = useUnits();
-  const [initialIds] = useState(selectedIds);
+  const selectedIdSet = new Set(selectedIds);
+  const [initialIdSet] = useState(selectedIdSet);
   const [isExpanded, setIsExpanded] = useState(false);
-  const isSelected = ({ id }) => selectedIds.includes(id);
+  const isSelected = ({ id }) => selectedIdSet.has(id);
   const allTargets = [...plan.rooms, ...plan.stairs];
   const targets = [
-    ...allTargets.filter(({ id }) => initialIds.includes(id)),
-    ...allTargets.filter(({ id }) => !initialIds.includes(id)),
+    ...allTargets.filter(({ id }) => initialIdSet.has(id)),
+    ...allTargets.filter(({ id }) => !initialIdSet.has(id)),
   ];
   const isCollapsed = !isExpanded && targets.length > COLLAPSED_TARGET_COUNT;
   const isAllSelected = targets.every(isSelected);
@@ -118,6 +119,8 @@ export default function TargetPicker({ plan, selectedIds, onChange }) {
     </Card>
   );
 }
+
+export default memo(TargetPicker);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },

@@ -55,7 +55,8 @@ export function useAssignment(params) {
     [],
   );
 
-  const isSelected = ({ id }) => targetIds.includes(id);
+  const targetIdSet = new Set(targetIds);
+  const isSelected = ({ id }) => targetIdSet.has(id);
   const rooms = plan.rooms.filter(isSelected);
   const stairs = plan.stairs.filter(isSelected);
   const targets = [...rooms, ...stairs];

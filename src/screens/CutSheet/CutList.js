@@ -118,6 +118,7 @@ function CutList({
       data={isNewMethod ? items.slice(0, INITIAL_ROW_COUNT) : items}
       renderItem={renderItem}
       initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={INITIAL_ROW_COUNT}
       windowSize={2}
       contentContainerStyle={[
         styles.content,
