@@ -5,6 +5,7 @@ import { createKeyValueStore } from '../src/services/keyValueStore';
 import { createBrowserMediaServices } from './browser/createBrowserMediaServices';
 import { createBrowserReportServices } from './browser/createBrowserReportServices';
 import { createPreview } from './browser/createPreview';
+import { installAnimationCleanup } from './browser/installAnimationCleanup';
 import { installBackButton } from './browser/installBackButton';
 import { installClipScrollGuard } from './browser/installClipScrollGuard';
 import { installFontScale } from './browser/installFontScale';
@@ -55,6 +56,7 @@ async function startPreview() {
   return preview;
 }
 
+installAnimationCleanup();
 installClipScrollGuard();
 installGhostClickGuard();
 installFontScale(window.previewFontScale ?? 1);

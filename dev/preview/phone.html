@@ -24,6 +24,8 @@
         overflow: clip;
       }
       * {
+        /* A phone keeps the scroll offset when a row moves; a browser follows the row. */
+        overflow-anchor: none;
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
       }
