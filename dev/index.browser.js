@@ -9,9 +9,9 @@ import { installAnimationCleanup } from './browser/installAnimationCleanup';
 import { installBackButton } from './browser/installBackButton';
 import { installClipScrollGuard } from './browser/installClipScrollGuard';
 import { installFontScale } from './browser/installFontScale';
-import { installGhostClickGuard } from './browser/installGhostClickGuard';
 import { installKeyboardEvents } from './browser/installKeyboardEvents';
 import { installOfflineSwitch } from './browser/installOfflineSwitch';
+import { installPhoneTaps } from './browser/installPhoneTaps';
 import ControlPanel from './controlPanel/ControlPanel';
 import { createEmulatorServices } from './createEmulatorServices';
 import { createFakeServices } from './createFakeServices';
@@ -58,6 +58,6 @@ async function startPreview() {
 
 installAnimationCleanup();
 installClipScrollGuard();
-installGhostClickGuard();
+installPhoneTaps();
 installFontScale(window.previewFontScale ?? 1);
 window.previewReady = startPreview();
