@@ -1,6 +1,13 @@
 import { SCHEMA_VERSION } from '../../constants/storage';
+import { memoizeLatest } from '../../utils/memoize';
 import { buildThumbnail } from '../drawing/buildThumbnail';
 import { sumRoomAreas } from '../plan/roomGeometry';
+
+const summarizePlan = memoizeLatest(plan => ({
+  roomCount: plan.rooms.length,
+  areaMm2: sumRoomAreas(plan, plan.rooms),
+  thumbnail: buildThumbnail(plan),
+}));
 
 /** Returns the small record from which Home shows a project. */
 export function summarizeProject(project) {
@@ -13,10 +20,8 @@ export function summarizeProject(project) {
     customerName,
     tagIds,
     updatedAt,
-    roomCount: plan.rooms.length,
-    areaMm2: sumRoomAreas(plan, plan.rooms),
     photoCount: project.photos.length,
-    thumbnail: buildThumbnail(plan),
+    ...summarizePlan(plan),
   };
 }
 
