@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
 import {
@@ -92,7 +93,7 @@ const PieceLine = memo(function PieceLine({ label, description, size }) {
 });
 
 /** One cut with the pieces that it holds. `children` are its open details. */
-export default function CutRow({
+function CutRow({
   sheet: { plan, rollPlan },
   cut,
   isSelected,
@@ -144,6 +145,8 @@ export default function CutRow({
     </View>
   );
 }
+
+export default memoIgnoringHandlers(CutRow);
 
 const styles = StyleSheet.create({
   row: {

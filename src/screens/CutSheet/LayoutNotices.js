@@ -1,6 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Banner from '../../components/Banner';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import { formatNames } from '../../domain/estimate/listEstimateDoubts';
 import { listTurnedRooms } from '../../domain/rollPlan/pileDirections';
 import { MIN_PIECE_WIDTH_MM } from '../../domain/rollPlan/rollRules';
@@ -8,7 +9,7 @@ import { formatDetailLength } from '../../domain/units/formatLength';
 import { useUnits } from '../../hooks/useUnits';
 
 /** Points out differing pile directions and fills that are hard to lay. */
-export default function LayoutNotices({ sheet, onOpenOptions, onOpenRoom }) {
+function LayoutNotices({ sheet, onOpenOptions, onOpenRoom }) {
   const { plan, rollPlan } = sheet;
   const units = useUnits();
   const turnedLayouts = listTurnedRooms(rollPlan.rooms);
@@ -42,3 +43,5 @@ export default function LayoutNotices({ sheet, onOpenOptions, onOpenRoom }) {
     </>
   );
 }
+
+export default memoIgnoringHandlers(LayoutNotices);

@@ -1,10 +1,11 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import PlanDrawing from '../../components/PlanDrawing';
 import Touchable from '../../components/Touchable';
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -20,21 +21,29 @@ const ROLL_GAP_PX = 20;
 // The padding of the screen and of the card, on both sides.
 const MARGINS_PX = 4 * spacing.lg;
 
-const CutPicture = memo(function CutPicture({
+const RollCut = memoIgnoringHandlers(function RollCut({
   rollPlan,
   cut,
   isSelected,
-  ...options
+  isRollStart,
+  onPress,
+  onLongPress,
+  ...drawingOptions
 }) {
-  const selectedCutId = isSelected ? cut.id : null;
+  const picture = buildRollDrawing(rollPlan, {
+    ...drawingOptions,
+    cuts: [cut],
+    selectedCutId: isSelected ? cut.id : null,
+  });
   return (
-    <PlanDrawing
-      {...buildRollDrawing(rollPlan, {
-        ...options,
-        cuts: [cut],
-        selectedCutId,
-      })}
-    />
+    <Touchable
+      aria-label={`Show cut ${cut.number} of the roll`}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={isRollStart && styles.rollStart}
+    >
+      <PlanDrawing {...picture} />
+    </Touchable>
   );
 });
 
@@ -97,17 +106,12 @@ export default function RollDiagram({
   }, [selectedOffset, scale, leadingCutId]);
 
   const renderItem = ({ item: { cut, isRollStart } }) => (
-    <Touchable
-      aria-label={`Show cut ${cut.number} of the roll`}
+    <RollCut
+      {...{ plan, rollPlan, cut, units, scale, isRollStart }}
+      isSelected={cut.id === selectedCutId}
       onPress={() => onPressCut(cut)}
       onLongPress={() => onLongPressCut(cut)}
-      style={isRollStart && styles.rollStart}
-    >
-      <CutPicture
-        {...{ plan, rollPlan, cut, units, scale }}
-        isSelected={cut.id === selectedCutId}
-      />
-    </Touchable>
+    />
   );
 
   return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Chip from '../../components/Chip';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
+import { memoIgnoringHandlers } from '../../components/memoIgnoringHandlers';
 import { getNamesById } from '../../domain/rollPlan/cutTexts';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { formatCount } from '../../utils/formatCount';
@@ -15,7 +16,7 @@ function describeLayout({ pieces, pileAngleRad }) {
   return `${seams} · pile ${getDirectionName(pileAngleRad)} · cut ${labels}`;
 }
 
-export default function RoomLayoutRow({ plan, layout, onPress }) {
+function RoomLayoutRow({ plan, layout, onPress }) {
   const isNarrow = useIsNarrowLayout();
   const rotation = { transform: [{ rotate: `${layout.pileAngleRad}rad` }] };
   const warning = layout.isTightFit
@@ -38,3 +39,5 @@ export default function RoomLayoutRow({ plan, layout, onPress }) {
     />
   );
 }
+
+export default memoIgnoringHandlers(RoomLayoutRow);
