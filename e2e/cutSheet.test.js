@@ -1,5 +1,6 @@
 import { setFirstCut } from '../src/domain/rollPlan/firstCut';
 import { createCarpetProject } from '../test/rollPlanFixtures';
+import { resolvePoint } from './support/createTouchInput';
 import { openApp } from './support/openApp';
 import { getCutRow, openCutSheet } from './support/openCutSheet';
 
@@ -63,3 +64,22 @@ test('pinching the roll diagram enlarges it', async () => {
   await app.waitUntil(async () => (await getHeight()) !== initialHeight);
   expect(await getHeight()).toBeGreaterThan(initialHeight);
 });
+
+test.each([
+  ['on the roll', app => app.getButton('Show cut 1 of the roll')],
+  ['in the row above', app => getCutRow(app, 1)],
+])(
+  'a tapped row keeps its position while details are open %s',
+  async (_, getOpener) => {
+    const app = await openSheet(createPatternedProject());
+    const row = getCutRow(app, 2);
+    await getOpener(app).tap();
+    await app.page.getByLabel('Cut 1 on the plan').waitFor();
+    const point = await resolvePoint(row);
+
+    await app.tap(point);
+
+    await app.page.getByLabel('Cut 2 on the plan').waitFor();
+    expect((await resolvePoint(row)).y).toBeCloseTo(point.y, 0);
+  },
+);

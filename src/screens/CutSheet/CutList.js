@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import MethodSwitch from './MethodSwitch';
 import RollDiagram from './RollDiagram';
 import RollSummaryCard from './RollSummaryCard';
 import RoomLayoutRow from './RoomLayoutRow';
+import { useCutSelection } from './useCutSelection';
 
 const INITIAL_ROW_COUNT = 3;
 
@@ -42,8 +43,8 @@ function CutList({
 }) {
   const { projectId, rollPlan, doubts } = sheet;
   const insets = useSafeAreaInsets();
-  const [selection, setSelection] = useState(null);
-  const selectedCut = rollPlan.cuts.find(cut => cut.id === selection?.cutId);
+  const { rollCut, highlightedCutId, isRowOpen, toggleRollCut, toggleRow } =
+    useCutSelection(rollPlan.cuts);
 
   const items = [
     ...listCardItems('cut', rollPlan.cuts, cut => cut.id),
@@ -54,22 +55,14 @@ function CutList({
   const { planningMethod } = getProductRollOptions(sheet.product);
   const isNewMethod = useDeferredValue(planningMethod) !== planningMethod;
 
-  const toggleSelection = (cut, source) =>
-    setSelection(
-      cut === selectedCut && source === selection.source
-        ? null
-        : { cutId: cut.id, source },
-    );
-  const renderDetails = source =>
-    selectedCut &&
-    selection.source === source && (
-      <CutDetails
-        sheet={sheet}
-        cut={selectedCut}
-        hasTitle={source === 'roll'}
-        onToggleFirstCut={onToggleFirstCut}
-      />
-    );
+  const renderDetails = (cut, { hasTitle = false } = {}) => (
+    <CutDetails
+      sheet={sheet}
+      cut={cut}
+      hasTitle={hasTitle}
+      onToggleFirstCut={onToggleFirstCut}
+    />
+  );
 
   function renderItem({ item: { kind, record, index, rowCount } }) {
     if (kind === 'divider') {
@@ -94,12 +87,12 @@ function CutList({
           <CutRow
             sheet={sheet}
             cut={record}
-            isSelected={record === selectedCut}
-            onPress={() => toggleSelection(record, 'list')}
+            isSelected={record === rollCut || isRowOpen(record)}
+            onPress={() => toggleRow(record)}
             onLongPress={() => onOpenCutMenu(record)}
             onToggleFirstCut={() => onToggleFirstCut(record)}
           >
-            {record === selectedCut && renderDetails('list')}
+            {isRowOpen(record) && renderDetails(record)}
           </CutRow>
         ) : (
           <RoomLayoutRow
@@ -130,11 +123,11 @@ function CutList({
           <RollSummaryCard sheet={sheet}>
             <RollDiagram
               sheet={sheet}
-              selectedCutId={selectedCut?.id}
-              onPressCut={cut => toggleSelection(cut, 'roll')}
+              selectedCutId={highlightedCutId}
+              onPressCut={toggleRollCut}
               onLongPressCut={onOpenCutMenu}
             />
-            {renderDetails('roll')}
+            {rollCut && renderDetails(rollCut, { hasTitle: true })}
           </RollSummaryCard>
           <EstimateDoubts projectId={projectId} doubts={doubts} />
           <LayoutNotices

@@ -41,6 +41,17 @@ test('a project without a roll product offers to assign one', async () => {
   expect(screen.getByText('Assign product')).toBeOnTheScreen();
 });
 
+test("a second tap on a row closes only that row's details", async () => {
+  await renderSheet(createCarpetProject(HOME));
+  fireEvent.press(getCutRow(1));
+  fireEvent.press(getCutRow(2));
+
+  fireEvent.press(getCutRow(1));
+
+  expect(getCutRow(1)).toBeCollapsed();
+  expect(getCutRow(2)).toBeExpanded();
+});
+
 test('a long press gives haptic feedback', async () => {
   const { services } = await renderSheet(createCarpetProject(HOME));
   fireEvent(getCutRow(2), 'longPress');
