@@ -1,6 +1,5 @@
 import { setFirstCut } from '../src/domain/rollPlan/firstCut';
 import { createCarpetProject } from '../test/rollPlanFixtures';
-import { resolvePoint } from './support/createTouchInput';
 import { openApp } from './support/openApp';
 import { getCutRow, openCutSheet } from './support/openCutSheet';
 
@@ -19,6 +18,9 @@ const listCutLabels = app =>
   app.page
     .getByRole('button', { name: /^Cut \d+,/ })
     .evaluateAll(rows => rows.map(row => row.getAttribute('aria-label')));
+
+const waitForAnimations = ({ page }) =>
+  page.waitForFunction(() => document.getAnimations().length === 0);
 
 test('clearing the first cut removes the star and orders cuts largest first', async () => {
   const project = createPatternedProject();
@@ -75,11 +77,15 @@ test.each([
     const row = getCutRow(app, 2);
     await getOpener(app).tap();
     await app.page.getByLabel('Cut 1 on the plan').waitFor();
-    const point = await resolvePoint(row);
+    await waitForAnimations(app);
+    await row.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await row.boundingBox();
 
-    await app.tap(point);
+    // A tap on the locator could scroll the list.
+    await app.tap({ x: x + width / 2, y: y + height / 2 });
 
     await app.page.getByLabel('Cut 2 on the plan').waitFor();
-    expect((await resolvePoint(row)).y).toBeCloseTo(point.y, 0);
+    await waitForAnimations(app);
+    expect((await row.boundingBox()).y).toBeCloseTo(y, 0);
   },
 );
